@@ -1,0 +1,12 @@
+export type * from './adapters';
+export { AdaptersContext, useAdapters } from './AdaptersContext';
+export type * from './dateTimePicker';
+export type * from './googleSignInService';
+export type * from './locationService';
+export type * from './mapView';
+export type * from './photoService';
+export type * from './pushService';
+export type * from './shareService';
+export type * from './socketFactory';
+export type * from './systemService';
+export type * from './tokenStorage';

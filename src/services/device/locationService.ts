@@ -1,0 +1,15 @@
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export type LocationResult =
+  | { status: 'success'; coordinates: Coordinates }
+  | { status: 'denied' }
+  /** Location services are switched off, or no position arrived before the timeout. */
+  | { status: 'unavailable' };
+
+export interface LocationService {
+  /** Shows the system's permission prompt when needed. Never rejects. */
+  getCurrentLocation(): Promise<LocationResult>;
+}

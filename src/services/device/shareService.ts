@@ -1,0 +1,6 @@
+/** Both methods resolve when the user dismisses the share sheet, and reject when it cannot open. */
+export interface ShareService {
+  shareLink(link: { url: string; message: string }): Promise<void>;
+  /** `content` is serialized JSON. */
+  shareJsonFile(file: { fileName: string; content: string }): Promise<void>;
+}

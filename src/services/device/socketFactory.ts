@@ -1,0 +1,2 @@
+/** Opens a WebSocket to `url` whose handshake carries the session `token`. */
+export type SocketFactory = (url: string, token: string) => WebSocket;
