@@ -1,0 +1,3 @@
+import type { areas as english } from '../en/areas';
+
+export const areas: typeof english = {};

@@ -1,0 +1,3 @@
+import type { meetups as english } from '../en/meetups';
+
+export const meetups: typeof english = {};

@@ -1,0 +1,3 @@
+import type { profileSetup as english } from '../en/profileSetup';
+
+export const profileSetup: typeof english = {};
