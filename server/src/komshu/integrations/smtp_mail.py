@@ -1,0 +1,79 @@
+from email.header import Header
+from typing import Literal
+
+from aiosmtplib import SMTPException, SMTPRecipientsRefused, SMTPResponseException
+from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType, MultipartSubtypeEnum
+from fastapi_mail.errors import ConnectionErrors
+from pydantic import NameEmail, SecretStr, TypeAdapter, ValidationError
+
+from komshu.integrations.mail import MailMessage, MailRejectedError, MailServerUnavailableError
+
+SmtpSecurity = Literal["starttls", "tls", "none"]
+
+SENDER_NAME = "Komshu"
+FIRST_PERMANENT_REPLY_CODE = 500
+
+recipient_adapter = TypeAdapter(NameEmail)
+
+
+class SmtpMailSender:
+    def __init__(
+        self,
+        *,
+        host: str,
+        port: int,
+        security: SmtpSecurity,
+        sender_address: str,
+        username: str | None = None,
+        password: str | None = None,
+        timeout_seconds: int = 15,
+    ) -> None:
+        self._client = FastMail(
+            ConnectionConfig(
+                MAIL_SERVER=host,
+                MAIL_PORT=port,
+                MAIL_STARTTLS=security == "starttls",
+                MAIL_SSL_TLS=security == "tls",
+                MAIL_FROM=sender_address,
+                MAIL_FROM_NAME=SENDER_NAME,
+                MAIL_USERNAME=username or "",
+                MAIL_PASSWORD=SecretStr(password or ""),
+                USE_CREDENTIALS=bool(username),
+                TIMEOUT=timeout_seconds,
+                # Passed explicitly, because ConnectionConfig reads omitted fields from the environment.
+                VALIDATE_CERTS=True,
+                SUPPRESS_SEND=0,
+            )
+        )
+
+    async def send_mail(self, message: MailMessage) -> None:
+        try:
+            await self._client.send_message(_build_message_schema(message))
+        except ValidationError as error:
+            raise MailRejectedError("recipient_address is not a valid email address") from error
+        except (ConnectionErrors, SMTPException, OSError) as error:
+            # The server's reply can quote the address, so only the type is passed on.
+            if _is_permanent_failure(error):
+                raise MailRejectedError(f"SMTP server refused the message: {type(error).__name__}") from error
+            raise MailServerUnavailableError(f"SMTP delivery failed: {type(error).__name__}") from error
+
+
+def _build_message_schema(message: MailMessage) -> MessageSchema:
+    return MessageSchema(
+        recipients=[recipient_adapter.validate_python(message.recipient_address)],
+        subject=_encode_subject(message.subject),
+        body=message.text_body,
+        subtype=MessageType.plain,
+        alternative_body=message.html_body,
+        multipart_subtype=MultipartSubtypeEnum.alternative,
+    )
+
+
+def _encode_subject(subject: str) -> str:
+    """Encode `subject` as one line, so that neither a newline nor "=?" in users' text is read as syntax."""
+    return Header(" ".join(subject.split()), "utf-8").encode(linesep="")
+
+
+def _is_permanent_failure(error: Exception) -> bool:
+    reply = error.recipients[0] if isinstance(error, SMTPRecipientsRefused) else error
+    return isinstance(reply, SMTPResponseException) and reply.code >= FIRST_PERMANENT_REPLY_CODE
