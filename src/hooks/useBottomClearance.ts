@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_MARGIN, TAB_BAR_HEIGHT, TAB_BAR_OVERHANG } from '../theme/layout';
+import { SCREEN_MARGIN, TAB_BAR_HEIGHT, TAB_BAR_OVERHANG } from '@/theme/layout';
 
 /** Returns the bottom padding that keeps content above the home indicator and any tab bar. */
 export function useBottomClearance(): number {

@@ -73,7 +73,11 @@ export function createFormatters(locale: Locale): Formatters {
     maximumFractionDigits: 1,
   });
   const formatTime = createDateFormatter(locale, { hour: '2-digit', minute: '2-digit' });
-  const formatDate = createDateFormatter(locale, { day: 'numeric', month: 'long', year: 'numeric' });
+  const formatDate = createDateFormatter(locale, {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+  });
   const formatWeekday = createDateFormatter(locale, { weekday: 'short' });
   const formatDayMonth = createDateFormatter(locale, { day: 'numeric', month: 'short' });
   const formatWeekdayDayMonth = createDateFormatter(locale, {

@@ -4,8 +4,8 @@ import { vars } from 'nativewind';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme, View } from 'react-native';
 
-import { useAdapters } from '../services/device';
-import { usePreferencesStore } from '../store/preferencesStore';
+import { useAdapters } from '@/services/device';
+import { usePreferencesStore } from '@/store/preferencesStore';
 import { COLORS, getColorName, type Colors } from './tokens';
 import { ColorSchemeContext } from './useTheme';
 

@@ -78,6 +78,9 @@ export const FONT_FAMILIES = {
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
+/** The largest system text scale that the layouts follow. */
+export const MAX_FONT_SCALE = 1.6;
+
 export const TEXT_VARIANTS = {
   display: { fontSize: 34, lineHeight: 40, weight: 'extrabold' },
   title: { fontSize: 26, lineHeight: 32, weight: 'extrabold' },

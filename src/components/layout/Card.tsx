@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PressableSurface } from '@/components/buttons/PressableSurface';
+import { cn } from '@/utils/cn';
+
+type PressProps =
+  | { onPress: () => void; accessibilityLabel: string }
+  | { onPress?: undefined; accessibilityLabel?: undefined };
+
+type CardProps = PressProps & { className?: string; children: ReactNode };
+
+export function Card({
+  onPress,
+  accessibilityLabel,
+  className,
+  children,
+}: CardProps): ReactElement {
+  const cardClassName = cn(
+    'overflow-hidden rounded-card border border-b-[3px] border-border border-b-border-strong bg-surface',
+    className,
+  );
+
+  if (!onPress) {
+    return <View className={cardClassName}>{children}</View>;
+  }
+  return (
+    <PressableSurface
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => onPress()}
+      className={cardClassName}
+    >
+      {children}
+    </PressableSurface>
+  );
+}

@@ -1,0 +1,53 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+
+import { PressableSurface } from '@/components/buttons/PressableSurface';
+import { Spinner } from '@/components/feedback/Spinner';
+import { Icon } from '@/components/media/Icon';
+
+import { RowContent, type RowContentProps } from './RowContent';
+
+type ListRowProps = RowContentProps & {
+  trailing?: ReactNode;
+  /** When defined, the row is a radio button that shows a check mark while selected. */
+  isSelected?: boolean;
+  isLoading?: boolean;
+  /** Set it to false for a row that acts in place instead of opening a screen. */
+  showsChevron?: boolean;
+  onPress?: () => void;
+};
+
+export function ListRow({
+  trailing,
+  isSelected,
+  isLoading = false,
+  onPress,
+  showsChevron = onPress !== undefined && isSelected === undefined,
+  ...contentProps
+}: ListRowProps): ReactElement {
+  const { title, subtitle } = contentProps;
+  const content = (
+    <RowContent {...contentProps}>
+      {trailing}
+      {isLoading && <Spinner />}
+      {!isLoading && isSelected && <Icon icon={Check} color="primary" />}
+      {!isLoading && showsChevron && <Icon icon={ChevronRight} color="muted" size={18} />}
+    </RowContent>
+  );
+
+  if (!onPress) return content;
+
+  return (
+    <PressableSurface
+      role={isSelected === undefined ? 'button' : 'radio'}
+      accessibilityLabel={subtitle ? `${title}, ${subtitle}` : title}
+      aria-busy={isLoading}
+      aria-checked={isSelected}
+      disabled={isLoading}
+      onPress={() => onPress()}
+    >
+      {content}
+    </PressableSurface>
+  );
+}

@@ -1,0 +1,66 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import ImageIcon from 'lucide-react-native/icons/image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { resolveMediaUrl } from '@/services/apis/mediaUrl';
+import { useSessionStore } from '@/store/sessionStore';
+import { cn } from '@/utils/cn';
+
+import { Icon } from './Icon';
+
+type PhotoProps = {
+  /** A path on the API's origin or a local URI. Without one, a placeholder is drawn. */
+  url: string | null | undefined;
+  /** Sets the size and the corner radius. */
+  className: string;
+  /** Omit it for a photo that repeats the text beside it. */
+  accessibilityLabel?: string;
+  contentFit?: ImageContentFit;
+  /** Sends the session token, which chat photos and report evidence require. */
+  isPrivate?: boolean;
+};
+
+const FADE_IN_DURATION_MS = 200;
+
+export function Photo({
+  url,
+  className,
+  accessibilityLabel,
+  contentFit = 'cover',
+  isPrivate = false,
+}: PhotoProps): ReactElement {
+  const token = useSessionStore((state) => state.token);
+  const isReducedMotion = useReducedMotion();
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const headers = isPrivate ? { Authorization: `Bearer ${token}` } : undefined;
+
+  return (
+    <View
+      aria-hidden={accessibilityLabel === undefined}
+      className={cn(
+        'items-center justify-center overflow-hidden',
+        contentFit === 'cover' && 'bg-surface-muted',
+        className,
+      )}
+    >
+      {(!url || url === failedUrl) && <Icon icon={ImageIcon} color="borderStrong" size={24} />}
+      {url ? (
+        <Image
+          source={{ uri: resolveMediaUrl(url), headers }}
+          accessible={accessibilityLabel !== undefined}
+          accessibilityLabel={accessibilityLabel}
+          // Private photos stay off the disk, so that none outlives a sign-out.
+          cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
+          contentFit={contentFit}
+          draggable={false}
+          recyclingKey={url}
+          transition={isReducedMotion ? 0 : FADE_IN_DURATION_MS}
+          onError={() => setFailedUrl(url)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}

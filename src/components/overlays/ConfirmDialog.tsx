@@ -1,0 +1,69 @@
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { Button } from '@/components/buttons/Button';
+import { Icon } from '@/components/media/Icon';
+import { AppText } from '@/components/text/AppText';
+import { useTranslation } from '@/i18n/useTranslation';
+import { cn } from '@/utils/cn';
+
+import { ModalLayer } from './ModalLayer';
+import type { ConfirmOptions } from './useConfirm';
+
+type ConfirmDialogProps = ConfirmOptions & { onAnswer: (isConfirmed: boolean) => void };
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  icon = isDestructive ? TriangleAlert : Info,
+  onAnswer,
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <ModalLayer accessibilityLabel={title} onClose={() => onAnswer(false)}>
+      <View pointerEvents="box-none" className="flex-1 justify-center px-6 py-12">
+        <Animated.View entering={FadeIn} exiting={FadeOut} style={{ flexShrink: 1 }}>
+          <View className="shrink gap-1 rounded-sheet border-2 border-border-strong bg-surface px-5 pb-3 pt-6">
+            <ScrollView alwaysBounceVertical={false} contentContainerClassName="items-center gap-2">
+              <View
+                className={cn(
+                  'mb-1 h-16 w-16 items-center justify-center rounded-full',
+                  isDestructive ? 'bg-danger-muted' : 'bg-primary-muted',
+                )}
+              >
+                <Icon icon={icon} color={isDestructive ? 'danger' : 'primary'} size={28} />
+              </View>
+              <AppText variant="heading" className="text-center">
+                {title}
+              </AppText>
+              <AppText color="muted" className="text-center">
+                {message}
+              </AppText>
+            </ScrollView>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              onPress={() => onAnswer(true)}
+              className={cn('mt-3', cancelLabel === null && 'mb-2')}
+            />
+            {cancelLabel !== null && (
+              <Button
+                label={cancelLabel ?? t('common.cancel')}
+                variant="ghost"
+                size="medium"
+                onPress={() => onAnswer(false)}
+              />
+            )}
+          </View>
+        </Animated.View>
+      </View>
+    </ModalLayer>
+  );
+}

@@ -1,0 +1,48 @@
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+type ModalLayerProps = { accessibilityLabel: string; onClose: () => void; children: ReactNode };
+
+/** A backdrop under `children`. A tap on it, Android back and the escape gesture call `onClose`. */
+export function ModalLayer({
+  accessibilityLabel,
+  onClose,
+  children,
+}: ModalLayerProps): ReactElement {
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      accessibilityLabel={accessibilityLabel}
+      onAccessibilityEscape={onClose}
+      className="flex-1"
+    >
+      <Animated.View entering={FadeIn} exiting={FadeOut} style={StyleSheet.absoluteFill}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onClose()}
+          className="flex-1 bg-black/60"
+        />
+      </Animated.View>
+      {children}
+    </View>
+  );
+}
