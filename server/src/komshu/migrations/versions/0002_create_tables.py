@@ -1,0 +1,377 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+from komshu.models.base import Cube
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_id", sa.Text(), nullable=True),
+        sa.Column("auth_id_hash", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=True),
+        sa.Column("avatar_media_id", sa.Uuid(), nullable=True),
+        sa.Column("locale", sa.String(40), nullable=False),
+        sa.Column("theme", sa.String(40), nullable=False),
+        sa.Column("home_lat", sa.Double(), nullable=True),
+        sa.Column("home_lng", sa.Double(), nullable=True),
+        sa.Column("public_lat", sa.Double(), nullable=True),
+        sa.Column("public_lng", sa.Double(), nullable=True),
+        sa.Column("area_name", sa.Text(), nullable=True),
+        sa.Column("rating_sum", sa.Integer(), nullable=False),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("swap_count", sa.Integer(), nullable=False),
+        sa.Column("reused_item_count", sa.Integer(), nullable=False),
+        sa.Column("role", sa.String(40), nullable=False),
+        sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("ban_reason", sa.String(40), nullable=True),
+        sa.Column("push_offers", sa.Boolean(), nullable=False),
+        sa.Column("push_messages", sa.Boolean(), nullable=False),
+        sa.Column("push_alerts", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("auth_id", name=op.f("uq_users_auth_id")),
+    )
+    op.create_index(op.f("ix_users_auth_id_hash"), "users", ["auth_id_hash"], unique=False)
+    op.create_index(op.f("ix_users_avatar_media_id"), "users", ["avatar_media_id"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_different_users")),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("purpose", sa.String(40), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("unreferenced_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("target_type", sa.String(40), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("target_user_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.String(40), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.ForeignKeyConstraint(["target_user_id"], ["users.id"], name=op.f("fk_reports_target_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(op.f("ix_reports_target_user_id"), "reports", ["target_user_id"], unique=False)
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "listings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("category", sa.String(40), nullable=False),
+        sa.Column("condition", sa.String(40), nullable=False),
+        sa.Column("mode", sa.String(40), nullable=False),
+        sa.Column("desired_categories", postgresql.ARRAY(sa.String(40)), nullable=False),
+        sa.Column("cover_media_id", sa.Uuid(), nullable=True),
+        sa.Column("ai_filled", sa.Boolean(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column(
+            "position_ecef",
+            Cube(),
+            sa.Computed(
+                "cube(ARRAY[6371008.8 * cos(radians(lat)) * cos(radians(lng)), "
+                "6371008.8 * cos(radians(lat)) * sin(radians(lng)), "
+                "6371008.8 * sin(radians(lat))])"
+            ),
+            nullable=False,
+        ),
+        sa.Column("area_name", sa.Text(), nullable=False),
+        sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("is_paused_after_approval", sa.Boolean(), nullable=False),
+        sa.Column("is_paused_by_ban", sa.Boolean(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("moderation_reason", sa.String(40), nullable=True),
+        sa.Column("flag_cause", sa.String(40), nullable=True),
+        sa.Column("flagged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_rejected_by_moderator", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["cover_media_id"], ["media.id"], name=op.f("fk_listings_cover_media_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_listings_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
+        sa.UniqueConstraint("owner_id", "client_id", name=op.f("uq_listings_owner_id_client_id")),
+    )
+    op.create_index(op.f("ix_listings_cover_media_id"), "listings", ["cover_media_id"], unique=False)
+    op.create_index(
+        "ix_listings_flagged",
+        "listings",
+        ["flagged_at"],
+        unique=False,
+        postgresql_where=sa.text("flag_cause IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_listings_map",
+        "listings",
+        ["lat", "lng"],
+        unique=False,
+        postgresql_include=["category", "mode", "owner_id"],
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_listings_nearest",
+        "listings",
+        ["position_ecef"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_listings_owner_id_created_at"), "listings", ["owner_id", "created_at"], unique=False
+    )
+    op.create_index(
+        "ix_listings_pending",
+        "listings",
+        ["submitted_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending_review'"),
+    )
+    op.create_index(
+        "ix_listings_rejected",
+        "listings",
+        ["updated_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'rejected'"),
+    )
+    op.create_index(
+        "ix_listings_search",
+        "listings",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_table(
+        "report_photos",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_report_photos_media_id")),
+        sa.ForeignKeyConstraint(["report_id"], ["reports.id"], name=op.f("fk_report_photos_report_id")),
+        sa.PrimaryKeyConstraint("report_id", "position", name=op.f("pk_report_photos")),
+    )
+    op.create_index(op.f("ix_report_photos_media_id"), "report_photos", ["media_id"], unique=False)
+    op.create_table(
+        "favorites",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["listing_id"], ["listings.id"], name=op.f("fk_favorites_listing_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_favorites_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "listing_id", name=op.f("pk_favorites")),
+    )
+    op.create_index(op.f("ix_favorites_listing_id"), "favorites", ["listing_id"], unique=False)
+    op.create_table(
+        "listing_photos",
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["listing_id"], ["listings.id"], name=op.f("fk_listing_photos_listing_id")),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_listing_photos_media_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("listing_id", "position", name=op.f("pk_listing_photos")),
+    )
+    op.create_index(op.f("ix_listing_photos_media_id"), "listing_photos", ["media_id"], unique=False)
+    op.create_table(
+        "offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("from_user_id", sa.Uuid(), nullable=False),
+        sa.Column("to_user_id", sa.Uuid(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=True),
+        sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("completed_by_from", sa.Boolean(), nullable=False),
+        sa.Column("completed_by_to", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("responded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("from_user_id <> to_user_id", name=op.f("ck_offers_different_users")),
+        sa.ForeignKeyConstraint(["from_user_id"], ["users.id"], name=op.f("fk_offers_from_user_id")),
+        sa.ForeignKeyConstraint(["listing_id"], ["listings.id"], name=op.f("fk_offers_listing_id")),
+        sa.ForeignKeyConstraint(["to_user_id"], ["users.id"], name=op.f("fk_offers_to_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+        sa.UniqueConstraint("from_user_id", "client_id", name=op.f("uq_offers_from_user_id_client_id")),
+    )
+    op.create_index(op.f("ix_offers_listing_id"), "offers", ["listing_id"], unique=False)
+    op.create_index(
+        op.f("ix_offers_to_user_id_created_at"), "offers", ["to_user_id", "created_at"], unique=False
+    )
+    op.create_index(
+        "uq_offers_accepted",
+        "offers",
+        ["listing_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'accepted'"),
+    )
+    op.create_index(
+        "uq_offers_pending",
+        "offers",
+        ["listing_id", "from_user_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column("from_user_id", sa.Uuid(), nullable=False),
+        sa.Column("to_user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["from_user_id"], ["users.id"], name=op.f("fk_conversations_from_user_id")),
+        sa.ForeignKeyConstraint(["offer_id"], ["offers.id"], name=op.f("fk_conversations_offer_id")),
+        sa.ForeignKeyConstraint(["to_user_id"], ["users.id"], name=op.f("fk_conversations_to_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("offer_id", name=op.f("uq_conversations_offer_id")),
+    )
+    op.create_index(op.f("ix_conversations_from_user_id"), "conversations", ["from_user_id"], unique=False)
+    op.create_index(op.f("ix_conversations_to_user_id"), "conversations", ["to_user_id"], unique=False)
+    op.create_table(
+        "offer_items",
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["listing_id"], ["listings.id"], name=op.f("fk_offer_items_listing_id")),
+        sa.ForeignKeyConstraint(["offer_id"], ["offers.id"], name=op.f("fk_offer_items_offer_id")),
+        sa.PrimaryKeyConstraint("offer_id", "listing_id", name=op.f("pk_offer_items")),
+    )
+    op.create_index(op.f("ix_offer_items_listing_id"), "offer_items", ["listing_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("kind", sa.String(40), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_messages_media_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+    )
+    op.create_index(op.f("ix_messages_media_id"), "messages", ["media_id"], unique=False)
+
+    op.create_foreign_key(
+        "fk_users_avatar_media_id", "users", "media", ["avatar_media_id"], ["id"], ondelete="SET NULL"
+    )
+
+
+def downgrade() -> None:
+    op.drop_constraint("fk_users_avatar_media_id", "users")
+    op.drop_index(op.f("ix_messages_media_id"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_index(op.f("ix_offer_items_listing_id"), table_name="offer_items")
+    op.drop_table("offer_items")
+    op.drop_index(op.f("ix_conversations_to_user_id"), table_name="conversations")
+    op.drop_index(op.f("ix_conversations_from_user_id"), table_name="conversations")
+    op.drop_table("conversations")
+    op.drop_index("uq_offers_pending", table_name="offers", postgresql_where=sa.text("status = 'pending'"))
+    op.drop_index("uq_offers_accepted", table_name="offers", postgresql_where=sa.text("status = 'accepted'"))
+    op.drop_index(op.f("ix_offers_to_user_id_created_at"), table_name="offers")
+    op.drop_index(op.f("ix_offers_listing_id"), table_name="offers")
+    op.drop_table("offers")
+    op.drop_index(op.f("ix_listing_photos_media_id"), table_name="listing_photos")
+    op.drop_table("listing_photos")
+    op.drop_index(op.f("ix_favorites_listing_id"), table_name="favorites")
+    op.drop_table("favorites")
+    op.drop_index(op.f("ix_report_photos_media_id"), table_name="report_photos")
+    op.drop_table("report_photos")
+    op.drop_index(
+        "ix_listings_search",
+        table_name="listings",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_index(
+        "ix_listings_rejected", table_name="listings", postgresql_where=sa.text("status = 'rejected'")
+    )
+    op.drop_index(
+        "ix_listings_pending", table_name="listings", postgresql_where=sa.text("status = 'pending_review'")
+    )
+    op.drop_index(op.f("ix_listings_owner_id_created_at"), table_name="listings")
+    op.drop_index(
+        "ix_listings_nearest",
+        table_name="listings",
+        postgresql_using="gist",
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_index(
+        "ix_listings_map",
+        table_name="listings",
+        postgresql_include=["category", "mode", "owner_id"],
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_index(
+        "ix_listings_flagged", table_name="listings", postgresql_where=sa.text("flag_cause IS NOT NULL")
+    )
+    op.drop_index(op.f("ix_listings_cover_media_id"), table_name="listings")
+    op.drop_table("listings")
+    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
+    op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_reports_target_user_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
+    op.drop_table("reports")
+    op.drop_index(op.f("ix_media_owner_id"), table_name="media")
+    op.drop_table("media")
+    op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
+    op.drop_table("blocks")
+    op.drop_index(op.f("ix_users_avatar_media_id"), table_name="users")
+    op.drop_index(op.f("ix_users_auth_id_hash"), table_name="users")
+    op.drop_table("users")
