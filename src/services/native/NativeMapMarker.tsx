@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Marker } from 'react-native-maps';
+
+import type { MapMarker } from '@/services/device';
+
+/** Long enough for a thumbnail to load. Tracking redraws the marker's bitmap on every frame. */
+export const VIEW_TRACKING_DURATION_MS = 3000;
+
+interface NativeMapMarkerProps {
+  marker: MapMarker;
+  onPress?: (markerId: string) => void;
+}
+
+export function NativeMapMarker({ marker, onPress }: NativeMapMarkerProps) {
+  const { id, coordinates, content, renderKey = id, anchor, zIndex, accessibilityLabel } = marker;
+  const [settledRenderKey, setSettledRenderKey] = useState<string | null>(null);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isAnchoredAtBottom = anchor === 'bottom';
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledRenderKey(renderKey), VIEW_TRACKING_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [renderKey]);
+
+  return (
+    <Marker
+      coordinate={{ latitude: coordinates.lat, longitude: coordinates.lng }}
+      // Google Maps reads anchor, and Apple Maps reads centerOffset.
+      anchor={{ x: 0.5, y: isAnchoredAtBottom ? 1 : 0.5 }}
+      centerOffset={{ x: 0, y: isAnchoredAtBottom ? -contentHeight / 2 : 0 }}
+      zIndex={zIndex}
+      tracksViewChanges={settledRenderKey !== renderKey}
+      stopPropagation
+      accessibilityRole="button"
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => onPress?.(id)}
+    >
+      <View onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}>{content}</View>
+    </Marker>
+  );
+}
