@@ -54,6 +54,14 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "mail_throttles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("topic", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_mail_throttles_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "topic", name=op.f("pk_mail_throttles")),
+    )
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -93,6 +101,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "device_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("platform", sa.String(40), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["user_sessions.id"], name=op.f("fk_device_tokens_session_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id")),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_device_tokens")),
+    )
+    op.create_index(op.f("ix_device_tokens_session_id"), "device_tokens", ["session_id"], unique=False)
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
         "listings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -114,7 +137,8 @@ def upgrade() -> None:
             sa.Computed(
                 "cube(ARRAY[6371008.8 * cos(radians(lat)) * cos(radians(lng)), "
                 "6371008.8 * cos(radians(lat)) * sin(radians(lng)), "
-                "6371008.8 * sin(radians(lat))])"
+                "6371008.8 * sin(radians(lat))])",
+                persisted=True,
             ),
             nullable=False,
         ),
@@ -258,6 +282,23 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
+        "pending_push_receipts",
+        sa.Column("ticket_id", sa.Text(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["token"],
+            ["device_tokens.token"],
+            name=op.f("fk_pending_push_receipts_token"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("ticket_id", name=op.f("pk_pending_push_receipts")),
+    )
+    op.create_index(
+        op.f("ix_pending_push_receipts_created_at"), "pending_push_receipts", ["created_at"], unique=False
+    )
+    op.create_index(op.f("ix_pending_push_receipts_token"), "pending_push_receipts", ["token"], unique=False)
+    op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("offer_id", sa.Uuid(), nullable=False),
@@ -321,6 +362,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_conversations_to_user_id"), table_name="conversations")
     op.drop_index(op.f("ix_conversations_from_user_id"), table_name="conversations")
     op.drop_table("conversations")
+    op.drop_index(op.f("ix_pending_push_receipts_token"), table_name="pending_push_receipts")
+    op.drop_index(op.f("ix_pending_push_receipts_created_at"), table_name="pending_push_receipts")
+    op.drop_table("pending_push_receipts")
     op.drop_index("uq_offers_pending", table_name="offers", postgresql_where=sa.text("status = 'pending'"))
     op.drop_index("uq_offers_accepted", table_name="offers", postgresql_where=sa.text("status = 'accepted'"))
     op.drop_index(op.f("ix_offers_to_user_id_created_at"), table_name="offers")
@@ -363,6 +407,9 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_listings_cover_media_id"), table_name="listings")
     op.drop_table("listings")
+    op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
+    op.drop_index(op.f("ix_device_tokens_session_id"), table_name="device_tokens")
+    op.drop_table("device_tokens")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_reports_target_user_id"), table_name="reports")
@@ -370,6 +417,7 @@ def downgrade() -> None:
     op.drop_table("reports")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_table("media")
+    op.drop_table("mail_throttles")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index(op.f("ix_users_avatar_media_id"), table_name="users")
