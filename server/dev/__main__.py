@@ -1,0 +1,45 @@
+"""The development server: `python -m dev`. It reads DATABASE_URL, HOST and PORT."""
+
+import argparse
+import asyncio
+import os
+import sys
+from pathlib import Path
+
+import uvicorn
+
+from dev.app import build_dev_settings, create_dev_app
+from dev.database import DatabaseSetupError, create_database_if_missing, get_database_url
+from dev.demo_catalog.catalog import DemoCatalog
+from dev.seed.runner import seed_database
+from komshu.migrations.runner import upgrade_database
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument(
+        "--demo-photos", type=Path, help="seed an empty database, using the photos in this directory"
+    )
+    arguments = parser.parse_args()
+
+    try:
+        database_url = get_database_url()
+        asyncio.run(create_database_if_missing(database_url))
+    except DatabaseSetupError as error:
+        sys.exit(str(error))
+    upgrade_database(database_url)
+
+    settings = build_dev_settings(database_url)
+    catalog = DemoCatalog(photo_directory=arguments.demo_photos)
+    asyncio.run(seed_database(settings, catalog, with_neighborhood=arguments.demo_photos is not None))
+    # Any ID token signs in here, so the default address is loopback.
+    uvicorn.run(
+        create_dev_app(settings, catalog),
+        host=os.environ.get("HOST", "127.0.0.1"),
+        port=int(os.environ.get("PORT", "8000")),
+        access_log=False,
+    )
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,112 @@
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+
+from komshu.auth.errors import SignInUnavailableError
+from komshu.auth.schemas import SignInResponse
+from komshu.auth.tokens import decode_session_id, encode_session_token, hash_auth_id
+from komshu.core.clock import get_current_time
+from komshu.core.events import EventType, publish_event
+from komshu.core.settings import Settings
+from komshu.integrations.identity import (
+    Identity,
+    IdentityProviderUnavailableError,
+    IdentityVerifier,
+    InvalidIdTokenError,
+)
+from komshu.models.enums import Locale, ModerationReason, UserRole, UserStatus
+from komshu.models.users import User, UserSession
+from komshu.users.errors import UnauthenticatedError, UserBannedError
+from komshu.users.service import require_active
+
+SESSION_LIFETIME = timedelta(days=180)
+
+# Built once, because every request runs it.
+SESSION_USER_STATEMENT = (
+    select(
+        User.id, UserSession.id, UserSession.expires_at, User.role, User.status, User.ban_reason, User.locale
+    )
+    .join_from(UserSession, User)
+    .where(UserSession.id == bindparam("session_id"))
+)
+
+
+@dataclass(frozen=True)
+class AuthenticatedUser:
+    id: UUID
+    session_id: UUID
+    session_expires_at: datetime
+    role: UserRole
+    status: UserStatus
+    ban_reason: ModerationReason | None
+    locale: Locale
+
+    def require_not_banned(self) -> None:
+        if self.status is UserStatus.BANNED:
+            raise UserBannedError(self.ban_reason)
+
+
+async def authenticate_token(
+    connection: AsyncConnection, settings: Settings, *, token: str
+) -> AuthenticatedUser:
+    session_id = decode_session_id(settings, token)
+    row = (await connection.execute(SESSION_USER_STATEMENT, {"session_id": session_id})).first()
+    if row is None:
+        raise UnauthenticatedError(f"session_id={session_id} has ended")
+    return AuthenticatedUser(*row)
+
+
+async def verify_identity(verifier: IdentityVerifier, *, id_token: str) -> Identity:
+    try:
+        return await verifier.verify_id_token(id_token)
+    except InvalidIdTokenError as error:
+        raise UnauthenticatedError("idToken is invalid or expired") from error
+    except IdentityProviderUnavailableError as error:
+        raise SignInUnavailableError("Google's signing certificates are unreachable") from error
+
+
+async def sign_in(db_session: AsyncSession, settings: Settings, *, identity: Identity) -> SignInResponse:
+    await refuse_deleted_banned_account(db_session, auth_id_hash=hash_auth_id(settings, identity.subject))
+    result = await db_session.scalars(
+        insert(User)
+        .values(auth_id=identity.subject, email=identity.verified_email, display_name=suggest_name(identity))
+        .on_conflict_do_update(index_elements=[User.auth_id], set_={"email": identity.verified_email})
+        .returning(User)
+    )
+    user = result.one()
+    require_active(user)
+
+    session = UserSession(user_id=user.id, expires_at=get_current_time() + SESSION_LIFETIME)
+    db_session.add(session)
+    await db_session.flush()
+    return SignInResponse(token=encode_session_token(settings, session), is_new=user.is_new)
+
+
+def suggest_name(identity: Identity) -> str | None:
+    """Shorten "Deniz Öztürk" to "Deniz Ö.", for Profile setup to prefill."""
+    match (identity.name or "").split():
+        case [first_name, *_, last_name]:
+            return f"{first_name} {last_name[0]}."
+        case [first_name]:
+            return first_name
+        case _:
+            return None
+
+
+async def refuse_deleted_banned_account(db_session: AsyncSession, *, auth_id_hash: str) -> None:
+    ban_reason = await db_session.scalar(
+        select(User.ban_reason).where(User.auth_id_hash == auth_id_hash, User.ban_reason.is_not(None))
+    )
+    if ban_reason:
+        raise UserBannedError(ban_reason)
+
+
+async def sign_out(db_session: AsyncSession, *, user: AuthenticatedUser) -> None:
+    await db_session.execute(delete(UserSession).where(UserSession.id == user.session_id))
+    await publish_event(
+        db_session, EventType.SESSION_ENDED, resource_id=user.session_id, recipient_ids=[user.id]
+    )

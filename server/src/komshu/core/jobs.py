@@ -1,0 +1,78 @@
+"""Declares and enqueues background work. A job can run more than once, so handlers are idempotent."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass, field
+from datetime import timedelta
+from typing import Any, Generic, TypeVar
+
+from pgqueuer import AsyncpgDriver, Queries
+from pgqueuer.domain.settings import DBSettings
+from pydantic import BaseModel
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from komshu.core.context import AppContext
+from komshu.core.database import get_driver_connection
+
+PayloadT = TypeVar("PayloadT", bound=BaseModel)
+JobHandler = Callable[[AppContext, PayloadT], Awaitable[None]]
+PeriodicTask = Callable[[AppContext], Awaitable[None]]
+
+# Built once, because reading the settings takes longer than enqueuing a job.
+QUEUE_SETTINGS = DBSettings()
+
+
+@dataclass(frozen=True)
+class JobType(Generic[PayloadT]):
+    name: str
+    payload_type: type[PayloadT]
+    # Across all server processes; 0 means unlimited.
+    concurrency_limit: int = 0
+    # A handler that raises is retried with exponential backoff, from 1 s up to 5 minutes.
+    max_retries: int = 12
+
+
+@dataclass
+class JobRegistry:
+    """A domain's job handlers and periodic tasks, collected the way an `APIRouter` collects routes."""
+
+    handlers: dict[JobType[Any], JobHandler[Any]] = field(default_factory=dict)
+    intervals: dict[PeriodicTask, timedelta] = field(default_factory=dict)
+
+    def handle(self, job_type: JobType[PayloadT]) -> Callable[[JobHandler[PayloadT]], JobHandler[PayloadT]]:
+        def register_handler(handler: JobHandler[PayloadT]) -> JobHandler[PayloadT]:
+            self.handlers[job_type] = handler
+            return handler
+
+        return register_handler
+
+    def repeat(self, interval: timedelta) -> Callable[[PeriodicTask], PeriodicTask]:
+        """Run the task at start-up and then at each `interval`, in every server process."""
+
+        def register_task(task: PeriodicTask) -> PeriodicTask:
+            self.intervals[task] = interval
+            return task
+
+        return register_task
+
+    def include(self, registry: "JobRegistry") -> None:
+        self.handlers.update(registry.handlers)
+        self.intervals.update(registry.intervals)
+
+
+async def enqueue_job(
+    db_session: AsyncSession,
+    job_type: JobType[PayloadT],
+    payload: PayloadT,
+    *,
+    delay: timedelta | None = None,
+    dedupe_key: str | None = None,
+) -> None:
+    """Enqueue in the session's transaction, unless a queued or running job has the same `dedupe_key`."""
+    queries = Queries(AsyncpgDriver(await get_driver_connection(db_session)), settings=QUEUE_SETTINGS)
+    await queries.enqueue(
+        job_type.name,
+        payload.model_dump_json().encode(),
+        execute_after=delay,
+        dedupe_key=dedupe_key,
+        on_conflict="skip",
+    )

@@ -1,0 +1,108 @@
+"""Runs a registry's jobs (PgQueuer) and periodic tasks (APScheduler) inside the server process."""
+
+import asyncio
+import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+from datetime import UTC, timedelta
+from functools import partial
+from typing import Any
+
+import asyncpg
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from pgqueuer import AsyncpgDriver, Job, Queries, QueueManager
+from pgqueuer.executors import DatabaseRetryEntrypointExecutor
+from pgqueuer.types import ListenerMode
+from sqlalchemy import text
+
+from komshu.core.clock import get_current_time
+from komshu.core.context import AppContext
+from komshu.core.jobs import QUEUE_SETTINGS, JobHandler, JobRegistry, JobType
+
+logger = logging.getLogger(__name__)
+
+RECONNECT_DELAY_S = 1
+SHUTDOWN_TIMEOUT_S = 5
+DEQUEUE_TIMEOUT = timedelta(seconds=1)
+# The jobs of a killed process restart after this long.
+HEARTBEAT_TIMEOUT = timedelta(seconds=10)
+JOB_LOG_RETENTION = timedelta(days=1)
+
+jobs = JobRegistry()
+
+
+@jobs.repeat(timedelta(hours=1))
+async def prune_job_log(context: AppContext) -> None:
+    parameters = {"cutoff": get_current_time() - JOB_LOG_RETENTION}
+    async with context.database.begin_transaction() as db_session:
+        await db_session.execute(text("DELETE FROM pgqueuer_log WHERE created < :cutoff"), parameters)
+
+
+@asynccontextmanager
+async def run_worker(context: AppContext, registry: JobRegistry) -> AsyncIterator[None]:
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for task, interval in registry.intervals.items():
+        scheduler.add_job(
+            task, "interval", [context], seconds=interval.total_seconds(), next_run_time=get_current_time()
+        )
+    scheduler.start()
+    consumer = QueueConsumer(context, registry)
+    consumer_task = asyncio.create_task(consumer.run())
+    try:
+        yield
+    finally:
+        scheduler.shutdown(wait=False)
+        consumer.stop()
+        with suppress(TimeoutError):
+            await asyncio.wait_for(consumer_task, SHUTDOWN_TIMEOUT_S)
+
+
+class QueueConsumer:
+    """Starts a new `QueueManager` whenever the connection drops, since PgQueuer does not reconnect."""
+
+    def __init__(self, context: AppContext, registry: JobRegistry) -> None:
+        self._context = context
+        self._registry = registry
+        self._manager: QueueManager | None = None
+        self._is_stopped = False
+
+    async def run(self) -> None:
+        while not self._is_stopped:
+            try:
+                await self._consume_until_disconnected()
+            except Exception as error:
+                logger.warning("Job queue failed with %r; reconnecting in %d s", error, RECONNECT_DELAY_S)
+                await asyncio.sleep(RECONNECT_DELAY_S)
+
+    def stop(self) -> None:
+        """Take no new job; `run` returns when the running ones finish."""
+        self._is_stopped = True
+        if self._manager:
+            self._manager.shutdown.set()
+
+    async def _consume_until_disconnected(self) -> None:
+        connection = await asyncpg.connect(self._context.database.url)
+        try:
+            self._manager = QueueManager(Queries(AsyncpgDriver(connection), settings=QUEUE_SETTINGS))
+            for job_type, handler in self._registry.handlers.items():
+                self._add_entrypoint(self._manager, job_type, handler)
+            if not self._is_stopped:
+                await self._manager.run(
+                    dequeue_timeout=DEQUEUE_TIMEOUT,
+                    heartbeat_timeout=HEARTBEAT_TIMEOUT,
+                    log_aggregation_interval=timedelta(0),
+                    listener_mode=ListenerMode.required,
+                )
+        finally:
+            connection.terminate()
+
+    def _add_entrypoint(
+        self, manager: QueueManager, job_type: JobType[Any], handler: JobHandler[Any]
+    ) -> None:
+        @manager.entrypoint(
+            job_type.name,
+            concurrency_limit=job_type.concurrency_limit,
+            executor_factory=partial(DatabaseRetryEntrypointExecutor, max_attempts=job_type.max_retries),
+        )
+        async def run_job(job: Job) -> None:
+            await handler(self._context, job_type.payload_type.model_validate_json(job.payload))

@@ -1,0 +1,71 @@
+"""The search rules, as SQL conditions on `Listing`.
+
+The conditions hold bind parameters instead of values, so that a statement is built once per `FilterShape`.
+"""
+
+from typing import Any, NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Float, Text, Uuid, any_, bindparam, func, literal_column
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from komshu.core.geo import convert_arc_to_chord_m, convert_to_ecef
+from komshu.core.text_folding import expand_search_word, fold_text
+from komshu.discovery.schemas import SearchFilters
+from komshu.models.listings import Listing
+from komshu.users.blocks import is_not_blocked
+
+VIEWER_ID = bindparam("viewer_id", type_=Uuid)
+ORIGIN = func.cube(bindparam("origin_ecef", type_=ARRAY(Float)))
+RADIUS_CHORD_M = bindparam("radius_chord_m", type_=Float)
+
+# The straight-line distance through the Earth orders points exactly as the haversine distance does.
+CHORD_DISTANCE_M = Listing.position_ecef.op("<->", return_type=Float)(ORIGIN)
+IS_WITHIN_RADIUS = CHORD_DISTANCE_M <= RADIUS_CHORD_M
+# Without this box, a search with few results reads the whole index.
+IS_WITHIN_BOUNDING_BOX = Listing.position_ecef.bool_op("<@")(func.cube_enlarge(ORIGIN, RADIUS_CHORD_M, 3))
+
+
+class FilterShape(NamedTuple):
+    has_categories: bool
+    has_mode: bool
+    word_count: int
+
+
+def build_word_patterns(query: str) -> list[list[str]]:
+    """Return LIKE patterns per query word. A listing fits when its `search_text` matches one pattern of each word."""
+    return [
+        [pattern for prefix in expand_search_word(word) for pattern in (f"{prefix}%", f"% {prefix}%")]
+        for word in dict.fromkeys(fold_text(query).split())
+    ]
+
+
+def bind_filters(filters: SearchFilters, *, viewer_id: UUID) -> tuple[FilterShape, dict[str, Any]]:
+    word_patterns = build_word_patterns(filters.q)
+    shape = FilterShape(bool(filters.category), filters.mode is not None, len(word_patterns))
+    return shape, {
+        "viewer_id": viewer_id,
+        "origin_ecef": convert_to_ecef(filters.origin),
+        "radius_chord_m": convert_arc_to_chord_m(filters.radius_m),
+        "categories": filters.category,
+        "mode": filters.mode,
+        **{f"word_patterns_{index}": patterns for index, patterns in enumerate(word_patterns)},
+    }
+
+
+def build_filter_conditions(shape: FilterShape) -> list[ColumnElement[bool]]:
+    """Return every condition but the radius."""
+    conditions = [
+        # A literal, which matches the partial indexes under any plan.
+        Listing.status == literal_column("'active'"),
+        is_not_blocked(Listing.owner_id, viewer_id=VIEWER_ID),
+    ]
+    if shape.has_categories:
+        conditions.append(Listing.category == any_(bindparam("categories", type_=ARRAY(Text))))
+    if shape.has_mode:
+        conditions.append(Listing.mode == bindparam("mode"))
+    for index in range(shape.word_count):
+        conditions.append(
+            Listing.search_text.like(any_(bindparam(f"word_patterns_{index}", type_=ARRAY(Text))))
+        )
+    return conditions

@@ -1,0 +1,58 @@
+"""The columns of a `ListingCard`, for the queries of every domain that lists cards."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Row, SQLColumnExpression, exists
+
+from komshu.core.geo import Point, calculate_distance_m
+from komshu.listings.schemas import ListingCard
+from komshu.media.urls import build_thumbnail_url
+from komshu.models.listings import Listing
+from komshu.models.matching import Favorite
+
+CARD_COLUMNS = (
+    Listing.id,
+    Listing.owner_id,
+    Listing.title,
+    Listing.category,
+    Listing.mode,
+    Listing.status,
+    Listing.cover_media_id,
+    Listing.lat,
+    Listing.lng,
+    Listing.area_name,
+)
+
+
+def is_favorite(
+    listing_id: SQLColumnExpression[UUID], *, viewer_id: UUID | SQLColumnExpression[UUID]
+) -> ColumnElement[bool]:
+    return (
+        exists()
+        .where(Favorite.user_id == viewer_id, Favorite.listing_id == listing_id)
+        .correlate_except(Favorite)
+    )
+
+
+def build_card(row: Row[*tuple[Any, ...]], *, origin: Point | None) -> ListingCard:
+    """Build a card from a row of `CARD_COLUMNS` followed by `is_favorite`."""
+    listing_id, owner_id, title, category, mode, status, cover_media_id, lat, lng, area_name, is_saved = row
+    return ListingCard(
+        id=listing_id,
+        owner_id=owner_id,
+        title=title,
+        category=category,
+        mode=mode,
+        status=status,
+        thumbnail_url=build_thumbnail_url(cover_media_id),
+        lat=lat,
+        lng=lng,
+        area_name=area_name,
+        distance_m=round_distance_m(origin, Point(lat, lng)),
+        is_favorite=is_saved,
+    )
+
+
+def round_distance_m(origin: Point | None, point: Point) -> int | None:
+    return round(calculate_distance_m(origin, point)) if origin else None

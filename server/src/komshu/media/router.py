@@ -1,0 +1,108 @@
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Form, UploadFile
+from fastapi.responses import FileResponse
+from limits import RateLimitItemPerHour
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from komshu.auth.dependencies import BearerCredentials, CurrentUser, limit_rate
+from komshu.auth.service import authenticate_token
+from komshu.core.context import AppContext, Context, DatabaseSession
+from komshu.media import service
+from komshu.media.errors import MediaNotFoundError
+from komshu.media.schemas import MediaPublic
+from komshu.media.storage import PhotoSize, get_photo_path
+from komshu.media.urls import build_media_url
+from komshu.models.enums import MediaPurpose, UserRole
+from komshu.models.media import Media
+
+# The app sends at most 2 MB; the rest is room for the multipart framing and other clients.
+MAX_UPLOAD_BODY_BYTES = 3 * 1024 * 1024
+UPLOAD_RATE_LIMIT = RateLimitItemPerHour(300)
+PUBLIC_CACHE_CONTROL = "public, max-age=31536000, immutable"
+PRIVATE_CACHE_CONTROL = "private, max-age=86400"
+
+
+class JpegResponse(FileResponse):
+    media_type = "image/jpeg"
+
+
+router = APIRouter(tags=["media"], max_body_size=MAX_UPLOAD_BODY_BYTES)
+
+
+@router.post("/media", status_code=HTTPStatus.CREATED, dependencies=[limit_rate("upload", UPLOAD_RATE_LIMIT)])
+async def upload_media(
+    file: UploadFile,
+    user: CurrentUser,
+    context: Context,
+    db_session: DatabaseSession,
+    purpose: Annotated[MediaPurpose, Form()] = MediaPurpose.LISTING,
+) -> MediaPublic:
+    media = await service.store_upload(
+        db_session,
+        media_directory=context.settings.media_directory,
+        owner_id=user.id,
+        purpose=purpose,
+        content=await file.read(),
+    )
+    return MediaPublic(url=build_media_url(media.id))
+
+
+@router.get("/media/{media_id}.jpg", response_class=JpegResponse)
+async def get_photo(
+    media_id: UUID, credentials: BearerCredentials, context: Context, db_session: DatabaseSession
+) -> JpegResponse:
+    return await serve_photo(
+        context, db_session, media_id=media_id, size=PhotoSize.FULL, credentials=credentials
+    )
+
+
+@router.get("/media/thumbnails/{media_id}.jpg", response_class=JpegResponse)
+async def get_thumbnail(
+    media_id: UUID, credentials: BearerCredentials, context: Context, db_session: DatabaseSession
+) -> JpegResponse:
+    return await serve_photo(
+        context, db_session, media_id=media_id, size=PhotoSize.THUMBNAIL, credentials=credentials
+    )
+
+
+async def serve_photo(
+    context: AppContext,
+    db_session: AsyncSession,
+    *,
+    media_id: UUID,
+    size: PhotoSize,
+    credentials: BearerCredentials,
+) -> JpegResponse:
+    media = await service.get_media(db_session, media_id=media_id)
+    is_public = media.purpose is not MediaPurpose.MESSAGE and not media.is_hidden
+    if not is_public and not await can_view_private_photo(
+        db_session, context, media=media, credentials=credentials
+    ):
+        raise MediaNotFoundError(f"media_id={media_id} does not exist")
+    return JpegResponse(
+        get_photo_path(context.settings.media_directory, media_id, size),
+        media_type=JpegResponse.media_type,
+        headers={"Cache-Control": PUBLIC_CACHE_CONTROL if is_public else PRIVATE_CACHE_CONTROL},
+    )
+
+
+async def can_view_private_photo(
+    db_session: AsyncSession, context: AppContext, *, media: Media, credentials: BearerCredentials
+) -> bool:
+    if credentials is None:
+        return False
+    user = await authenticate_token(
+        await db_session.connection(), context.settings, token=credentials.credentials
+    )
+    user.require_not_banned()
+    if user.role is UserRole.MODERATOR and (
+        media.is_hidden or await service.is_report_evidence(db_session, media_id=media.id)
+    ):
+        return True
+    return not media.is_hidden and (
+        media.owner_id == user.id
+        or await service.is_shared_in_chat(db_session, media_id=media.id, user_id=user.id)
+    )

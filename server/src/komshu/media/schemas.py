@@ -1,0 +1,5 @@
+from komshu.core.schemas import ApiModel
+
+
+class MediaPublic(ApiModel):
+    url: str

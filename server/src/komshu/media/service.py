@@ -1,0 +1,87 @@
+from collections.abc import Sequence
+from pathlib import Path
+from uuid import UUID, uuid4
+
+from fastapi.concurrency import run_in_threadpool
+from pydantic import BaseModel
+from sqlalchemy import ColumnElement, delete, exists, or_, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from komshu.core.jobs import JobType, enqueue_job
+from komshu.media import storage
+from komshu.media.errors import MediaNotFoundError
+from komshu.media.images import process_image
+from komshu.media.urls import MediaUrl, parse_media_url
+from komshu.models.chat import Conversation, Message
+from komshu.models.enums import MediaPurpose
+from komshu.models.media import Media
+from komshu.models.moderation import ReportPhoto
+
+
+class DeleteFilesPayload(BaseModel):
+    media_ids: list[UUID]
+
+
+DELETE_FILES_JOB = JobType("delete_media_files", DeleteFilesPayload)
+
+
+async def store_upload(
+    db_session: AsyncSession, *, media_directory: Path, owner_id: UUID, purpose: MediaPurpose, content: bytes
+) -> Media:
+    image = await run_in_threadpool(process_image, content)
+    media = Media(id=uuid4(), owner_id=owner_id, purpose=purpose)
+    await storage.write_photo_files(media_directory, media.id, image)
+    db_session.add(media)
+    return media
+
+
+async def resolve_media_urls(
+    db_session: AsyncSession, *, urls: Sequence[MediaUrl], owner_id: UUID, purpose: MediaPurpose
+) -> list[UUID]:
+    """Return the ids behind `urls`, in order, if all are the owner's uploads for this purpose."""
+    media_ids = [parse_media_url(url) for url in urls]
+    owned_ids = set(
+        await db_session.scalars(
+            select(Media.id)
+            .where(Media.id.in_(media_ids), Media.owner_id == owner_id)
+            .where(Media.purpose == purpose, ~Media.is_hidden)
+            # Keeps the clean-up job from deleting a photo that this transaction is about to refer to.
+            .with_for_update(read=True, key_share=True)
+        )
+    )
+    for url, media_id in zip(urls, media_ids, strict=True):
+        if media_id not in owned_ids:
+            raise MediaNotFoundError(f"url={url} is not an upload of the caller with purpose={purpose}")
+    return media_ids
+
+
+async def get_media(db_session: AsyncSession, *, media_id: UUID) -> Media:
+    media = await db_session.get(Media, media_id)
+    if media is None:
+        raise MediaNotFoundError(f"media_id={media_id} does not exist")
+    return media
+
+
+async def is_shared_in_chat(db_session: AsyncSession, *, media_id: UUID, user_id: UUID) -> bool:
+    is_shared = exists().where(
+        Message.media_id == media_id,
+        Conversation.id == Message.conversation_id,
+        or_(Conversation.from_user_id == user_id, Conversation.to_user_id == user_id),
+    )
+    return bool(await db_session.scalar(select(is_shared)))
+
+
+async def is_report_evidence(db_session: AsyncSession, *, media_id: UUID) -> bool:
+    return bool(await db_session.scalar(select(exists().where(ReportPhoto.media_id == media_id))))
+
+
+async def hide_media(db_session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    """Serve the matching photos only to moderators from now on."""
+    await db_session.execute(update(Media).where(condition).values(is_hidden=True))
+
+
+async def delete_media(db_session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    """Delete the matching rows now, and their files after the commit."""
+    media_ids = list(await db_session.scalars(delete(Media).where(condition).returning(Media.id)))
+    if media_ids:
+        await enqueue_job(db_session, DELETE_FILES_JOB, DeleteFilesPayload(media_ids=media_ids))

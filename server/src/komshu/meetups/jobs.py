@@ -1,0 +1,3 @@
+from komshu.core.jobs import JobRegistry
+
+jobs = JobRegistry()

@@ -1,0 +1,116 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from komshu.core.contact_detection import find_contact_detail
+from komshu.core.locks import lock_rows
+from komshu.media.service import resolve_media_urls
+from komshu.models.enums import MediaPurpose, UserStatus
+from komshu.models.users import Block, User
+from komshu.users.blocks import has_block_between
+from komshu.users.errors import (
+    ContactDetailsNotAllowedError,
+    ProfileIncompleteError,
+    UnauthenticatedError,
+    UserBannedError,
+    UserNotFoundError,
+    UserUnavailableError,
+)
+from komshu.users.public_point import choose_public_point
+from komshu.users.schemas import ProfilePublic, ProfileUpdate, UserDetails, UserPublic, UserSummary
+
+
+async def lock_users(db_session: AsyncSession, *user_ids: UUID) -> dict[UUID, User]:
+    return await lock_rows(db_session, User, User.id.in_(user_ids))
+
+
+async def lock_acting_user(db_session: AsyncSession, *, user_id: UUID) -> User:
+    """Lock the caller of a write that involves no other user, and recheck that they may act."""
+    user = (await lock_users(db_session, user_id))[user_id]
+    require_active(user)
+    return user
+
+
+async def lock_interacting_users(
+    db_session: AsyncSession, *, user_id: UUID, other_user_id: UUID
+) -> tuple[User, User]:
+    """Lock the caller and another user, and recheck that the caller may reach them."""
+    users = await lock_users(db_session, user_id, other_user_id)
+    user, other_user = users[user_id], users[other_user_id]
+    require_active(user)
+    require_profile(user)
+    if other_user.status is not UserStatus.ACTIVE or await has_block_between(
+        db_session, user_id, other_user_id
+    ):
+        raise UserUnavailableError(f"user_id={other_user_id} is not available to the caller")
+    return user, other_user
+
+
+def require_active(user: User) -> None:
+    if user.status is UserStatus.BANNED:
+        raise UserBannedError(user.ban_reason)
+    if user.is_deleted:
+        raise UnauthenticatedError(f"user_id={user.id} is deleted")
+
+
+def require_profile(user: User) -> None:
+    if user.is_new:
+        raise ProfileIncompleteError(
+            "Set displayName, homeLat, homeLng and areaName with PATCH /profile first"
+        )
+
+
+async def get_user_summaries(db_session: AsyncSession, user_ids: Iterable[UUID]) -> dict[UUID, UserSummary]:
+    users = await db_session.scalars(select(User).where(User.id.in_(set(user_ids))))
+    return {user.id: UserSummary.model_validate(user) for user in users}
+
+
+async def get_visible_user(db_session: AsyncSession, *, user_id: UUID, viewer_id: UUID) -> User:
+    """Return an active user who has not blocked the viewer. One whom the viewer blocked can be unblocked."""
+    has_blocked_viewer = (
+        select(Block).where(Block.blocker_id == user_id, Block.blocked_id == viewer_id).exists()
+    )
+    user = await db_session.scalar(
+        select(User).where(User.id == user_id, User.status == UserStatus.ACTIVE, ~has_blocked_viewer)
+    )
+    if user is None or user.is_new:
+        raise UserNotFoundError(f"user_id={user_id} does not exist or is hidden from the caller")
+    return user
+
+
+async def get_public_user(db_session: AsyncSession, *, user_id: UUID, viewer_id: UUID) -> UserPublic:
+    user = await get_visible_user(db_session, user_id=user_id, viewer_id=viewer_id)
+    block = await db_session.get(Block, (viewer_id, user_id))
+    return UserPublic(**dict(UserDetails.model_validate(user)), is_blocked=block is not None)
+
+
+async def get_profile(db_session: AsyncSession, *, user_id: UUID) -> ProfilePublic:
+    return ProfilePublic.model_validate(await db_session.get_one(User, user_id))
+
+
+async def apply_profile_update(db_session: AsyncSession, *, user: User, update: ProfileUpdate) -> None:
+    for field_name, text in (("displayName", update.display_name), ("areaName", update.area_name)):
+        if text and (contact_kind := find_contact_detail(text)):
+            raise ContactDetailsNotAllowedError(
+                f"{field_name} contains a contact detail of kind={contact_kind}"
+            )
+    if update.home and user.is_new and not update.display_name:
+        raise ProfileIncompleteError("displayName is required with the first homeLat and homeLng")
+
+    if "avatar_url" in update.model_fields_set:
+        user.avatar_media_id = await resolve_avatar_url(db_session, url=update.avatar_url, user_id=user.id)
+    if update.home:
+        user.public_lat, user.public_lng = choose_public_point(update.home, current_point=user.public_point)
+    for name, value in update.model_dump(by_alias=False, exclude_none=True, exclude={"avatar_url"}).items():
+        setattr(user, name, value)
+
+
+async def resolve_avatar_url(db_session: AsyncSession, *, url: str | None, user_id: UUID) -> UUID | None:
+    if url is None:
+        return None
+    [media_id] = await resolve_media_urls(
+        db_session, urls=[url], owner_id=user_id, purpose=MediaPurpose.AVATAR
+    )
+    return media_id
