@@ -2,7 +2,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: './src/global.css',
+  input: './global.css',
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });

@@ -4,12 +4,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
-config.watchFolders = ['assets', 'node_modules', 'src'].map((directory) =>
-  path.join(__dirname, '..', directory),
-);
+config.watchFolders = [path.dirname(__dirname)];
 
 module.exports = withNativeWind(config, {
-  input: '../src/global.css',
+  input: '../global.css',
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });

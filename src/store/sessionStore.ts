@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
-import type { BanReason } from '@/services/apis/schema.generated';
+import type { ModerationReason } from '@/services/apis/schema.generated';
 
-type Ban = { reason: BanReason | null };
+type Ban = { reason: ModerationReason | null };
 
 type SessionState = {
   token: string | null;

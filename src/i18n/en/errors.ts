@@ -1,1 +1,65 @@
-export const errors = {};
+/** One message per `ApiErrorCode`. */
+export const errors = {
+  OFFLINE: "You're offline",
+  TIMEOUT: 'This is taking too long. Check your connection and try again.',
+  SERVER_UNREACHABLE: "We couldn't reach Komshu. Check your connection and try again.",
+  UNKNOWN: 'Something went wrong. Please try again.',
+
+  VALIDATION_FAILED: "Some of that isn't valid. Check it and try again.",
+  NOT_FOUND: "We couldn't find that. It may have been removed.",
+  METHOD_NOT_ALLOWED: "This version of the app can't do that. Please update it.",
+  BODY_TOO_LARGE: "That's too large to send.",
+  RATE_LIMITED: "That's a lot at once. Wait a little and try again.",
+  SERVICE_UNAVAILABLE: 'Komshu is unavailable right now. Try again in a moment.',
+  INTERNAL_ERROR: 'Something went wrong on our side. Please try again.',
+
+  UNAUTHENTICATED: 'Please sign in again.',
+  FORBIDDEN: "You don't have permission to do that.",
+  SIGN_IN_UNAVAILABLE: "We couldn't reach Google. Try again in a moment.",
+  USER_BANNED: 'Your account has been suspended.',
+  USER_NOT_FOUND: 'This neighbor is no longer on Komshu.',
+  USER_UNAVAILABLE: 'You can no longer contact this neighbor.',
+  PROFILE_INCOMPLETE: 'Finish setting up your profile first.',
+  CONTACT_DETAILS_NOT_ALLOWED: 'Leave out phone numbers, links, email addresses and IBANs.',
+  CANNOT_TARGET_SELF: "You can't do that to your own account or content.",
+
+  INVALID_IMAGE: "We couldn't read this photo. Try another one.",
+  UNSUPPORTED_IMAGE_FORMAT: "This kind of photo isn't supported. Try a JPEG or PNG.",
+  IMAGE_TOO_LARGE: 'This photo is too large. Try a smaller one.',
+  MEDIA_NOT_FOUND: 'A photo is no longer available. Please add it again.',
+  MEDIA_STORAGE_UNAVAILABLE: "We can't save photos right now. Try again in a moment.",
+
+  LISTING_NOT_FOUND: 'This listing is no longer available.',
+  LISTING_HIDDEN: "This listing isn't visible right now.",
+  INVALID_LISTING_STATUS: "This listing's status has changed, so that's no longer possible.",
+  LISTING_HAS_PENDING_OFFERS: 'This listing is part of a pending offer. Settle that first.',
+  LIMIT_REACHED: "You've reached the limit for today. Try again tomorrow.",
+  AI_UNAVAILABLE: "We couldn't fill this in for you. Please add the details yourself.",
+
+  OFFER_NOT_FOUND: "We couldn't find this offer.",
+  OFFER_EXISTS: 'You already have a pending offer on this item.',
+  OFFER_ON_OWN_LISTING: "You can't make an offer on your own item.",
+  OFFER_ITEMS_REQUIRED: 'Choose at least one of your items to offer.',
+  OFFER_ITEMS_NOT_ALLOWED: "This item is free, so there's no need to offer anything.",
+  TOO_MANY_OFFER_ITEMS: 'You can offer up to 5 items.',
+  INVALID_OFFER_ITEM: 'One of the chosen items is no longer available to swap.',
+  OFFER_MESSAGE_TOO_LONG: 'Keep your message to 500 characters.',
+  OFFER_ITEMS_CHANGED: 'An item in this offer has changed. Take another look first.',
+  OFFER_EXPIRED: 'This offer has expired.',
+  INVALID_OFFER_STATUS: "This offer's status has changed, so that's no longer possible.",
+  LISTING_UNAVAILABLE: "An item in this offer isn't available right now.",
+
+  CONVERSATION_NOT_FOUND: "We couldn't find this chat.",
+  CONVERSATION_READ_ONLY: 'This chat is closed to new messages.',
+  MESSAGE_NOT_FOUND: 'This message is no longer available.',
+
+  REVIEW_EXISTS: "You've already left your review.",
+  REVIEW_PERIOD_ENDED: 'The 30 days for leaving a review have passed.',
+
+  APPEAL_NOT_ALLOWED: "This listing can't be sent to a moderator again. Edit it instead.",
+  ALREADY_MODERATED: 'This has changed or another moderator has handled it.',
+
+  SAVED_SEARCH_LIMIT_REACHED: 'You can save up to 10 searches. Delete one first.',
+  INVALID_MEETUP_TIME: "That time won't work. Choose one in the coming days.",
+  MEETUP_CHANGED: 'The meetup has just changed. Take another look.',
+};

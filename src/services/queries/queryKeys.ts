@@ -24,7 +24,6 @@ export const queryKeys = {
     own: (params: QueryParams = {}) => ['listings', 'list', 'own', params] as const,
     byUser: (userId: string) => ['listings', 'list', 'user', userId] as const,
     favorites: ['listings', 'list', 'favorites'],
-    ownCounts: ['listings', 'ownCounts'],
     map: (params: QueryParams) => ['listings', 'map', params] as const,
     offerCandidates: (listingId: string) => ['listings', 'offerCandidates', listingId] as const,
   },

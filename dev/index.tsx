@@ -1,0 +1,29 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '@/App';
+import { navigationRef } from '@/navigation/navigationRef';
+
+import { createDevAdapters } from './adapters/createDevAdapters';
+import { DevChooserHost } from './adapters/DevChooserHost';
+import { getApiUrl } from './apiUrl';
+import { BrowserPreview } from './preview/BrowserPreview';
+
+const adapters = createDevAdapters(getApiUrl());
+const SafeAreaSource = Platform.OS === 'web' ? BrowserPreview : SafeAreaProvider;
+
+// Playwright opens screens through this global.
+Object.assign(globalThis, { navigationRef });
+
+function DevApp(): ReactElement {
+  return (
+    <SafeAreaSource>
+      <App adapters={adapters} />
+      <DevChooserHost />
+    </SafeAreaSource>
+  );
+}
+
+registerRootComponent(DevApp);

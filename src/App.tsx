@@ -1,0 +1,58 @@
+import '../global.css';
+
+import { NavigationContainer } from '@react-navigation/native';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { OverlayProvider } from '@/components/overlays/OverlayProvider';
+import { useAppStartup } from '@/hooks/useAppStartup';
+import { navigationRef } from '@/navigation/navigationRef';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { AdaptersContext, type Adapters } from '@/services/device';
+import { queryClient } from '@/services/queries/queryClient';
+import { persistOptions } from '@/services/queries/queryPersistence';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+import { useNavigationTheme } from '@/theme/useNavigationTheme';
+
+type AppProps = { adapters: Adapters };
+
+void SplashScreen.preventAutoHideAsync();
+
+function ThemedNavigation(): ReactElement {
+  const navigationTheme = useNavigationTheme();
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
+      <OverlayProvider>
+        <RootNavigator />
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}
+
+/** The entry point supplies the adapters and a safe-area provider. */
+export function App({ adapters }: AppProps): ReactElement | null {
+  const isReady = useAppStartup(adapters);
+  if (!isReady) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <AdaptersContext value={adapters}>
+          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+            <ThemeProvider>
+              <ThemedNavigation />
+            </ThemeProvider>
+          </PersistQueryClientProvider>
+        </AdaptersContext>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { AccountDeletionScreen } from '@/screens/accountDeletionScreen/AccountDeletionScreen';
+import { BannedScreen } from '@/screens/bannedScreen/BannedScreen';
+import { PrivacyScreen } from '@/screens/privacyScreen/PrivacyScreen';
+import { ProfileSetupScreen } from '@/screens/profileSetupScreen/ProfileSetupScreen';
+import { TermsScreen } from '@/screens/termsScreen/TermsScreen';
+import { WelcomeScreen } from '@/screens/welcomeScreen/WelcomeScreen';
+
+import { Stack, STACK_OPTIONS } from './Stack';
+
+const ENTRY_SCREENS = {
+  Welcome: WelcomeScreen,
+  ProfileSetup: ProfileSetupScreen,
+  Banned: BannedScreen,
+};
+
+type EntryNavigatorProps = { routeName: keyof typeof ENTRY_SCREENS };
+
+/** The stack of a user who cannot use the app yet, or any more. */
+export function EntryNavigator({ routeName }: EntryNavigatorProps): ReactElement {
+  return (
+    <Stack.Navigator key={routeName} screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name={routeName} component={ENTRY_SCREENS[routeName]} />
+      <Stack.Screen name="Terms" component={TermsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="AccountDeletion" component={AccountDeletionScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,56 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { TAB_BAR_HEIGHT, TAB_BAR_OVERHANG } from '@/theme/layout';
+
+import { useAppNavigation } from '../useAppNavigation';
+import type { TabParamList } from '../types';
+import { CenterButton } from './CenterButton';
+import { TabButton } from './TabButton';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const rootNavigation = useAppNavigation();
+  const badgeCounts: Partial<Record<keyof TabParamList, number>> = {};
+
+  function renderTab(name: keyof TabParamList): ReactElement {
+    const route = state.routes.find((candidate) => candidate.name === name);
+
+    function selectTab(): void {
+      // A focused list listens to this event to scroll to its top.
+      navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+      navigation.navigate(name);
+    }
+
+    return (
+      <TabButton
+        name={name}
+        isSelected={state.routes[state.index] === route}
+        badgeCount={badgeCounts[name] ?? 0}
+        onPress={selectTab}
+      />
+    );
+  }
+
+  // The container includes the overhang because Android ignores touches outside a parent's bounds.
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-0 bottom-0 items-center"
+      style={{ paddingTop: TAB_BAR_OVERHANG }}
+    >
+      <View
+        role="tablist"
+        className="w-full flex-row rounded-t-card bg-tab-bar px-1"
+        style={{ height: TAB_BAR_HEIGHT + insets.bottom, paddingBottom: insets.bottom }}
+      >
+        {renderTab('Discover')}
+        {renderTab('Offers')}
+        <View className="w-16" />
+        {renderTab('Chats')}
+        {renderTab('MyProfile')}
+      </View>
+      <CenterButton onPress={() => rootNavigation.navigate('CreateListing')} />
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { findNearestArea, findNearestAreaNames, searchLocalities } from './localities';
+
+const KADIKOY = { lat: 40.99, lng: 29.03 };
+
+describe('searchLocalities', () => {
+  test.each([
+    ['kadikoy', 'Kadıköy'],
+    ['KADIKÖY', 'Kadıköy'],
+    ['ISTANBUL', 'İstanbul'],
+    ['istanbul', 'İstanbul'],
+    ['izmir ', 'İzmir'],
+    ['sao paulo', 'São Paulo'],
+  ])('ranks the match for "%s" first', (query, expectedName) => {
+    expect(searchLocalities(query, 5)[0]?.name).toBe(expectedName);
+  });
+
+  test('ranks an exact name above longer names', () => {
+    expect(searchLocalities('of', 5)[0]).toMatchObject({ name: 'Of', region: 'Trabzon' });
+  });
+
+  test('narrows a repeated district name by its province', () => {
+    expect(searchLocalities('edremit, van', 5)).toMatchObject([{ name: 'Edremit', region: 'Van' }]);
+  });
+
+  test('returns at most maxCount localities', () => {
+    expect(searchLocalities('a', 5)).toHaveLength(5);
+  });
+
+  test.each(['', '  ', '...', 'zzzzzz', '(['])('returns nothing for "%s"', (query) => {
+    expect(searchLocalities(query, 5)).toEqual([]);
+  });
+});
+
+describe('findNearestArea', () => {
+  test('keeps the point and adds the name of its district', () => {
+    expect(findNearestArea(KADIKOY)).toEqual({ ...KADIKOY, areaName: 'Kadıköy' });
+  });
+
+  test('finds a city across the antimeridian', () => {
+    expect(findNearestArea({ lat: -18.1, lng: -179.9 }).areaName).toMatch(/Nasinu|Suva|Nausori/);
+  });
+});
+
+test('findNearestAreaNames names each district once', () => {
+  expect(new Set(findNearestAreaNames(KADIKOY, 4)).size).toBe(4);
+});
