@@ -74,6 +74,39 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
     op.create_table(
+        "moderation_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("moderator_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(40), nullable=False),
+        sa.Column("reason", sa.String(40), nullable=True),
+        sa.Column("target_type", sa.String(40), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("target_user_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_version", sa.Integer(), nullable=True),
+        sa.Column("report_id", sa.Uuid(), nullable=True),
+        sa.Column("lifted_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lifted_by_id"], ["users.id"], name=op.f("fk_moderation_actions_lifted_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"], ["users.id"], name=op.f("fk_moderation_actions_moderator_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["target_user_id"], ["users.id"], name=op.f("fk_moderation_actions_target_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_actions")),
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_created_at"), "moderation_actions", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_moderator_id"), "moderation_actions", ["moderator_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_target_user_id"), "moderation_actions", ["target_user_id"], unique=False
+    )
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reporter_id", sa.Uuid(), nullable=False),
@@ -82,14 +115,27 @@ def upgrade() -> None:
         sa.Column("target_user_id", sa.Uuid(), nullable=False),
         sa.Column("reason", sa.String(40), nullable=False),
         sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("snapshot_title", sa.Text(), nullable=True),
+        sa.Column("snapshot_text", sa.Text(), nullable=True),
         sa.Column("status", sa.String(40), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'resolved') = (resolved_at IS NOT NULL)", name=op.f("ck_reports_resolution_time")
+        ),
         sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
         sa.ForeignKeyConstraint(["target_user_id"], ["users.id"], name=op.f("fk_reports_target_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
     )
     op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
     op.create_index(op.f("ix_reports_target_user_id"), "reports", ["target_user_id"], unique=False)
+    op.create_index(
+        "uq_reports_open",
+        "reports",
+        ["target_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -217,7 +263,9 @@ def upgrade() -> None:
         sa.Column("position", sa.Integer(), nullable=False),
         sa.Column("media_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_report_photos_media_id")),
-        sa.ForeignKeyConstraint(["report_id"], ["reports.id"], name=op.f("fk_report_photos_report_id")),
+        sa.ForeignKeyConstraint(
+            ["report_id"], ["reports.id"], name=op.f("fk_report_photos_report_id"), ondelete="CASCADE"
+        ),
         sa.PrimaryKeyConstraint("report_id", "position", name=op.f("pk_report_photos")),
     )
     op.create_index(op.f("ix_report_photos_media_id"), "report_photos", ["media_id"], unique=False)
@@ -412,9 +460,14 @@ def downgrade() -> None:
     op.drop_table("device_tokens")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index("uq_reports_open", table_name="reports", postgresql_where=sa.text("status = 'open'"))
     op.drop_index(op.f("ix_reports_target_user_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
     op.drop_table("reports")
+    op.drop_index(op.f("ix_moderation_actions_target_user_id"), table_name="moderation_actions")
+    op.drop_index(op.f("ix_moderation_actions_moderator_id"), table_name="moderation_actions")
+    op.drop_index(op.f("ix_moderation_actions_created_at"), table_name="moderation_actions")
+    op.drop_table("moderation_actions")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_table("media")
     op.drop_table("mail_throttles")
