@@ -7,7 +7,7 @@ type DateInput = Date | string;
 
 export type Formatters = {
   /** "500 m", "1.2 km": rounded to 100 m, and never less than 100 m. */
-  formatDistance: (distanceKm: number) => string;
+  formatDistance: (distanceM: number) => string;
   formatRating: (rating: number) => string;
   /** "2 hours ago" */
   formatRelativeTime: (date: DateInput) => string;
@@ -86,11 +86,11 @@ export function createFormatters(locale: Locale): Formatters {
     month: 'short',
   });
 
-  function formatDistance(distanceKm: number): string {
-    const distanceMeters = Math.max(1, Math.round(distanceKm * 10)) * 100;
-    return distanceMeters < 1000
-      ? `${distanceMeters} m`
-      : `${distanceFormat.format(distanceMeters / 1000)} km`;
+  function formatDistance(distanceM: number): string {
+    const roundedDistanceM = Math.max(1, Math.round(distanceM / 100)) * 100;
+    return roundedDistanceM < 1000
+      ? `${roundedDistanceM} m`
+      : `${distanceFormat.format(roundedDistanceM / 1000)} km`;
   }
 
   function formatDay(date: DateInput): string {

@@ -16,7 +16,7 @@ export type RootStackParamList = {
   Banned: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ListingDetail: { listingId: string };
-  PhotoViewer: { photoUrls: string[]; initialIndex: number };
+  PhotoViewer: { photoUrls: string[]; initialIndex: number; isPrivate?: boolean };
   CreateListing: { draftId?: string; mode?: ListingMode; isForOffer?: boolean } | undefined;
   EditListing: { listingId: string };
   MakeOffer: { listingId: string; offeredListingIds?: string[] };

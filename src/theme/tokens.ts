@@ -64,6 +64,9 @@ export const COLORS: Record<ColorScheme, Colors> = { light: LIGHT_COLORS, dark: 
 
 export const AVATAR_COLORS = ['#FFDDB8', '#CFE3FF', '#F3D4F2', '#D5EFC8', '#FFE9A8', '#C9EEEA'];
 
+/** `brand` at 14% opacity. */
+export const RADIUS_FILL_COLOR = 'rgba(68, 162, 123, 0.14)';
+
 export const RADII = { card: 20, input: 16, sheet: 28 };
 
 export const FLOATING_SHADOW = '0 4px 12px rgba(0, 0, 0, 0.2)';

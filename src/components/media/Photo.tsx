@@ -13,6 +13,8 @@ import { Icon } from './Icon';
 type PhotoProps = {
   /** A path on the API's origin or a local URI. Without one, a placeholder is drawn. */
   url: string | null | undefined;
+  /** A smaller, probably cached version that is shown while `url` loads. */
+  placeholderUrl?: string | null;
   /** Sets the size and the corner radius. */
   className: string;
   /** Omit it for a photo that repeats the text beside it. */
@@ -26,6 +28,7 @@ const FADE_IN_DURATION_MS = 200;
 
 export function Photo({
   url,
+  placeholderUrl,
   className,
   accessibilityLabel,
   contentFit = 'cover',
@@ -49,6 +52,8 @@ export function Photo({
       {url ? (
         <Image
           source={{ uri: resolveMediaUrl(url), headers }}
+          placeholder={placeholderUrl ? { uri: resolveMediaUrl(placeholderUrl) } : undefined}
+          placeholderContentFit={contentFit}
           accessible={accessibilityLabel !== undefined}
           accessibilityLabel={accessibilityLabel}
           // Private photos stay off the disk, so that none outlives a sign-out.

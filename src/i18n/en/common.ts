@@ -28,6 +28,7 @@ export const common = {
     keepEditing: 'Keep editing',
   },
   deletedUser: 'Deleted user',
+  unnamedUser: 'A neighbor',
   newNeighbor: 'New neighbor',
   swapCount: { one: '1 swap', other: '{{count}} swaps' },
   starCount: { one: '1 star', other: '{{count}} stars' },

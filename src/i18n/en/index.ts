@@ -2,6 +2,7 @@ import { admin } from './admin';
 import { areas } from './areas';
 import { chat } from './chat';
 import { common } from './common';
+import { device } from './device';
 import { discover } from './discover';
 import { errors } from './errors';
 import { favorites } from './favorites';
@@ -14,7 +15,6 @@ import { navigation } from './navigation';
 import { offers } from './offers';
 import { profile } from './profile';
 import { profileSetup } from './profileSetup';
-import { push } from './push';
 import { reports } from './reports';
 import { reviews } from './reviews';
 import { savedSearches } from './savedSearches';
@@ -26,6 +26,7 @@ export const en = {
   areas,
   chat,
   common,
+  device,
   discover,
   errors,
   favorites,
@@ -38,7 +39,6 @@ export const en = {
   offers,
   profile,
   profileSetup,
-  push,
   reports,
   reviews,
   savedSearches,

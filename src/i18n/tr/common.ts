@@ -30,6 +30,7 @@ export const common: typeof english = {
     keepEditing: 'Düzenlemeye devam et',
   },
   deletedUser: 'Silinmiş kullanıcı',
+  unnamedUser: 'Bir komşu',
   newNeighbor: 'Yeni komşu',
   swapCount: { one: '1 takas', other: '{{count}} takas' },
   starCount: { one: '1 yıldız', other: '{{count}} yıldız' },

@@ -1,3 +1,49 @@
 import type { discover as english } from '../en/discover';
 
-export const discover: typeof english = {};
+export const discover: typeof english = {
+  radiusCaption: 've {{radius}} km çevresi',
+  changeArea: 'Bölgeyi değiştir: {{areaName}} ve {{radius}} km çevresi',
+  viewMode: 'Görünüm',
+  viewModes: { list: 'Liste', map: 'Harita' },
+  searchPlaceholder: 'Yakınında ara',
+  offlineBanner: 'Çevrimdışısın. Daha önce yüklenen ilanları görüyorsun.',
+  filters: {
+    title: 'Filtreler',
+    titleWithCount: 'Filtreler, {{count}} etkin',
+    reset: 'Sıfırla',
+    distance: 'Uzaklık',
+    distanceUnit: 'km',
+    radius: '{{radius}} km',
+    mode: 'Göster',
+    categories: 'Kategoriler',
+    apply: 'İlanları göster',
+    clear: 'Filtreleri temizle',
+  },
+  area: {
+    title: 'Nereye bakmak istersin?',
+    home: 'Evim',
+    current: 'Bulunduğum yer',
+    other: 'Başka bir yer',
+    confirm: 'Buraya bak',
+    denied: 'Konum izni kapalı. Ayarlardan izin ver ya da başka bir yer seç.',
+    unavailable: 'Konumunu bulamadık. Konumun açık mı diye bak ya da başka bir yer seç.',
+  },
+  empty: {
+    title: '{{radius}} km içinde ilan yok',
+    message: 'Biraz daha uzağa bak ya da buradaki ilk ilanı sen ver.',
+    filteredMessage: 'Aramana ve filtrelerine uyan bir şey henüz yok.',
+    widestMessage: 'İlk ilanı sen ver! Kullanmadığın bir eşya, bir komşunun aradığı şey olabilir.',
+    listItem: 'İlan ver',
+  },
+  widen: 'Alanı {{radius}} km yap',
+  endOfList: '{{radius}} km içindeki ilanların hepsi bu kadar.',
+  map: {
+    label: 'Yakındaki ilanların haritası',
+    cluster: '{{count}} ilan',
+    recenter: 'Haritayı ortala',
+    empty: 'Haritanın bu kısmında ilan yok.',
+    unavailableTitle: 'Harita kullanılamıyor',
+    unavailableMessage: 'Çevrendeki her şeyi listede, yakından uzağa görebilirsin.',
+    showList: 'Listeyi göster',
+  },
+};

@@ -1,6 +1,65 @@
-import type { ReactElement } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gallery } from 'react-native-zoom-toolkit';
 
-export function PhotoViewerScreen(): ReactElement {
-  return <View />;
+import { IconButton } from '@/components/buttons/IconButton';
+import { FocusedStatusBar } from '@/components/layout/FocusedStatusBar';
+import { Photo } from '@/components/media/Photo';
+import { PhotoCounter } from '@/components/media/PhotoCounter';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useTranslation } from '@/i18n/useTranslation';
+import type { RootScreenProps } from '@/navigation/types';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+const MAX_SCALE = 4;
+
+/** Pinch or double-tap to zoom, swipe sideways to page, and swipe down to close. */
+export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): ReactElement {
+  const { photoUrls, initialIndex, isPrivate } = route.params;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const { width, height, onLayout } = useLayoutSize();
+  const [activeIndex, setActiveIndex] = useState(initialIndex);
+
+  function renderPhoto(url: string, index: number): ReactElement {
+    return (
+      <View style={{ width, height }}>
+        <Photo
+          url={url}
+          isPrivate={isPrivate}
+          contentFit="contain"
+          accessibilityLabel={t('listing.detail.photo', {
+            position: index + 1,
+            total: photoUrls.length,
+          })}
+          className="flex-1"
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View className="flex-1 bg-black" onLayout={onLayout}>
+      <FocusedStatusBar style="light" />
+      <Gallery
+        data={photoUrls}
+        initialIndex={initialIndex}
+        maxScale={MAX_SCALE}
+        renderItem={renderPhoto}
+        onIndexChange={setActiveIndex}
+        onSwipe={(direction) => direction === 'down' && navigation.goBack()}
+      />
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-x-4 flex-row items-center justify-between"
+        style={{ top: insets.top + 8 }}
+      >
+        <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={navigation.goBack} />
+        <PhotoCounter index={activeIndex} photoCount={photoUrls.length} />
+      </View>
+    </View>
+  );
 }

@@ -1,0 +1,66 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/badges/Badge';
+import { Card } from '@/components/layout/Card';
+import { Photo } from '@/components/media/Photo';
+import { AppText } from '@/components/text/AppText';
+import { useFormatters } from '@/i18n/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { ListingCard as ListingCardData } from '@/services/apis/schema.generated';
+
+import { ModeBadge } from './ModeBadge';
+
+type ListingCardProps = { listing: ListingCardData; isOwn: boolean };
+
+export const ListingCard = memo(function ListingCard({
+  listing,
+  isOwn,
+}: ListingCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const navigation = useAppNavigation();
+
+  const category = t(`listing.categories.${listing.category}`);
+  const distance = listing.distanceM === null ? null : formatDistance(listing.distanceM);
+  const status = listing.status === 'active' ? null : t(`listing.statuses.${listing.status}`);
+  const ownership = isOwn ? t('listing.yours') : null;
+  const mode = t(`listing.modes.${listing.mode}`);
+  const labelParts = [listing.title, mode, category, distance, status, ownership];
+
+  return (
+    <View>
+      <Card
+        accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+        onPress={() => navigation.push('ListingDetail', { listingId: listing.id })}
+      >
+        <View>
+          <Photo url={listing.thumbnailUrl} className="aspect-[8/7] w-full" />
+          {status && (
+            <View className="absolute inset-0 items-center justify-center bg-surface/60">
+              <Badge label={status} tone="overlay" />
+            </View>
+          )}
+          <ModeBadge mode={listing.mode} className="absolute left-2 top-2.5" />
+          {ownership && (
+            <Badge label={ownership} tone="overlay" className="absolute bottom-2 left-2" />
+          )}
+        </View>
+        <View className="gap-0.5 px-2.5 py-2.5">
+          <AppText variant="label" numberOfLines={1}>
+            {listing.title}
+          </AppText>
+          <View className="flex-row gap-1.5">
+            <AppText variant="caption" color="muted" numberOfLines={1} className="flex-1">
+              {category}
+            </AppText>
+            <AppText variant="captionStrong" color="primary">
+              {distance}
+            </AppText>
+          </View>
+        </View>
+      </Card>
+    </View>
+  );
+});

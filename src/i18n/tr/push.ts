@@ -1,3 +1,0 @@
-import type { push as english } from '../en/push';
-
-export const push: typeof english = {};

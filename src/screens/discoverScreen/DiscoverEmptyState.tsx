@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import type { TranslationKey } from '@/i18n/translate';
+import { useTranslation } from '@/i18n/useTranslation';
+import type { DiscoverFilters } from '@/store/discoverStore';
+
+import { getNextRadiusKm, hasNarrowingFilters } from './filters';
+import type { DiscoverSearch } from './useDiscoverSearch';
+import { useEmptyResultActions } from './useEmptyResultActions';
+
+function getMessageKey(filters: DiscoverFilters): TranslationKey {
+  if (hasNarrowingFilters(filters)) return 'discover.empty.filteredMessage';
+  if (getNextRadiusKm(filters.radiusKm)) return 'discover.empty.message';
+  return 'discover.empty.widestMessage';
+}
+
+export function DiscoverEmptyState({ search }: { search: DiscoverSearch }): ReactElement {
+  const { t } = useTranslation();
+  const [action, secondaryAction] = useEmptyResultActions(search.filters);
+
+  return (
+    <EmptyState
+      title={t('discover.empty.title', { radius: search.filters.radiusKm })}
+      message={t(getMessageKey(search.filters))}
+      action={action}
+      secondaryAction={secondaryAction}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { hashKey } from '@tanstack/react-query';
+import { useEffect, useRef, type ReactElement } from 'react';
+
+import { ListingGrid } from '@/components/listings/ListingGrid';
+import { useTranslation } from '@/i18n/useTranslation';
+import type { ListingCard } from '@/services/apis/schema.generated';
+import type { PagedQueryResult } from '@/services/queries/usePagedQuery';
+
+import { DiscoverEmptyState } from './DiscoverEmptyState';
+import { EndOfResults } from './EndOfResults';
+import type { DiscoverSearch } from './useDiscoverSearch';
+
+type DiscoverListProps = { search: DiscoverSearch; query: PagedQueryResult<ListingCard> };
+
+export function DiscoverList({ search, query }: DiscoverListProps): ReactElement {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<ListingCard>>(null);
+  useScrollToTop(listRef);
+
+  // A wider radius only appends listings, so it keeps the scroll position.
+  const scrollResetKey = hashKey([{ ...search.params, radius: undefined }]);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
+  return (
+    <ListingGrid
+      ref={listRef}
+      query={query}
+      offlineMessage={t('discover.offlineBanner')}
+      emptyState={<DiscoverEmptyState search={search} />}
+      footer={!query.isPlaceholderData && <EndOfResults radiusKm={search.filters.radiusKm} />}
+    />
+  );
+}

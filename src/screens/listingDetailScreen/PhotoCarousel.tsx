@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Carousel, type CarouselRenderItemInfo } from 'react-native-reanimated-carousel';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { VerticalGradient } from '@/components/layout/VerticalGradient';
+import { Photo } from '@/components/media/Photo';
+import { PhotoCounter } from '@/components/media/PhotoCounter';
+import { useTranslation } from '@/i18n/useTranslation';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { ListingPublic } from '@/services/apis/schema.generated';
+import { useTheme } from '@/theme/useTheme';
+
+type PhotoCarouselProps = { listing: ListingPublic; width: number; height: number };
+
+const SCRIM_HEIGHT = 72;
+/** A smaller horizontal movement leaves the gesture to the vertical scroll view. */
+const SWIPE_THRESHOLD = 10;
+
+export function PhotoCarousel({ listing, width, height }: PhotoCarouselProps): ReactElement {
+  const { photoUrls } = listing;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const [activeIndex, setActiveIndex] = useState(0);
+
+  function renderPhoto({ item: url, index }: CarouselRenderItemInfo<string>): ReactElement {
+    return (
+      <Pressable
+        role="button"
+        accessibilityLabel={t('listing.detail.photo', {
+          position: index + 1,
+          total: photoUrls.length,
+        })}
+        onPress={() => navigation.navigate('PhotoViewer', { photoUrls, initialIndex: index })}
+        className="flex-1 active:opacity-90"
+      >
+        <Photo
+          url={url}
+          placeholderUrl={index === 0 ? listing.thumbnailUrl : null}
+          className="flex-1"
+        />
+      </Pressable>
+    );
+  }
+
+  return (
+    <View style={{ height }}>
+      {photoUrls.length === 0 ? (
+        <Photo url={null} className="flex-1" />
+      ) : (
+        <Carousel
+          data={photoUrls}
+          renderItem={renderPhoto}
+          loop={false}
+          scrollEnabled={photoUrls.length > 1}
+          onConfigurePanGesture={(gesture) =>
+            gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])
+          }
+          onSnapToItem={setActiveIndex}
+          style={{ width, height }}
+        />
+      )}
+      <VerticalGradient color={colors.black} topOpacity={0.55} height={insets.top + SCRIM_HEIGHT} />
+      <PhotoCounter
+        index={activeIndex}
+        photoCount={photoUrls.length}
+        className="absolute bottom-10 right-4"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import Info from 'lucide-react-native/icons/info';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/buttons/Button';
+import { Notice } from '@/components/feedback/Notice';
+import { MODE_ICONS } from '@/constants/listings';
+import { useTranslation } from '@/i18n/useTranslation';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { ListingPublic } from '@/services/apis/schema.generated';
+
+/** What someone other than the owner can do with the listing, or why they cannot. */
+export function ViewerAction({ listing }: { listing: ListingPublic }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { status, viewerOffer } = listing;
+  const isDonation = listing.mode === 'donation';
+  const isReservedForViewer = status === 'reserved' && viewerOffer !== null;
+
+  return (
+    <>
+      {isReservedForViewer && (
+        <Notice icon={Info} message={t('listing.detail.reservedForViewer')} />
+      )}
+      {status !== 'active' && !isReservedForViewer && (
+        <Notice tone="warning" icon={Info} message={t(`listing.detail.unavailable.${status}`)} />
+      )}
+      {viewerOffer && (
+        <Button
+          label={t(isDonation ? 'listing.detail.viewRequest' : 'listing.detail.viewOffer')}
+          icon={MessageCircle}
+          onPress={() =>
+            navigation.navigate(
+              'Chat',
+              { conversationId: viewerOffer.conversationId },
+              { pop: true },
+            )
+          }
+        />
+      )}
+      {status === 'active' && !viewerOffer && (
+        <Button
+          label={t(isDonation ? 'listing.detail.requestItem' : 'listing.detail.makeOffer')}
+          icon={MODE_ICONS[listing.mode]}
+          onPress={() => navigation.navigate('MakeOffer', { listingId: listing.id })}
+        />
+      )}
+    </>
+  );
+}
