@@ -14,7 +14,9 @@ NOTIFY_STATEMENT = select(func.pg_notify(EVENT_CHANNEL, bindparam("payload")))
 
 class EventType(StrEnum):
     MESSAGE_NEW = "message.new"
+    # `resource_id` is the id of the newest message that was read.
     MESSAGE_READ = "message.read"
+    MESSAGE_REMOVED = "message.removed"
     OFFER_STATUS = "offer.status"
     LISTING_STATUS = "listing.status"
     # `resource_id` is a session's id for SESSION_ENDED, and a user's id for the other two.
