@@ -1,3 +1,133 @@
 import type { listingForm as english } from '../en/listingForm';
 
-export const listingForm: typeof english = {};
+export const listingForm: typeof english = {
+  create: {
+    title: 'Yeni ilan',
+    publish: 'Yayınla',
+    offline: 'Çevrimdışısın. Taslağın kayıtlı, daha sonra yayınlayabilirsin.',
+    swapOnly: 'Bu eşyayı teklifin için eklediğinden takas ilanı olacak.',
+    publishedForOffer: 'İlanını aldık! Kısa bir incelemeden sonra teklifine ekleyebilirsin.',
+  },
+  firstPhoto: {
+    title: 'Bir fotoğrafla başla',
+    message: 'Artık kullanmadığın eşyanın fotoğrafını çek, ilanını biz yazalım.',
+  },
+  ai: {
+    disclosure:
+      'Yapay zekâ, ayrıntıları önermek ve eşyanın kurallara uygunluğunu denetlemek için fotoğraflarını inceler.',
+    filling: 'Yapay zekâ dolduruyor…',
+    skip: 'Ben yazarım',
+    badge: 'Yapay zekâ önerisi',
+  },
+  photos: {
+    cover: 'Kapak',
+    coverLabel: 'Kapak fotoğrafı',
+    coverHint: 'Kapak yapmak istediğin fotoğrafa dokun.',
+    count: '{{photoCount}} / {{max}}',
+    setCover: '{{number}}. fotoğrafı kapak yap',
+    remove: '{{number}}. fotoğrafı kaldır',
+    uploading: '{{number}}. fotoğraf yükleniyor',
+    retry: '{{number}}. fotoğrafı tekrar yükle',
+  },
+  fields: {
+    title: 'Başlık',
+    titlePlaceholder: 'Bu eşya nedir?',
+    description: 'Açıklama',
+    descriptionPlaceholder: 'Ölçüsü, yaşı, varsa çizik ya da eksikleri',
+    category: 'Kategori',
+    categoryPlaceholder: 'Kategori seç',
+    condition: 'Durumu',
+    mode: 'Takas et ya da ücretsiz ver',
+  },
+  modes: { swap: 'Takas', donation: 'Ücretsiz ver' },
+  desiredCategories: {
+    label: 'Karşılığında (isteğe bağlı)',
+    placeholder: 'Her teklife açığım',
+    title: 'Karşılığında ne istersin?',
+    message: 'İlgini çeken kategorileri seç, sana uyan komşuları bulalım.',
+  },
+  privacy:
+    'Komşuların yalnızca ilçeni ve evine en çok 300 m uzakta bir nokta görür, adresini asla.',
+  errors: {
+    photos: 'En az bir fotoğraf ekle.',
+    upload: 'Bir fotoğraf yüklenemedi. Tekrar denemek için üstüne dokun.',
+    title: 'En az {{count}} karakterlik bir başlık yaz.',
+    category: 'En uygun kategoriyi seç.',
+  },
+  published: { listAnother: 'Bir ilan daha ver', view: 'İlanı gör' },
+  drafts: {
+    title: 'Taslaklar',
+    untitled: 'Başlıksız ilan',
+    continue: 'Tamamlamak için dokun',
+    saved: 'Taslağın kaydedildi. Profilinde bulabilirsin.',
+    discard: {
+      label: 'Taslağı sil',
+      title: 'Taslak silinsin mi?',
+      message: 'Fotoğraflar ve yazdıkların silinecek. Bunu geri alamazsın.',
+    },
+  },
+  edit: {
+    title: 'İlanı düzenle',
+    offline: 'Çevrimdışısın. Değişiklikleri kaydetmek için internete bağlan.',
+    reviewHint: 'Başlık, açıklama ya da fotoğraflar değişirse ilanın yeniden incelenir.',
+    fixedMode: 'Bekleyen teklif varken takas ile ücretsiz arasında geçiş yapamazsın.',
+    saved: 'Değişiklikler kaydedildi.',
+    submitted: 'Değişiklikler kaydedildi. İlanını yeniden inceliyoruz.',
+    locked: {
+      title: 'Bu ilan düzenlenemez',
+      message: 'Ayrılan ya da teslim edilen eşyanın ilanı anlaştığınız gibi kalır.',
+      action: 'Geri dön',
+    },
+  },
+  owner: {
+    pause: { label: 'Duraklat', success: 'İlanın duraklatıldı. Sen açana kadar görünmeyecek.' },
+    resume: { label: 'Yayına al', success: 'İlanın yeniden yayında.' },
+    delete: {
+      title: 'İlan silinsin mi?',
+      message: 'İlanın herkes için kaldırılacak. Bunu geri alamazsın.',
+      offersMessage: {
+        one: 'İlanın kaldırılacak ve bekleyen teklif iptal edilecek. Bunu geri alamazsın.',
+        other:
+          'İlanın kaldırılacak ve bekleyen {{count}} teklif iptal edilecek. Bunu geri alamazsın.',
+      },
+      reservedMessage:
+        'İlanın kaldırılacak ve kabul edilen teklif iptal edilecek. Bunu geri alamazsın.',
+      confirm: 'İlanı sil',
+      success: 'İlan silindi.',
+    },
+  },
+  moderation: {
+    pending: {
+      title: 'İnceleniyor',
+      message: 'Kısa bir güvenlik kontrolü yapıyoruz. Biter bitmez komşuların ilanını görecek.',
+    },
+    waiting: {
+      title: 'Moderatör bekleniyor',
+      message: 'İlanına bir moderatör bakacak. O zamana kadar komşuların göremez.',
+    },
+    rejected: { title: 'İlanını yayınlayamadık' },
+    passed: {
+      title: 'İlanın yayında',
+      message: 'Komşuların artık ilanını görebilir. Bir eşya daha kullanımda kalacak!',
+    },
+    appeal: 'Bir moderatör incelesin',
+  },
+  rejectionReasons: {
+    phone_number: 'İlanda telefon numarası var. Numarayı sil; komşuların sana sohbetten ulaşır.',
+    link: 'İlanda bağlantı var. Bağlantıyı sil ve eşyayı kendi sözlerinle anlat.',
+    email: 'İlanda e-posta adresi var. Adresi sil; komşuların sana sohbetten ulaşır.',
+    iban: 'İlanda IBAN var. Burada hiçbir şey için ödeme yapılmaz, lütfen sil.',
+    contact_details: 'Yazıda ya da bir fotoğrafta iletişim bilgisi var. Kaldır ve sohbeti kullan.',
+    asking_for_money: 'İlanda para isteniyor. Fiyatı sil; burada her şey takas ya da ücretsiz.',
+    weapons: 'Bu eşya silaha benziyor. Silah ilanlarına izin vermiyoruz.',
+    drugs: 'Bu eşya ilaç ya da uyuşturucuya benziyor. Bunlara izin vermiyoruz.',
+    animals: 'İlanda canlı bir hayvan var gibi görünüyor. Hayvan ilanlarına izin vermiyoruz.',
+    counterfeits: 'Bu eşya taklit ürüne benziyor. Taklit ürünlere izin vermiyoruz.',
+    adult_content: 'İlanda yetişkinlere yönelik içerik var gibi görünüyor. Buna izin vermiyoruz.',
+    scam: 'İlan dolandırıcılık sanılabilir. Gerçekten elinde olan eşyayı göster ve anlat.',
+    offensive: 'Yazı ya da bir fotoğraf komşularını rahatsız edebilir. Lütfen değiştir.',
+    spam: 'İlan reklama ya da tekrara benziyor. Her eşya için tek ilan ver.',
+    misleading: 'Yazı fotoğraflarla uyuşmuyor. Eşyayı olduğu gibi anlat.',
+    other: 'İlan topluluk kurallarımıza uymuyor. Yazıyı ve fotoğrafları gözden geçir.',
+  },
+};

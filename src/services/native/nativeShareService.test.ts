@@ -10,7 +10,9 @@ const LINK = { url: 'https://example.com/l/1', message: 'Blue chair' };
 const JSON_FILE = { fileName: 'komshu-data.json', content: '{"displayName":"Işık"}' };
 
 test('passes the URL in the field that the platform shares', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const share = jest
+    .spyOn(Share, 'share')
+    .mockResolvedValue({ action: 'sharedAction', activityType: undefined });
 
   await nativeShareService.shareLink(LINK);
 
@@ -19,7 +21,9 @@ test('passes the URL in the field that the platform shares', async () => {
 });
 
 test('resolves when the share sheet is dismissed', async () => {
-  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+  jest
+    .spyOn(Share, 'share')
+    .mockResolvedValue({ action: 'dismissedAction', activityType: undefined });
 
   await expect(nativeShareService.shareLink(LINK)).resolves.toBeUndefined();
 });

@@ -1,16 +1,15 @@
 import type { PushService } from '@/services/device';
 
-/** Registers this device when notifications are permitted. Never prompts and never rejects. */
-export async function registerForPush(push: PushService): Promise<void> {
+/** Registers this device if notifications are permitted. Never prompts; resolves to its success. */
+export async function registerForPush(push: PushService): Promise<boolean> {
   try {
-    if ((await push.getPermissionStatus()) !== 'granted') {
-      return;
-    }
-    const token = await push.getToken();
-    if (token !== null) {
-      await push.register(token);
-    }
+    const isPermitted = (await push.getPermissionStatus()) === 'granted';
+    const token = isPermitted ? await push.getToken() : null;
+    if (token === null) return false;
+    await push.register(token);
+    return true;
   } catch {
-    // The tab badges work without push, and the next start or reconnection registers again.
+    // The tab badges work without push, and usePushNotifications tries again.
+    return false;
   }
 }

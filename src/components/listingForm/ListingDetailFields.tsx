@@ -1,0 +1,73 @@
+import { useFormikContext } from 'formik';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Badge } from '@/components/badges/Badge';
+import { FormTextField } from '@/components/inputs/FormTextField';
+import { SelectField } from '@/components/inputs/SelectField';
+import { OptionSheet } from '@/components/overlays/OptionSheet';
+import { CATEGORY_ICONS, LISTING_CATEGORIES } from '@/constants/listings';
+import { useTranslation } from '@/i18n/useTranslation';
+
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_TITLE_LENGTH,
+  type ListingFormValues,
+} from './listingFormValues';
+
+/** The fields that the AI draft can fill: title, description and category. */
+export function ListingDetailFields({ isAiFilled }: { isAiFilled?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { values, errors, touched, setFieldValue } = useFormikContext<ListingFormValues>();
+  const [isCategorySheetVisible, setIsCategorySheetVisible] = useState(false);
+  const { category } = values;
+
+  function openCategorySheet(): void {
+    Keyboard.dismiss();
+    setIsCategorySheetVisible(true);
+  }
+
+  return (
+    <>
+      <FormTextField
+        name="title"
+        label={t('listingForm.fields.title')}
+        placeholder={t('listingForm.fields.titlePlaceholder')}
+        labelAccessory={
+          isAiFilled && <Badge label={t('listingForm.ai.badge')} tone="primary" icon={Sparkles} />
+        }
+        maxLength={MAX_TITLE_LENGTH}
+        returnKeyType="done"
+      />
+      <FormTextField
+        name="description"
+        label={t('listingForm.fields.description')}
+        placeholder={t('listingForm.fields.descriptionPlaceholder')}
+        maxLength={MAX_DESCRIPTION_LENGTH}
+        multiline
+        showsCounter
+      />
+      <SelectField
+        label={t('listingForm.fields.category')}
+        placeholder={t('listingForm.fields.categoryPlaceholder')}
+        valueLabel={category ? t(`listing.categories.${category}`) : undefined}
+        icon={category ? CATEGORY_ICONS[category] : undefined}
+        error={touched.category ? errors.category : undefined}
+        onPress={openCategorySheet}
+      />
+      <OptionSheet
+        isVisible={isCategorySheetVisible}
+        title={t('listingForm.fields.category')}
+        options={LISTING_CATEGORIES.map((value) => ({
+          value,
+          label: t(`listing.categories.${value}`),
+          icon: CATEGORY_ICONS[value],
+        }))}
+        value={category ?? undefined}
+        onSelect={(value) => void setFieldValue('category', value)}
+        onClose={() => setIsCategorySheetVisible(false)}
+      />
+    </>
+  );
+}

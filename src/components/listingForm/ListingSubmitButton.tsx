@@ -1,0 +1,49 @@
+import { useFormikContext } from 'formik';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/buttons/Button';
+import { useToast } from '@/components/overlays/useToast';
+import { useTranslation } from '@/i18n/useTranslation';
+
+import type { ListingFormValues } from './listingFormValues';
+import type { ListingPhotoStore } from './listingPhotoStore';
+
+type ListingSubmitButtonProps = {
+  label: string;
+  photoStore: ListingPhotoStore;
+  isDisabled?: boolean;
+};
+
+/** Repeats the first error in a toast, because its field may be scrolled out of view. */
+export function ListingSubmitButton({
+  label,
+  photoStore,
+  isDisabled,
+}: ListingSubmitButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { showError } = useToast();
+  const { isSubmitting, validateForm, submitForm } = useFormikContext<ListingFormValues>();
+  const hasPhotos = useStore(photoStore, (state) => state.photos.length > 0);
+
+  async function submitListing(): Promise<void> {
+    if (!hasPhotos) {
+      showError(t('listingForm.errors.photos'));
+      return;
+    }
+    const [errors] = await Promise.all([validateForm(), submitForm()]);
+    const firstError = errors.title ?? errors.category;
+    if (firstError) {
+      showError(firstError);
+    }
+  }
+
+  return (
+    <Button
+      label={label}
+      isLoading={isSubmitting}
+      isDisabled={isDisabled}
+      onPress={submitListing}
+    />
+  );
+}
