@@ -107,7 +107,7 @@ def draw_stacking_rings() -> Canvas:
 
 def draw_teddy_bear() -> Canvas:
     canvas = Canvas(wall_color="#CFE6E8", floor_color="#F6EEE0")
-    for x, y, radius in [(35, 22, 7), (65, 22, 7), (30, 58, 7.5), (70, 58, 7.5), (50, 63, 19)]:
+    for x, y, radius in [(35, 22, 7), (65, 22, 7), (30, 58, 8), (70, 58, 8), (50, 63, 19)]:
         canvas.draw_circle(x, y, radius, BROWN)
         canvas.draw_circle(x, y, radius * 0.55, WOOD)
     for x in (32, 68):
@@ -117,7 +117,7 @@ def draw_teddy_bear() -> Canvas:
     canvas.draw_box(42.5, 34.5, 15, 11.5, CREAM, radius=5.7)
     canvas.draw_box(47.3, 36.3, 5.4, 3.6, CHARCOAL, radius=1.8)
     canvas.draw_box(49.7, 39, 0.6, 4, CHARCOAL, radius=0.3)
-    for x in (43.5, 56.5):
+    for x in (44, 56):
         canvas.draw_circle(x, 31, 1.7, CHARCOAL)
     canvas.draw_polygon([(41, 46.5), (59, 55.5), (59, 46.5), (41, 55.5)], RED)
     canvas.draw_circle(50, 51, 2.2, "#B5362B")
@@ -175,7 +175,7 @@ def draw_suitcase() -> Canvas:
     for x in (36, 64):
         canvas.draw_circle(x, 83, 3.4, CHARCOAL)
     canvas.draw_box(29, 30, 42, 52, YELLOW, radius=6)
-    for x in (36, 44.5, 53, 61.5):
+    for x in (35, 44, 53, 62):
         canvas.draw_box(x, 37, 2.5, 38, "#E0A92B", radius=1.25)
     canvas.draw_circle(60, 45, 5.5, TEAL)
     canvas.draw_text(60, 45, "IST", 4, CREAM)

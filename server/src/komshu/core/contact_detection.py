@@ -40,7 +40,7 @@ WELL_KNOWN_HOST_PATTERN = re.compile(
 )
 DOT_NET_PRODUCT_NAMES = {"vb.net", "asp.net", "ado.net"}
 CURRENCY_SYMBOL = r"[₺$€£]"
-CURRENCY_WORD = r"(?:tl|try|usd|eur|gbp|lira\w*|dolar\w*|dollars?|euro\w*|avro\w*|pounds|bucks)"
+CURRENCY_WORD = r"(?:tl|usd|eur|gbp|lira\w*|dolar\w*|dollars?|euro(?:s|ya|yu|luk)?|avro\w*|bucks)"
 MONEY_AMOUNT_PATTERN = re.compile(
     rf"{CURRENCY_SYMBOL} ?\d|\d ?{CURRENCY_SYMBOL}|(?:\d|\b(?:on|elli|yüz|bin)) ?{CURRENCY_WORD}\b"
     r"|\b(?:tl|usd|eur|gbp) ?\d",

@@ -1,15 +1,13 @@
 """Search matching that ignores case, Turkish letters and ordinary Turkish and English suffixes.
 
-A query word matches a text when a word of `fold_text(text)` starts with one of its `expand_search_word`
-prefixes. A prefix covers suffixes in the text; the stems cover suffixes in the query.
+A query word matches a text when one of its `expand_search_word` prefixes starts at a word boundary of
+`build_search_text(text)`. Matching by prefix covers suffixes in the text; stems cover suffixes in the query.
 """
 
 import re
 import unicodedata
 
-# Shorter stems start too many unrelated words: "kedi" must not match "keder".
-MIN_STEM_LENGTH = 4
-MIN_PLURAL_STEM_LENGTH = 3
+MIN_STEM_LENGTH = 3
 
 WORD_PATTERN = re.compile(r"[^\W_]+")
 TURKISH_PLURAL_PATTERN = re.compile(r"l[ae]r(i|im|in|imiz|iniz)?$")
@@ -19,7 +17,7 @@ VOICED_CONSONANTS = {"p": "b", "k": "g", "t": "d"}
 UNVOICED_CONSONANTS = {voiced: unvoiced for unvoiced, voiced in VOICED_CONSONANTS.items()}
 ENGLISH_PLURAL_RULES = [
     (re.compile(r"(?<!s)s$"), ""),
-    (re.compile(r"(?<=[sxzho])es$"), ""),
+    (re.compile(r"(?<=[sxzh])es$"), ""),
     (re.compile(r"ies$"), "y"),
     (re.compile(r"(?<=[lar])ves$"), "f"),
     (re.compile(r"ives$"), "ife"),
@@ -40,6 +38,11 @@ def fold_text(text: str) -> str:
     return " ".join(WORD_PATTERN.findall(letters))
 
 
+def build_search_text(text: str) -> str:
+    """Fold `text` and end it with a space, so that a prefix ending in a space matches the last word too."""
+    return f"{fold_text(text)} "
+
+
 def expand_search_word(folded_word: str) -> list[str]:
     """Return the word prefixes that `folded_word` matches, sorted, with none starting with another."""
     stems = {folded_word} | _find_turkish_stems(folded_word)
@@ -53,20 +56,23 @@ def expand_search_word(folded_word: str) -> list[str]:
 
 def _find_turkish_stems(word: str) -> set[str]:
     singular = TURKISH_PLURAL_PATTERN.sub("", word)
-    if singular != word and len(singular) >= MIN_PLURAL_STEM_LENGTH:
+    if singular != word and len(singular) >= MIN_STEM_LENGTH:
         return {singular}
     stem = TURKISH_POSSESSIVE_PATTERN.sub("", word)
-    if stem != word and len(stem) >= MIN_STEM_LENGTH:
-        return {stem, stem[:-1] + UNVOICED_CONSONANTS.get(stem[-1], stem[-1])}
-    return set()
+    if stem == word or len(stem) < MIN_STEM_LENGTH:
+        return set()
+    if len(stem) == MIN_STEM_LENGTH:
+        # So short a stem starts many unrelated words ("halı", "halka"), so it matches only whole or in plural.
+        return {f"{stem} ", f"{stem}lar", f"{stem}ler"}
+    return {stem, stem[:-1] + UNVOICED_CONSONANTS.get(stem[-1], stem[-1])}
 
 
 def _voice_final_consonant(stem: str) -> str:
-    if len(stem) < MIN_STEM_LENGTH:
+    if len(stem) <= MIN_STEM_LENGTH:
         return stem
     return stem[:-1] + VOICED_CONSONANTS.get(stem[-1], stem[-1])
 
 
 def _find_english_forms(word: str) -> set[str]:
     forms = {pattern.sub(ending, word) for pattern, ending in ENGLISH_PLURAL_RULES + ENGLISH_SINGULAR_RULES}
-    return {form for form in forms if len(form) >= MIN_PLURAL_STEM_LENGTH}
+    return {form for form in forms if len(form) >= MIN_STEM_LENGTH}

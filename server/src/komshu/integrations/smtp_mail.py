@@ -58,6 +58,13 @@ class SmtpMailSender:
             raise MailServerUnavailableError(f"SMTP delivery failed: {type(error).__name__}") from error
 
 
+class UnconfiguredMailSender:
+    """Rejects every message, so that a server without an SMTP host logs each mail that it drops."""
+
+    async def send_mail(self, message: MailMessage) -> None:
+        raise MailRejectedError("SMTP_HOST is not set")
+
+
 def _build_message_schema(message: MailMessage) -> MessageSchema:
     return MessageSchema(
         recipients=[recipient_adapter.validate_python(message.recipient_address)],
@@ -71,7 +78,7 @@ def _build_message_schema(message: MailMessage) -> MessageSchema:
 
 def _encode_subject(subject: str) -> str:
     """Encode `subject` as one line, so that neither a newline nor "=?" in users' text is read as syntax."""
-    return Header(" ".join(subject.split()), "utf-8").encode(linesep="")
+    return Header(" ".join(subject.split()), "utf-8", header_name="Subject").encode(linesep="")
 
 
 def _is_permanent_failure(error: Exception) -> bool:

@@ -1,0 +1,110 @@
+from datetime import timedelta
+
+from sqlalchemy import delete
+
+from komshu.core.clock import get_current_time
+from komshu.core.context import AppContext
+from komshu.core.jobs import JobRegistry, enqueue_job
+from komshu.models.listings import Listing
+from komshu.models.notifications import MailThrottle
+from komshu.models.offers import Offer
+from komshu.models.users import User
+from komshu.notifications import job_types, queue_summary, texts
+from komshu.notifications.kinds import OfferNotificationKind
+from komshu.notifications.mail_delivery import acquire_mail_throttle, deliver_mail
+from komshu.notifications.push_content import build_listing_push, build_message_push, build_offer_push
+from komshu.notifications.push_delivery import RECEIPT_DELAY, check_receipts, deliver_push
+
+MAILED_OFFER_KINDS = {
+    OfferNotificationKind.RECEIVED,
+    OfferNotificationKind.COUNTERED,
+    OfferNotificationKind.ACCEPTED,
+}
+OFFER_MAIL_INTERVAL = timedelta(hours=1)
+
+jobs = JobRegistry()
+jobs.include(queue_summary.jobs)
+jobs.repeat(RECEIPT_DELAY)(check_receipts)
+
+
+@jobs.handle(job_types.PUSH_MESSAGE)
+async def push_message(context: AppContext, notification: job_types.MessageNotification) -> None:
+    async with context.database.open_read_session() as db_session:
+        content = await build_message_push(db_session, notification)
+    if content:
+        await deliver_push(context, content, recipient_id=notification.recipient_id)
+
+
+@jobs.handle(job_types.PUSH_LISTING)
+async def push_listing(context: AppContext, notification: job_types.ListingNotification) -> None:
+    async with context.database.open_read_session() as db_session:
+        content = await build_listing_push(db_session, notification)
+    if content:
+        await deliver_push(context, content, recipient_id=notification.recipient_id)
+
+
+@jobs.handle(job_types.PUSH_OFFER)
+async def push_offer(context: AppContext, notification: job_types.OfferNotification) -> None:
+    async with context.database.open_read_session() as db_session:
+        content = await build_offer_push(db_session, notification)
+    if content is None:
+        return
+    has_reached_device = await deliver_push(context, content, recipient_id=notification.recipient_id)
+    if not has_reached_device and notification.kind in MAILED_OFFER_KINDS:
+        await enqueue_offer_mail(context, notification)
+
+
+async def enqueue_offer_mail(context: AppContext, notification: job_types.OfferNotification) -> None:
+    async with context.database.begin_transaction() as db_session:
+        offer = await db_session.get_one(Offer, notification.offer_id)
+        if await acquire_mail_throttle(
+            db_session,
+            user_id=notification.recipient_id,
+            topic=f"listing:{offer.listing_id}",
+            interval=OFFER_MAIL_INTERVAL,
+        ):
+            await enqueue_job(db_session, job_types.MAIL_OFFER, notification)
+
+
+@jobs.handle(job_types.MAIL_OFFER)
+async def mail_offer(context: AppContext, notification: job_types.OfferNotification) -> None:
+    async with context.database.open_read_session() as db_session:
+        recipient = await db_session.get_one(User, notification.recipient_id)
+        content = await build_offer_push(db_session, notification)
+    if content:
+        await deliver_mail(
+            context,
+            texts.OFFER_MAIL,
+            address=recipient.email,
+            locale=recipient.locale,
+            title=content.title,
+            news=content.body,
+        )
+
+
+@jobs.handle(job_types.MAIL_MODERATION)
+async def mail_moderation(context: AppContext, notification: job_types.ModerationNotification) -> None:
+    async with context.database.open_read_session() as db_session:
+        recipient = await db_session.get_one(User, notification.recipient_id)
+        listing = await db_session.get(Listing, notification.listing_id) if notification.listing_id else None
+    await deliver_mail(
+        context,
+        texts.MODERATION_MAILS[notification.kind],
+        address=recipient.email,
+        locale=recipient.locale,
+        title=listing.title if listing else None,
+        reason=texts.REASONS[notification.reason].format(recipient.locale),
+    )
+
+
+@jobs.handle(job_types.MAIL_DELETION)
+async def mail_deletion(context: AppContext, confirmation: job_types.DeletionConfirmation) -> None:
+    await deliver_mail(
+        context, texts.DELETION_MAIL, address=confirmation.recipient_address, locale=confirmation.locale
+    )
+
+
+@jobs.repeat(timedelta(hours=24))
+async def delete_expired_mail_throttles(context: AppContext) -> None:
+    async with context.database.begin_transaction() as db_session:
+        await db_session.execute(delete(MailThrottle).where(MailThrottle.expires_at <= get_current_time()))

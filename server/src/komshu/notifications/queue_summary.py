@@ -1,0 +1,59 @@
+"""Mails each moderator one summary a day while reports or flagged listings wait."""
+
+from datetime import timedelta
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from komshu.core.context import AppContext
+from komshu.core.jobs import JobRegistry, enqueue_job
+from komshu.models.enums import UserRole, UserStatus
+from komshu.models.listings import Listing
+from komshu.models.moderation import Report, ReportStatus
+from komshu.models.users import User
+from komshu.notifications import texts
+from komshu.notifications.job_types import MAIL_QUEUE_SUMMARY, Notification
+from komshu.notifications.mail_delivery import acquire_mail_throttle, deliver_mail
+
+SUMMARY_INTERVAL = timedelta(hours=24)
+
+jobs = JobRegistry()
+
+
+@jobs.repeat(timedelta(hours=1))
+async def enqueue_queue_summaries(context: AppContext) -> None:
+    async with context.database.begin_transaction() as db_session:
+        if not any(await count_queue_items(db_session)):
+            return
+        moderator_ids = await db_session.scalars(
+            select(User.id)
+            .where(User.role == UserRole.MODERATOR, User.status == UserStatus.ACTIVE)
+            .order_by(User.id)
+        )
+        for moderator_id in moderator_ids:
+            if await acquire_mail_throttle(
+                db_session, user_id=moderator_id, topic="queue_summary", interval=SUMMARY_INTERVAL
+            ):
+                await enqueue_job(db_session, MAIL_QUEUE_SUMMARY, Notification(recipient_id=moderator_id))
+
+
+@jobs.handle(MAIL_QUEUE_SUMMARY)
+async def mail_queue_summary(context: AppContext, notification: Notification) -> None:
+    async with context.database.open_read_session() as db_session:
+        moderator = await db_session.get_one(User, notification.recipient_id)
+        report_count, listing_count = await count_queue_items(db_session)
+    await deliver_mail(
+        context,
+        texts.QUEUE_SUMMARY_MAIL,
+        address=moderator.email,
+        locale=moderator.locale,
+        report_count=report_count,
+        listing_count=listing_count,
+    )
+
+
+async def count_queue_items(db_session: AsyncSession) -> tuple[int, int]:
+    """Return the numbers of open reports and of flagged listings."""
+    report_count = await db_session.scalar(select(func.count()).where(Report.status == ReportStatus.OPEN))
+    listing_count = await db_session.scalar(select(func.count()).where(Listing.flag_cause.is_not(None)))
+    return report_count or 0, listing_count or 0

@@ -1,0 +1,55 @@
+"""What other domains call, inside their transaction, to notify a user.
+
+Each function only enqueues a job. The job applies the recipient's language, toggles, blocks and status.
+"""
+
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from komshu.core.jobs import enqueue_job
+from komshu.models.enums import Locale, ModerationReason
+from komshu.notifications import job_types
+from komshu.notifications.kinds import (
+    ListingNotificationKind,
+    ModerationNotificationKind,
+    OfferNotificationKind,
+)
+
+
+async def notify_about_message(db_session: AsyncSession, *, message_id: UUID, recipient_id: UUID) -> None:
+    payload = job_types.MessageNotification(recipient_id=recipient_id, message_id=message_id)
+    await enqueue_job(db_session, job_types.PUSH_MESSAGE, payload)
+
+
+async def notify_about_offer(
+    db_session: AsyncSession, kind: OfferNotificationKind, *, offer_id: UUID, recipient_id: UUID
+) -> None:
+    payload = job_types.OfferNotification(recipient_id=recipient_id, kind=kind, offer_id=offer_id)
+    await enqueue_job(db_session, job_types.PUSH_OFFER, payload)
+
+
+async def notify_about_listing(
+    db_session: AsyncSession, kind: ListingNotificationKind, *, listing_id: UUID, recipient_id: UUID
+) -> None:
+    payload = job_types.ListingNotification(recipient_id=recipient_id, kind=kind, listing_id=listing_id)
+    await enqueue_job(db_session, job_types.PUSH_LISTING, payload)
+
+
+async def notify_about_moderation(
+    db_session: AsyncSession,
+    kind: ModerationNotificationKind,
+    *,
+    recipient_id: UUID,
+    reason: ModerationReason,
+    listing_id: UUID | None = None,
+) -> None:
+    payload = job_types.ModerationNotification(
+        recipient_id=recipient_id, kind=kind, reason=reason, listing_id=listing_id
+    )
+    await enqueue_job(db_session, job_types.MAIL_MODERATION, payload)
+
+
+async def notify_about_deletion(db_session: AsyncSession, *, recipient_address: str, locale: Locale) -> None:
+    payload = job_types.DeletionConfirmation(recipient_address=recipient_address, locale=locale)
+    await enqueue_job(db_session, job_types.MAIL_DELETION, payload)

@@ -1,0 +1,185 @@
+"""What users read in pushes and mails. Turkish suffixes depend on the word, so no placeholder takes one."""
+
+from dataclasses import dataclass
+
+from komshu.models.enums import Locale, ModerationReason
+from komshu.notifications.kinds import ListingNotificationKind as ListingKind
+from komshu.notifications.kinds import ModerationNotificationKind as ModerationKind
+from komshu.notifications.kinds import OfferNotificationKind as OfferKind
+
+
+@dataclass(frozen=True)
+class LocalizedText:
+    en: str
+    tr: str
+
+    def format(self, locale: Locale, **values: object) -> str:
+        return {Locale.EN: self.en, Locale.TR: self.tr}[locale].format(**values)
+
+
+@dataclass(frozen=True)
+class MailText:
+    subject: LocalizedText
+    paragraphs: tuple[LocalizedText, ...]
+
+
+UNNAMED_USER = LocalizedText("A neighbor", "Bir komşu")
+PHOTO_MESSAGE = LocalizedText("Sent a photo", "Bir fotoğraf gönderdi")
+
+OFFER_PUSHES = {
+    OfferKind.RECEIVED: LocalizedText("{name} sent you an offer.", "{name} sana bir teklif gönderdi."),
+    OfferKind.COUNTERED: LocalizedText(
+        "{name} asked for this instead of what you offered.",
+        "{name}, teklif ettiğin eşya yerine bunu istiyor.",
+    ),
+    OfferKind.ACCEPTED: LocalizedText("{name} accepted your offer.", "{name} teklifini kabul etti."),
+    OfferKind.DECLINED: LocalizedText(
+        "Your offer wasn't accepted this time.", "Teklifin bu kez kabul edilmedi."
+    ),
+    OfferKind.WITHDRAWN: LocalizedText("{name} withdrew their offer.", "{name} teklifini geri çekti."),
+    OfferKind.EXPIRED: LocalizedText("The offer has expired.", "Teklifin süresi doldu."),
+    OfferKind.CANCELLED: LocalizedText("The offer was cancelled.", "Teklif iptal edildi."),
+    OfferKind.COMPLETION_REQUESTED: LocalizedText(
+        "{name} marked this as complete. Can you confirm?",
+        "{name} tamamlandı olarak işaretledi. Sen de onaylar mısın?",
+    ),
+    OfferKind.COMPLETED: LocalizedText(
+        "All done! How did it go with {name}?", "Tamamlandı! {name} ile deneyimin nasıldı?"
+    ),
+    OfferKind.RESPONSE_REMINDER: LocalizedText(
+        "{name} is waiting for your answer.", "{name} yanıtını bekliyor."
+    ),
+    OfferKind.HANDOVER_REMINDER: LocalizedText(
+        "Have you met {name} yet? Mark it complete, or agree on a time.",
+        "{name} ile buluştun mu? Tamamlandı olarak işaretle ya da bir zaman belirle.",
+    ),
+    OfferKind.MEETUP_PROPOSED: LocalizedText(
+        "{name} suggested a time and place to meet.", "{name} buluşmak için bir yer ve zaman önerdi."
+    ),
+    OfferKind.MEETUP_CONFIRMED: LocalizedText("{name} confirmed the meetup.", "{name} buluşmayı onayladı."),
+    OfferKind.MEETUP_REMINDER: LocalizedText(
+        "Your meetup with {name} is coming up.", "{name} ile buluşmana az kaldı."
+    ),
+}
+# An offer on a donation is called a request.
+REQUEST_PUSHES = OFFER_PUSHES | {
+    OfferKind.RECEIVED: LocalizedText("{name} would like to have this.", "{name} bu eşyayı istiyor."),
+    OfferKind.ACCEPTED: LocalizedText("{name} accepted your request.", "{name} isteğini kabul etti."),
+    OfferKind.DECLINED: LocalizedText(
+        "Your request wasn't accepted this time.", "İsteğin bu kez kabul edilmedi."
+    ),
+    OfferKind.WITHDRAWN: LocalizedText("{name} withdrew their request.", "{name} isteğini geri çekti."),
+    OfferKind.EXPIRED: LocalizedText("The request has expired.", "İsteğin süresi doldu."),
+    OfferKind.CANCELLED: LocalizedText("The request was cancelled.", "İstek iptal edildi."),
+}
+LISTING_PUSHES = {
+    ListingKind.REJECTED: LocalizedText(
+        "We couldn't publish your listing. Reason: {reason}.", "İlanını yayımlayamadık. Nedeni: {reason}."
+    ),
+    ListingKind.AVAILABLE_AGAIN: LocalizedText(
+        "It's available again. Still interested?", "Yeniden yayında. Hâlâ ilgileniyor musun?"
+    ),
+    ListingKind.SEARCH_ALERT: LocalizedText(
+        "New nearby, and it fits a search you saved.", "Yakınında, kayıtlı aramana uyan yeni bir ilan var."
+    ),
+    ListingKind.MATCH: LocalizedText(
+        "It's a match! You each saved something of the other's.",
+        "Eşleştiniz! Birbirinizin eşyasını beğendiniz.",
+    ),
+}
+
+REASONS = {
+    ModerationReason.PHONE_NUMBER: LocalizedText("a phone number", "telefon numarası"),
+    ModerationReason.LINK: LocalizedText("a link", "bağlantı"),
+    ModerationReason.EMAIL: LocalizedText("an email address", "e-posta adresi"),
+    ModerationReason.IBAN: LocalizedText("bank details", "banka bilgisi"),
+    ModerationReason.CONTACT_DETAILS: LocalizedText("contact details", "iletişim bilgisi"),
+    ModerationReason.ASKING_FOR_MONEY: LocalizedText("asking for money", "para talebi"),
+    ModerationReason.WEAPONS: LocalizedText("weapons", "silah"),
+    ModerationReason.DRUGS: LocalizedText("drugs", "uyuşturucu veya ilaç"),
+    ModerationReason.ANIMALS: LocalizedText("live animals", "canlı hayvan"),
+    ModerationReason.COUNTERFEITS: LocalizedText("counterfeit goods", "sahte ürün"),
+    ModerationReason.ADULT_CONTENT: LocalizedText("adult content", "yetişkin içeriği"),
+    ModerationReason.SCAM: LocalizedText("a suspected scam", "dolandırıcılık şüphesi"),
+    ModerationReason.OFFENSIVE: LocalizedText("offensive content", "saldırgan içerik"),
+    ModerationReason.SPAM: LocalizedText("spam", "istenmeyen içerik"),
+    ModerationReason.MISLEADING: LocalizedText("misleading information", "yanıltıcı bilgi"),
+    ModerationReason.OTHER: LocalizedText(
+        "a breach of the community rules", "topluluk kurallarına aykırılık"
+    ),
+}
+
+REASON_PARAGRAPH = LocalizedText("Reason: {reason}.", "Nedeni: {reason}.")
+RULES_PARAGRAPH = LocalizedText(
+    "You'll find the rules, and how to reach us, under Settings and Help.",
+    "Kuralları ve bize nasıl ulaşabileceğini Ayarlar'daki Yardım bölümünde bulabilirsin.",
+)
+
+OFFER_MAIL = MailText(
+    LocalizedText("{title}: {news}", "{title}: {news}"),
+    (
+        LocalizedText("Open Komshu to reply in the chat.", "Sohbetten yanıt vermek için Komshu'yu aç."),
+        LocalizedText(
+            "We send this because notifications are off on your phone. To stop these emails, "
+            "turn off offer notifications in Komshu's settings.",
+            "Telefonunda bildirimler kapalı olduğu için bu e-postayı gönderiyoruz. İstemiyorsan "
+            "Komshu'nun ayarlarından teklif bildirimlerini kapatabilirsin.",
+        ),
+    ),
+)
+MODERATION_MAILS = {
+    ModerationKind.LISTING_REMOVED: MailText(
+        LocalizedText("Your listing was removed", "İlanın kaldırıldı"),
+        (
+            LocalizedText("A moderator removed “{title}”.", "Bir moderatör “{title}” ilanını kaldırdı."),
+            REASON_PARAGRAPH,
+            RULES_PARAGRAPH,
+        ),
+    ),
+    ModerationKind.MESSAGE_REMOVED: MailText(
+        LocalizedText("One of your messages was removed", "Bir mesajın kaldırıldı"),
+        (REASON_PARAGRAPH, RULES_PARAGRAPH),
+    ),
+    ModerationKind.PROFILE_REMOVED: MailText(
+        LocalizedText("Your profile name and photo were removed", "Profil adın ve fotoğrafın kaldırıldı"),
+        (
+            REASON_PARAGRAPH,
+            LocalizedText("You can choose new ones on your profile.", "Profilinden yenilerini seçebilirsin."),
+        ),
+    ),
+    ModerationKind.BANNED: MailText(
+        LocalizedText("Your Komshu account was banned", "Komshu hesabın yasaklandı"),
+        (
+            REASON_PARAGRAPH,
+            LocalizedText(
+                "If you think this is a mistake, the app shows how to reach us. "
+                "While you're signed in, you can also download your data or delete your account there.",
+                "Bir hata olduğunu düşünüyorsan bize nasıl ulaşacağını uygulamada görebilirsin. "
+                "Oturumun açıkken oradan verilerini indirebilir ya da hesabını silebilirsin.",
+            ),
+        ),
+    ),
+}
+QUEUE_SUMMARY_MAIL = MailText(
+    LocalizedText("The moderation queue is waiting for you", "Moderasyon kuyruğu seni bekliyor"),
+    (
+        LocalizedText("Open reports: {report_count}", "Açık şikâyetler: {report_count}"),
+        LocalizedText("Flagged listings: {listing_count}", "İşaretlenen ilanlar: {listing_count}"),
+        LocalizedText("You can open the queue from your profile.", "Kuyruğu profilinden açabilirsin."),
+    ),
+)
+DELETION_MAIL = MailText(
+    LocalizedText("Your Komshu account was deleted", "Komshu hesabın silindi"),
+    (
+        LocalizedText(
+            "We erased your profile, listings, photos and locations. "
+            "Messages and reviews that you wrote now appear as from “Deleted user”.",
+            "Profilini, ilanlarını, fotoğraflarını ve konum bilgilerini sildik. "
+            "Yazdığın mesajlar ve değerlendirmeler artık “Silinmiş kullanıcı” adıyla görünüyor.",
+        ),
+        LocalizedText(
+            "This is our last email to you. Thank you for being a neighbor.",
+            "Bu sana son e-postamız. Komşuluğun için teşekkür ederiz.",
+        ),
+    ),
+)
