@@ -1,4 +1,5 @@
 from http import HTTPStatus
+from uuid import UUID
 
 from komshu.core.errors import ApiError, ErrorCode
 
@@ -6,6 +7,9 @@ from komshu.core.errors import ApiError, ErrorCode
 class ConversationNotFoundError(ApiError):
     status = HTTPStatus.NOT_FOUND
     code = ErrorCode.CONVERSATION_NOT_FOUND
+
+    def __init__(self, conversation_id: UUID) -> None:
+        super().__init__(f"conversation_id={conversation_id} is not a conversation of the caller")
 
 
 class ConversationReadOnlyError(ApiError):

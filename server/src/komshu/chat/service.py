@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.chat.errors import MessageNotFoundError
@@ -65,13 +65,16 @@ async def remove_message(db_session: AsyncSession, *, message_id: UUID) -> None:
     message = await db_session.get(Message, message_id)
     if message is None:
         raise MessageNotFoundError(f"message_id={message_id} does not exist")
+    conversation = await db_session.get_one(Conversation, message.conversation_id)
+    if message.sequence == 1:
+        # The first message repeats the offer's own text.
+        await db_session.execute(update(Offer).where(Offer.id == conversation.offer_id).values(message=None))
     if message.media_id:
         await hide_media(db_session, Media.id == message.media_id)
     message.is_removed = True
     message.body = ""
     message.media_id = None
     message.mentions_payment = False
-    conversation = await db_session.get_one(Conversation, message.conversation_id)
     await publish_event(
         db_session,
         EventType.MESSAGE_REMOVED,
