@@ -1,0 +1,42 @@
+"""SQL conditions on `Offer` that reads and writes share."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, CompoundSelect, SQLColumnExpression, and_, exists, or_, select
+from sqlalchemy.orm import aliased
+
+from komshu.models.offers import Offer, OfferCloseReason, OfferItem, OfferStatus
+
+IS_PENDING = Offer.status == OfferStatus.PENDING
+IS_ACCEPTED = Offer.status == OfferStatus.ACCEPTED
+IS_OPEN = Offer.status.in_([OfferStatus.PENDING, OfferStatus.ACCEPTED])
+
+
+def has_participant(user_id: UUID) -> ColumnElement[bool]:
+    return or_(Offer.from_user_id == user_id, Offer.to_user_id == user_id)
+
+
+def involves_any_listing(listing_ids: Collection[UUID]) -> ColumnElement[bool]:
+    """Match the offers that request one of the listings or give one in exchange."""
+    requesting = select(Offer.id).where(Offer.listing_id.in_(listing_ids)).correlate(None)
+    giving = select(OfferItem.offer_id).where(OfferItem.listing_id.in_(listing_ids))
+    return Offer.id.in_(requesting.union_all(giving))
+
+
+def is_awaiting_availability() -> ColumnElement[bool]:
+    """Match the offers that lost their listing to another offer, unless the sender has asked again."""
+    later_offer = aliased(Offer)
+    has_asked_again = exists().where(
+        later_offer.listing_id == Offer.listing_id,
+        later_offer.from_user_id == Offer.from_user_id,
+        later_offer.created_at > Offer.created_at,
+    )
+    return and_(Offer.close_reason == OfferCloseReason.LISTING_RESERVED, ~has_asked_again)
+
+
+def select_item_ids(*offer_conditions: SQLColumnExpression[bool]) -> CompoundSelect[UUID]:
+    """Select the ids of the requested and the offered listings of the matching offers."""
+    requested = select(Offer.listing_id).where(*offer_conditions)
+    offered = select(OfferItem.listing_id).join(Offer).where(*offer_conditions)
+    return requested.union_all(offered)
