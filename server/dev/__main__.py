@@ -2,16 +2,16 @@
 
 import argparse
 import asyncio
+import logging
 import os
 import sys
 from pathlib import Path
-
-import uvicorn
 
 from dev.app import build_dev_settings, create_dev_app
 from dev.database import DatabaseSetupError, create_database_if_missing, get_database_url
 from dev.demo_catalog.catalog import DemoCatalog
 from dev.seed.runner import seed_database
+from komshu.http_server import run_http_server
 from komshu.migrations.runner import upgrade_database
 
 
@@ -21,6 +21,7 @@ def main() -> None:
         "--demo-photos", type=Path, help="seed an empty database, using the photos in this directory"
     )
     arguments = parser.parse_args()
+    logging.basicConfig(level=logging.WARNING)
 
     try:
         database_url = get_database_url()
@@ -33,12 +34,9 @@ def main() -> None:
     catalog = DemoCatalog(photo_directory=arguments.demo_photos)
     asyncio.run(seed_database(settings, catalog, with_neighborhood=arguments.demo_photos is not None))
     # Any ID token signs in here, so the default address is loopback.
-    uvicorn.run(
-        create_dev_app(settings, catalog),
-        host=os.environ.get("HOST", "127.0.0.1"),
-        port=int(os.environ.get("PORT", "8000")),
-        access_log=False,
-    )
+    host, port = os.environ.get("HOST", "127.0.0.1"), int(os.environ.get("PORT", "8000"))
+    print(f"The API server is starting at http://{host}:{port}", flush=True)
+    run_http_server(create_dev_app(settings, catalog), host=host, port=port)
 
 
 if __name__ == "__main__":

@@ -32,6 +32,7 @@ from komshu.notifications.jobs import jobs as notifications_jobs
 from komshu.notifications.router import router as notifications_router
 from komshu.offers.jobs import jobs as offers_jobs
 from komshu.offers.router import router as offers_router
+from komshu.openapi import add_event_schemas
 from komshu.realtime.router import router as realtime_router
 from komshu.reviews.router import router as reviews_router
 from komshu.users.router import router as users_router
@@ -79,6 +80,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.context = AppContext(settings=settings, adapters=adapters, database=Database(settings))
     app.include_router(build_api_router())
     add_error_handlers(app)
+    add_event_schemas(app)
     return app
 
 

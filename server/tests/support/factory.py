@@ -37,6 +37,7 @@ def get_point_north_of_kadikoy(distance_m):
 class SignedInUser:
     id: UUID
     session_id: UUID
+    email: str | None
     headers: dict[str, str]
 
 
@@ -88,7 +89,10 @@ class Factory:
             UserSession(user_id=user_id, expires_at=get_current_time() + timedelta(days=365))
         )
         token = encode_session_token(self.context.settings, session)
-        return SignedInUser(id=user_id, session_id=session.id, headers={"Authorization": f"Bearer {token}"})
+        user = await self.get_row(User, user_id)
+        return SignedInUser(
+            id=user_id, session_id=session.id, email=user.email, headers={"Authorization": f"Bearer {token}"}
+        )
 
     async def create_media(self, owner, purpose=MediaPurpose.LISTING, **overrides):
         media = await self.insert(Media(owner_id=owner.id, purpose=purpose, **overrides))

@@ -70,11 +70,13 @@ async def verify_identity(verifier: IdentityVerifier, *, id_token: str) -> Ident
 
 
 async def sign_in(db_session: AsyncSession, settings: Settings, *, identity: Identity) -> SignInResponse:
-    await refuse_deleted_banned_account(db_session, auth_id_hash=hash_auth_id(settings, identity.subject))
+    auth_id_hash = hash_auth_id(settings, identity.subject)
+    await refuse_banned_identity(db_session, auth_id_hash=auth_id_hash)
+    refreshed_values = {"email": identity.verified_email, "auth_id_hash": auth_id_hash}
     result = await db_session.scalars(
         insert(User)
-        .values(auth_id=identity.subject, email=identity.verified_email, display_name=suggest_name(identity))
-        .on_conflict_do_update(index_elements=[User.auth_id], set_={"email": identity.verified_email})
+        .values(auth_id=identity.subject, display_name=suggest_name(identity), **refreshed_values)
+        .on_conflict_do_update(index_elements=[User.auth_id], set_=refreshed_values)
         .returning(User)
     )
     user = result.one()
@@ -97,7 +99,8 @@ def suggest_name(identity: Identity) -> str | None:
             return None
 
 
-async def refuse_deleted_banned_account(db_session: AsyncSession, *, auth_id_hash: str) -> None:
+async def refuse_banned_identity(db_session: AsyncSession, *, auth_id_hash: str) -> None:
+    """Look the ban up by hash, so that deleting the account does not end it."""
     ban_reason = await db_session.scalar(
         select(User.ban_reason).where(User.auth_id_hash == auth_id_hash, User.ban_reason.is_not(None))
     )

@@ -6,7 +6,17 @@ The conditions hold bind parameters instead of values, so that a statement is bu
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Float, Text, Uuid, any_, bindparam, func, literal_column
+from sqlalchemy import (
+    ColumnElement,
+    Float,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    func,
+    literal_column,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from komshu.core.geo import convert_arc_to_chord_m, convert_to_ecef
@@ -15,15 +25,34 @@ from komshu.discovery.schemas import SearchFilters
 from komshu.models.listings import Listing
 from komshu.users.blocks import is_not_blocked
 
+
+def measure_chord_distance_m(origin_ecef: SQLColumnExpression[Any]) -> ColumnElement[float]:
+    """Return the straight-line distance through the Earth, which orders points as the haversine distance does."""
+    return Listing.position_ecef.op("<->", return_type=Float())(func.cube(origin_ecef))
+
+
+def has_category(categories: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    return Listing.category == any_(categories)
+
+
+def has_mode(mode: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    return Listing.mode == mode
+
+
+def has_word(patterns: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    return Listing.search_text.like(any_(patterns))
+
+
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
-ORIGIN = func.cube(bindparam("origin_ecef", type_=ARRAY(Float)))
+ORIGIN_ECEF = bindparam("origin_ecef", type_=ARRAY(Float))
 RADIUS_CHORD_M = bindparam("radius_chord_m", type_=Float)
 
-# The straight-line distance through the Earth orders points exactly as the haversine distance does.
-CHORD_DISTANCE_M = Listing.position_ecef.op("<->", return_type=Float)(ORIGIN)
+CHORD_DISTANCE_M = measure_chord_distance_m(ORIGIN_ECEF)
 IS_WITHIN_RADIUS = CHORD_DISTANCE_M <= RADIUS_CHORD_M
 # Without this box, a search with few results reads the whole index.
-IS_WITHIN_BOUNDING_BOX = Listing.position_ecef.bool_op("<@")(func.cube_enlarge(ORIGIN, RADIUS_CHORD_M, 3))
+IS_WITHIN_BOUNDING_BOX = Listing.position_ecef.bool_op("<@")(
+    func.cube_enlarge(func.cube(ORIGIN_ECEF), RADIUS_CHORD_M, 3)
+)
 
 
 class FilterShape(NamedTuple):
@@ -61,11 +90,9 @@ def build_filter_conditions(shape: FilterShape) -> list[ColumnElement[bool]]:
         is_not_blocked(Listing.owner_id, viewer_id=VIEWER_ID),
     ]
     if shape.has_categories:
-        conditions.append(Listing.category == any_(bindparam("categories", type_=ARRAY(Text))))
+        conditions.append(has_category(bindparam("categories", type_=ARRAY(Text))))
     if shape.has_mode:
-        conditions.append(Listing.mode == bindparam("mode"))
+        conditions.append(has_mode(bindparam("mode")))
     for index in range(shape.word_count):
-        conditions.append(
-            Listing.search_text.like(any_(bindparam(f"word_patterns_{index}", type_=ARRAY(Text))))
-        )
+        conditions.append(has_word(bindparam(f"word_patterns_{index}", type_=ARRAY(Text))))
     return conditions

@@ -16,7 +16,7 @@ class User(Entity):
     __tablename__ = "users"
 
     auth_id: Mapped[str | None] = mapped_column(unique=True)
-    # A keyed hash of `auth_id`, set on deletion only for a ban or an open report.
+    # A keyed hash of `auth_id`. It outlasts the account's deletion only for a ban or an open report.
     auth_id_hash: Mapped[str | None] = mapped_column(index=True)
     email: Mapped[str | None]
     display_name: Mapped[str | None]

@@ -1,0 +1,107 @@
+import asyncio
+from datetime import timedelta
+
+import pytest
+from pydantic import BaseModel
+from sqlalchemy import select, text
+
+from komshu.core.jobs import JobRegistry, JobType, enqueue_job
+from komshu.core.worker import run_worker
+
+TIMEOUT_S = 30
+
+
+class CounterPayload(BaseModel):
+    value: int
+
+
+COUNTER_JOB = JobType("counter", CounterPayload)
+
+
+async def count_jobs(context):
+    async with context.database.open_read_session() as db_session:
+        return await db_session.scalar(text("SELECT count(*) FROM pgqueuer"))
+
+
+async def enqueue_value(context, value, **options):
+    async with context.database.begin_transaction() as db_session:
+        await enqueue_job(db_session, COUNTER_JOB, CounterPayload(value=value), **options)
+
+
+@pytest.fixture
+def handled_values():
+    return asyncio.Queue()
+
+
+@pytest.fixture
+def registry(handled_values):
+    registry = JobRegistry()
+
+    @registry.handle(COUNTER_JOB)
+    async def record_value(_, payload):
+        handled_values.put_nowait(payload.value)
+        if payload.value < 0:
+            raise ValueError("negative value")
+
+    return registry
+
+
+@pytest.mark.parametrize("is_first_statement", [True, False])
+async def test_job_rolls_back_with_its_transaction(context, is_first_statement):
+    async with context.database.begin_transaction() as db_session:
+        if not is_first_statement:
+            await db_session.execute(select(1))
+        await enqueue_job(db_session, COUNTER_JOB, CounterPayload(value=1))
+        await db_session.rollback()
+
+    assert await count_jobs(context) == 0
+
+
+async def test_job_with_a_queued_dedupe_key_is_skipped(context):
+    await enqueue_value(context, 1, dedupe_key="same")
+    await enqueue_value(context, 2, dedupe_key="same")
+
+    assert await count_jobs(context) == 1
+
+
+async def test_worker_runs_a_queued_job(context, registry, handled_values):
+    await enqueue_value(context, 7)
+
+    async with run_worker(context, registry):
+        assert await asyncio.wait_for(handled_values.get(), TIMEOUT_S) == 7
+
+
+async def test_worker_retries_a_failed_job(context, registry, handled_values):
+    await enqueue_value(context, -1)
+
+    async with run_worker(context, registry), asyncio.timeout(TIMEOUT_S):
+        assert [await handled_values.get(), await handled_values.get()] == [-1, -1]
+
+
+async def test_worker_resumes_after_its_connection_is_terminated(context, registry, handled_values):
+    async with run_worker(context, registry), asyncio.timeout(TIMEOUT_S):
+        await enqueue_value(context, 1)
+        await handled_values.get()
+        async with context.database.open_read_session() as db_session:
+            await db_session.execute(
+                text(
+                    "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+                    " WHERE datname = current_database() AND pid <> pg_backend_pid()"
+                )
+            )
+
+        await enqueue_value(context, 2)
+
+        assert await handled_values.get() == 2
+
+
+async def test_periodic_task_runs_at_start_up(context):
+    registry = JobRegistry()
+    has_run = asyncio.Event()
+
+    @registry.repeat(timedelta(days=1))
+    async def record_run(_):
+        has_run.set()
+
+    async with run_worker(context, registry):
+        assert await asyncio.wait_for(has_run.wait(), TIMEOUT_S)
