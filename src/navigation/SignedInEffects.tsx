@@ -1,8 +1,12 @@
+import { useRealtimeConnection } from '@/hooks/useRealtimeConnection';
+import { usePreferencesSync } from '@/hooks/usePreferencesSync';
 import { usePendingPhotoRecovery } from '@/services/drafts/usePendingPhotoRecovery';
 import { usePushNotifications } from '@/services/push/usePushNotifications';
 
 /** Runs the hooks that must be mounted exactly once while a user is signed in. */
 export function SignedInEffects(): null {
+  useRealtimeConnection();
+  usePreferencesSync();
   usePushNotifications();
   usePendingPhotoRecovery();
   return null;

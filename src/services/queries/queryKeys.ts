@@ -7,6 +7,7 @@ type QueryParams = Record<string, unknown>;
 export const queryKeys = {
   profile: ['profile'],
   unreadCounts: ['unreadCounts'],
+  pushPermission: ['pushPermission'],
   users: {
     all: ['users'],
     detail: (userId: string) => ['users', 'detail', userId] as const,
@@ -25,6 +26,7 @@ export const queryKeys = {
     byUser: (userId: string) => ['listings', 'list', 'user', userId] as const,
     favorites: ['listings', 'list', 'favorites'],
     map: (params: QueryParams) => ['listings', 'map', params] as const,
+    allOfferCandidates: ['listings', 'offerCandidates'],
     offerCandidates: (listingId: string) => ['listings', 'offerCandidates', listingId] as const,
   },
   offers: {

@@ -1,11 +1,13 @@
 import { queryClient } from '@/services/queries/queryClient';
 import { persistOptions } from '@/services/queries/queryPersistence';
-import { useListingDraftStore } from '@/store/listingDraftStore';
+import { useChatStore } from '@/store/chatStore';
 import { useDiscoverStore } from '@/store/discoverStore';
+import { useListingDraftStore } from '@/store/listingDraftStore';
 
 /** Removes from the device everything that belongs to the user whose session ended. */
 export async function clearUserData(): Promise<void> {
   queryClient.clear();
+  useChatStore.setState(useChatStore.getInitialState());
   useListingDraftStore.setState(useListingDraftStore.getInitialState());
   useDiscoverStore.setState(useDiscoverStore.getInitialState());
   await persistOptions.persister.removeClient();

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, bindparam, select
+from sqlalchemy import Row, Select, Uuid, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from komshu.chat.schemas import MessagePublic
@@ -19,7 +19,7 @@ from komshu.realtime import schemas
 
 ResourceRow = Row[*tuple[Any, ...]]
 
-RESOURCE_IDS = bindparam("resource_ids", expanding=True)
+RESOURCE_IDS = bindparam("resource_ids", type_=Uuid(), expanding=True)
 MESSAGES_STATEMENT = select(Message).where(Message.id.in_(RESOURCE_IDS))
 OFFERS_STATEMENT = select(Offer.id, Offer.status).where(Offer.id.in_(RESOURCE_IDS))
 LISTINGS_STATEMENT = select(Listing.id, Listing.status).where(Listing.id.in_(RESOURCE_IDS))
