@@ -1,3 +1,78 @@
 import type { settings as english } from '../en/settings';
 
-export const settings: typeof english = {};
+export const settings: typeof english = {
+  title: 'Ayarlar',
+  theme: 'Tema',
+  themes: {
+    light: 'Açık',
+    dark: 'Koyu',
+    system: 'Sistem',
+  },
+  language: 'Dil',
+  languages: {
+    en: 'English',
+    tr: 'Türkçe',
+  },
+  notifications: {
+    title: 'Bildirimler',
+    pushOffers: 'Teklifler',
+    pushMessages: 'Mesajlar',
+    pushAlerts: 'Eşleşmeler ve kayıtlı aramalar',
+    permissionOff: 'Bu telefonda bildirimler kapalı.',
+    turnOn: 'Aç',
+  },
+  privacyAndSafety: 'Gizlilik ve güvenlik',
+  support: 'Yardım ve bilgi',
+  downloadData: 'Verilerimi indir',
+  blocked: {
+    title: 'Engellenen kişiler',
+    emptyTitle: 'Kimseyi engellemedin',
+    emptyMessage: 'Birini profilinden ya da sohbetinizden engelleyebilirsin.',
+    unblockUser: 'Engeli kaldır: {{name}}',
+  },
+  signOut: {
+    action: 'Çıkış yap',
+    title: 'Çıkış yapılsın mı?',
+    message: 'Bu telefondaki taslaklar silinir. İlanların ve sohbetlerin hesabında kalır.',
+  },
+  deletion: {
+    title: 'Hesabı sil',
+    introduction: 'Hesabını silersen geri alamazsın. Şunlar olur:',
+    consequences: {
+      profile: {
+        title: 'Bilgilerin silinir',
+        body: 'Adın, e-posta adresin, fotoğrafın ve konumların.',
+      },
+      listings: {
+        title: 'İlanların kaldırılır',
+        body: 'İlan fotoğrafların ve sohbetlerde gönderdiğin fotoğraflar da silinir.',
+      },
+      offers: {
+        title: 'Açık teklifler iptal edilir',
+        body: 'Komşuların senin için ayırdığı eşyalar yeniden yayına girer.',
+      },
+      messages: {
+        title: 'Mesajlar ve yorumlar kalır',
+        body: 'Senin adın yerine "Silinmiş kullanıcı" görünür.',
+      },
+      reports: {
+        title: 'Şikâyet ve askı kayıtları kalır',
+        body: 'Şikâyet edilen içerik, karardan sonra 30 gün daha moderatörlerde kalır. Hesabın askıdaysa yeniden giriş yaptığında da askıda kalır.',
+      },
+    },
+    keepCopy: 'Önce bir kopyasını ister misin?',
+    action: 'Hesabımı sil',
+    confirmTitle: 'Hesabın silinsin mi?',
+    confirmMessage:
+      'Profilin, ilanların ve fotoğrafların silinir, açık tekliflerin iptal edilir. Bu işlem geri alınamaz.',
+    confirmAction: 'Kalıcı olarak sil',
+    success: 'Hesabın silindi',
+  },
+  banned: {
+    title: 'Hesabın askıya alındı',
+    message:
+      'Bir moderatör, bu hesabın kurallarımızı çiğnediğine karar verdi. Bir yanlışlık olduğunu düşünüyorsan bize yaz.',
+    reason: 'Gerekçe',
+    backToSignIn: 'Girişe dön',
+  },
+};

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { TAB_BAR_HEIGHT, TAB_BAR_OVERHANG } from '@/theme/layout';
 
-import { useAppNavigation } from '../useAppNavigation';
 import type { TabParamList } from '../types';
+import { useAppNavigation } from '../useAppNavigation';
 import { CenterButton } from './CenterButton';
 import { TabButton } from './TabButton';
 

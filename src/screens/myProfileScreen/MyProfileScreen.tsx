@@ -1,6 +1,87 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Heart from 'lucide-react-native/icons/heart';
+import Pencil from 'lucide-react-native/icons/pencil';
+import SearchCheck from 'lucide-react-native/icons/search-check';
+import Settings from 'lucide-react-native/icons/settings';
+import { useState, type ReactElement } from 'react';
+
+import { IconButton } from '@/components/buttons/IconButton';
+import { Screen } from '@/components/layout/Screen';
+import { ProfileCard } from '@/components/profile/ProfileCard';
+import {
+  ProfileSectionPicker,
+  type ProfileSection,
+} from '@/components/profile/ProfileSectionPicker';
+import { ReviewList } from '@/components/profile/ReviewList';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
+import { useTranslation } from '@/i18n/useTranslation';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useProfile } from '@/services/queries/profileQueries';
+import { queryKeys } from '@/services/queries/queryKeys';
+
+import { OwnListingList } from './OwnListingList';
 
 export function MyProfileScreen(): ReactElement {
-  return <View />;
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const profile = useProfile();
+  const [section, setSection] = useState<ProfileSection>('listings');
+
+  // No event announces a received review, and this tab stays mounted.
+  useRefetchOnFocus([
+    queryKeys.profile,
+    queryKeys.users.reviews(profile.id),
+    queryKeys.listings.own(),
+  ]);
+
+  const header = (
+    <>
+      <ProfileCard
+        user={profile}
+        action={
+          <IconButton
+            icon={Pencil}
+            accessibilityLabel={t('profile.edit')}
+            onPress={() => navigate('EditProfile')}
+          />
+        }
+      />
+      <ProfileSectionPicker value={section} onChange={setSection} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('profile.title')}
+      navigationIcon="none"
+      headerActions={
+        <>
+          <IconButton
+            icon={SearchCheck}
+            accessibilityLabel={t('profile.savedSearches')}
+            onPress={() => navigate('SavedSearches')}
+          />
+          <IconButton
+            icon={Heart}
+            accessibilityLabel={t('profile.favorites')}
+            onPress={() => navigate('Favorites')}
+          />
+          <IconButton
+            icon={Settings}
+            accessibilityLabel={t('settings.title')}
+            onPress={() => navigate('Settings')}
+          />
+        </>
+      }
+    >
+      {section === 'listings' ? (
+        <OwnListingList header={header} />
+      ) : (
+        <ReviewList
+          userId={profile.id}
+          header={header}
+          emptyMessage={t('profile.own.noReviewsMessage')}
+        />
+      )}
+    </Screen>
+  );
 }

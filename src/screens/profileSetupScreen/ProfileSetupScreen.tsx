@@ -1,6 +1,49 @@
+import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '@/components/buttons/Button';
+import { IconButton } from '@/components/buttons/IconButton';
+import { Screen } from '@/components/layout/Screen';
+import { ProfileFormFields } from '@/components/profile/ProfileFormFields';
+import { useProfileForm } from '@/components/profile/useProfileForm';
+import { AppText } from '@/components/text/AppText';
+import { useTranslation } from '@/i18n/useTranslation';
+import { useSignOutMutation } from '@/services/mutations/sessionMutations';
+
+/** A saved profile is no longer new, so `RootNavigator` replaces this screen with Discover. */
 export function ProfileSetupScreen(): ReactElement {
-  return <View />;
+  const { t } = useTranslation();
+  const form = useProfileForm();
+  const signOutMutation = useSignOutMutation();
+
+  return (
+    <Screen
+      isScrollable
+      navigationIcon="none"
+      headerContent={
+        <View>
+          <AppText variant="title">{t('profileSetup.title')}</AppText>
+          <AppText color="muted">{t('profileSetup.subtitle')}</AppText>
+        </View>
+      }
+      headerActions={
+        <IconButton
+          icon={LogOut}
+          accessibilityLabel={t('settings.signOut.action')}
+          isLoading={signOutMutation.isPending}
+          onPress={signOutMutation.mutate}
+        />
+      }
+      footer={
+        <Button
+          label={t('profileSetup.submit')}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      }
+    >
+      <ProfileFormFields form={form} />
+    </Screen>
+  );
 }

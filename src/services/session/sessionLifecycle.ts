@@ -16,13 +16,18 @@ export async function restoreSession({ tokenStorage }: Adapters): Promise<void> 
  */
 export function connectSession(adapters: Adapters): () => void {
   return useSessionStore.subscribe((state, previousState) => {
-    if (previousState.token === null || state.token !== null) return;
+    // A sign-in that was refused for a ban has no token, but has selected a Google account.
+    const hadSession = previousState.token !== null || previousState.ban !== null;
+    const hasSession = state.token !== null || state.ban !== null;
+    if (!hadSession || hasSession) return;
 
     // The steps are independent: a failure of one must not skip the others.
     void Promise.allSettled([
       adapters.tokenStorage.deleteToken(),
       adapters.googleSignIn.signOut(),
+      adapters.push.setBadgeCount(0),
       clearUserData(),
     ]);
+    adapters.photos.deleteAllPhotos();
   });
 }

@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/layout/Card';
+import { Avatar } from '@/components/media/Avatar';
+import { StarIcon } from '@/components/ratings/StarIcon';
+import { AppText } from '@/components/text/AppText';
+import { useFormatters } from '@/i18n/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
+import type { ProfilePublic, UserPublic } from '@/services/apis/schema.generated';
+import { getDisplayName } from '@/utils/users';
+
+type StatisticProps = { value: string | number; label: string; leading?: ReactNode };
+
+type ProfileCardProps = { user: ProfilePublic | UserPublic; action?: ReactNode };
+
+function Statistic({ value, label, leading }: StatisticProps): ReactElement {
+  return (
+    <View accessible className="flex-auto items-center">
+      <View className="flex-row items-center gap-1">
+        {leading}
+        <AppText variant="heading" role="none">
+          {value}
+        </AppText>
+      </View>
+      <AppText variant="caption" color="muted" className="text-center">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+export function ProfileCard({ user, action }: ProfileCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMonthYear, formatRating } = useFormatters();
+  const name = getDisplayName(user, t);
+  const joinedText = t('profile.joined', { date: formatMonthYear(user.createdAt) });
+
+  return (
+    <Card className="gap-3 p-3.5">
+      <View className="flex-row items-center gap-3">
+        <Avatar name={name} url={user.avatarUrl} size={64} />
+        <View className="flex-1">
+          <AppText variant="heading">{name}</AppText>
+          <AppText variant="caption" color="muted">
+            {[user.areaName, joinedText].filter(Boolean).join(' · ')}
+          </AppText>
+        </View>
+        {action}
+      </View>
+      <View className="flex-row gap-2 rounded-input bg-surface-muted p-2.5">
+        {user.ratingAvg === null ? (
+          <Statistic value={t('profile.stats.noRating')} label={t('profile.stats.noReviews')} />
+        ) : (
+          <Statistic
+            leading={<StarIcon size={16} isFilled />}
+            value={formatRating(user.ratingAvg)}
+            label={t('profile.stats.reviews', { count: user.ratingCount })}
+          />
+        )}
+        <Statistic
+          value={user.swapCount}
+          label={t('profile.stats.swaps', { count: user.swapCount })}
+        />
+        <Statistic
+          value={user.reusedItemCount}
+          label={t('profile.stats.reusedItems', { count: user.reusedItemCount })}
+        />
+      </View>
+    </Card>
+  );
+}

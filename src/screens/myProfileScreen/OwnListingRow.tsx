@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ListingRow } from '@/components/listings/ListingRow';
+import { ListingStatusBadge } from '@/components/listings/ListingStatusBadge';
+import { AppText } from '@/components/text/AppText';
+import { useTranslation } from '@/i18n/useTranslation';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { OwnListing } from '@/services/apis/schema.generated';
+
+export function OwnListingRow({ listing }: { listing: OwnListing }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { title, mode, status, isWaitingForModerator, moderationReason, pendingOfferCount } =
+    listing;
+  const statusText = t(
+    isWaitingForModerator ? 'listing.waitingForModerator' : `listing.statuses.${status}`,
+  );
+
+  return (
+    <ListingRow
+      listing={listing}
+      accessibilityLabel={`${title}, ${statusText}`}
+      onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
+    >
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <ListingStatusBadge status={status} isWaitingForModerator={isWaitingForModerator} />
+        {pendingOfferCount > 0 && (
+          <AppText variant="caption" color="muted">
+            {t(`profile.pendingOffers.${mode}`, { count: pendingOfferCount })}
+          </AppText>
+        )}
+      </View>
+      {moderationReason && !isWaitingForModerator && (
+        <AppText variant="caption" color="danger" numberOfLines={2}>
+          {t(`listingForm.rejectionReasons.${moderationReason}`)}
+        </AppText>
+      )}
+    </ListingRow>
+  );
+}

@@ -1,0 +1,15 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+
+import { blockUser, unblockUser } from '@/services/apis/usersApi';
+
+export type BlockChange = { userId: string; isBlocked: boolean };
+
+export function useBlockMutation(): UseMutationResult<void, Error, BlockChange> {
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: ({ userId, isBlocked }) => (isBlocked ? blockUser(userId) : unblockUser(userId)),
+    // A block changes listings, offers, chats, matches and unread counts alike.
+    onSuccess: () => void queryClient.invalidateQueries(),
+  });
+}
