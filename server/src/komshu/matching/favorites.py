@@ -1,0 +1,71 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, delete, select, true
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from komshu.core.geo import Point
+from komshu.core.pagination import Page, paginate
+from komshu.listings.cards import CARD_COLUMNS, build_card
+from komshu.listings.queries import PUBLIC_STATUSES, get_visible_listing
+from komshu.matching.schemas import FavoriteAvailability, FavoritePublic
+from komshu.matching.service import enqueue_match_check
+from komshu.models.enums import ListingStatus, UserStatus
+from komshu.models.listings import Listing
+from komshu.models.matching import Favorite
+from komshu.models.users import User
+from komshu.users.blocks import is_not_blocked
+from komshu.users.errors import CannotTargetSelfError
+from komshu.users.service import lock_acting_user
+
+# Neighbors cannot tell a paused listing from one that is under review or rejected.
+AVAILABILITY_BY_STATUS = {
+    ListingStatus.ACTIVE: FavoriteAvailability.AVAILABLE,
+    ListingStatus.RESERVED: FavoriteAvailability.RESERVED,
+    ListingStatus.PAUSED: FavoriteAvailability.HIDDEN,
+    ListingStatus.PENDING_REVIEW: FavoriteAvailability.HIDDEN,
+    ListingStatus.REJECTED: FavoriteAvailability.HIDDEN,
+    ListingStatus.COMPLETED: FavoriteAvailability.GONE,
+    ListingStatus.REMOVED: FavoriteAvailability.GONE,
+}
+
+
+async def add_favorite(db_session: AsyncSession, *, user_id: UUID, listing_id: UUID) -> None:
+    await lock_acting_user(db_session, user_id=user_id)
+    listing = await get_visible_listing(db_session, listing_id=listing_id, viewer_id=user_id)
+    if listing.owner_id == user_id:
+        raise CannotTargetSelfError(f"listing_id={listing_id} is the caller's own listing")
+    await db_session.execute(
+        insert(Favorite).values(user_id=user_id, listing_id=listing_id).on_conflict_do_nothing()
+    )
+    await enqueue_match_check(db_session, listing_id=listing_id)
+
+
+async def remove_favorite(db_session: AsyncSession, *, user_id: UUID, listing_id: UUID) -> None:
+    await db_session.execute(
+        delete(Favorite).where(Favorite.user_id == user_id, Favorite.listing_id == listing_id)
+    )
+
+
+async def list_favorites(db_session: AsyncSession, *, user_id: UUID, page: int) -> Page[FavoritePublic]:
+    user = await db_session.get_one(User, user_id)
+    statement = (
+        select(*CARD_COLUMNS, true())
+        .join_from(Favorite, Listing)
+        .join(User, User.id == Listing.owner_id)
+        .where(Favorite.user_id == user_id)
+        .where(User.status != UserStatus.BANNED, is_not_blocked(Listing.owner_id, viewer_id=user_id))
+        .order_by(Favorite.created_at.desc(), Favorite.listing_id)
+    )
+    rows = await db_session.execute(paginate(statement, page))
+    return Page[FavoritePublic].from_items([build_favorite(row, origin=user.home) for row in rows])
+
+
+def build_favorite(row: Row[*tuple[Any, ...]], *, origin: Point | None) -> FavoritePublic:
+    return FavoritePublic(
+        id=row.id,
+        availability=AVAILABILITY_BY_STATUS[row.status],
+        category=row.category,
+        listing=build_card(row, origin=origin) if row.status in PUBLIC_STATUSES else None,
+    )
