@@ -84,7 +84,7 @@ export function createListingPhotoStore(
     }
 
     async function uploadPhoto({ id, fileName, url }: ListingPhoto): Promise<void> {
-      if (url !== null) return;
+      if (url !== null || fileName === null) return;
       const promise =
         uploadPromises.get(id) ?? sendFile(id, fileName).finally(() => uploadPromises.delete(id));
       uploadPromises.set(id, promise);
