@@ -6,12 +6,13 @@ from dev.fakes.adapters import create_fake_adapters
 from dev.seed.accounts import seed_moderator, seed_residents
 from dev.seed.listings import seed_listings
 from dev.seed.neighborhood import Neighborhood
+from dev.seed.offers import seed_offers
 from komshu.app import create_app
 from komshu.core.context import AppContext
 from komshu.core.settings import Settings
 from komshu.models.users import User
 
-NEIGHBORHOOD_STEPS = (seed_residents, seed_listings)
+NEIGHBORHOOD_STEPS = (seed_residents, seed_listings, seed_offers)
 
 
 async def seed_database(settings: Settings, catalog: DemoCatalog, *, with_neighborhood: bool) -> None:
