@@ -17,9 +17,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.app import create_app
 from komshu.core.database import Database
-from komshu.core.http_server import run_http_server
 from komshu.core.logging import RequestLoggingMiddleware, configure_logging
 from komshu.core.settings import DatabaseSettings
+from komshu.http_server import run_http_server
 from komshu.migrations.runner import upgrade_database
 from komshu.models.enums import UserRole, UserStatus
 from komshu.models.users import User

@@ -62,7 +62,7 @@ def _find_turkish_stems(word: str) -> set[str]:
     if stem == word or len(stem) < MIN_STEM_LENGTH:
         return set()
     if len(stem) == MIN_STEM_LENGTH:
-        # So short a stem starts many unrelated words ("halı", "halka"), so it matches only whole or in plural.
+        # A short stem starts many unrelated words ("halı", "halka"), so it matches only whole or in plural.
         return {f"{stem} ", f"{stem}lar", f"{stem}ler"}
     return {stem, stem[:-1] + UNVOICED_CONSONANTS.get(stem[-1], stem[-1])}
 

@@ -9,6 +9,7 @@ class OfferNotificationKind(StrEnum):
     WITHDRAWN = auto()
     EXPIRED = auto()
     CANCELLED = auto()
+    AVAILABLE_AGAIN = auto()
     COMPLETION_REQUESTED = auto()
     COMPLETED = auto()
     RESPONSE_REMINDER = auto()
@@ -20,7 +21,6 @@ class OfferNotificationKind(StrEnum):
 
 class ListingNotificationKind(StrEnum):
     REJECTED = auto()
-    AVAILABLE_AGAIN = auto()
     SEARCH_ALERT = auto()
     MATCH = auto()
 

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+import regex
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
@@ -27,7 +28,7 @@ UNREAD_MESSAGE_STATEMENT = (
     select(Message.conversation_id, Message.kind, Message.body, Sender.display_name, User.locale)
     .join_from(Message, Sender, Sender.id == Message.sender_id)
     .join(User, User.id == bindparam("recipient_id"))
-    .where(Message.id == bindparam("message_id"), Message.read_at.is_(None))
+    .where(Message.id == bindparam("message_id"), Message.read_at.is_(None), ~Message.is_removed)
     .where(User.status == UserStatus.ACTIVE, User.push_messages)
     .where(Sender.status == UserStatus.ACTIVE, is_not_blocked(Sender.id, viewer_id=User.id))
 )
@@ -49,7 +50,7 @@ async def build_message_push(
     is_photo = message.kind is MessageKind.IMAGE
     return PushContent(
         title=message.display_name or texts.UNNAMED_USER.format(message.locale),
-        body=texts.PHOTO_MESSAGE.format(message.locale) if is_photo else message.body[:MAX_PREVIEW_LENGTH],
+        body=texts.PHOTO_MESSAGE.format(message.locale) if is_photo else build_preview(message.body),
         data=PushData(ChatPushData(screen="chat", conversation_id=message.conversation_id)),
     )
 
@@ -57,7 +58,7 @@ async def build_message_push(
 async def build_offer_push(db_session: AsyncSession, notification: OfferNotification) -> PushContent | None:
     offer = await db_session.get_one(Offer, notification.offer_id)
     recipient = await db_session.get_one(User, notification.recipient_id)
-    counterpart_id = offer.to_user_id if recipient.id == offer.from_user_id else offer.from_user_id
+    counterpart_id = offer.get_counterpart_id(recipient.id)
     if not recipient.push_offers or not await is_reachable(
         db_session, recipient, from_user_id=counterpart_id
     ):
@@ -88,12 +89,10 @@ async def build_listing_push(
     kind = notification.kind
     listing = await db_session.get_one(Listing, notification.listing_id)
     recipient = await db_session.get_one(User, notification.recipient_id)
-    expected_status = (
-        ListingStatus.REJECTED if kind is ListingNotificationKind.REJECTED else ListingStatus.ACTIVE
-    )
+    is_rejection = kind is ListingNotificationKind.REJECTED
     if (
-        listing.status is not expected_status
-        or not is_listing_push_enabled(recipient, kind)
+        listing.status is not (ListingStatus.REJECTED if is_rejection else ListingStatus.ACTIVE)
+        or not (is_rejection or recipient.push_alerts)
         or not await is_reachable(db_session, recipient, from_user_id=listing.owner_id)
     ):
         return None
@@ -110,14 +109,12 @@ async def build_listing_push(
     )
 
 
-def is_listing_push_enabled(recipient: User, kind: ListingNotificationKind) -> bool:
-    match kind:
-        case ListingNotificationKind.REJECTED:
-            return True
-        case ListingNotificationKind.AVAILABLE_AGAIN:
-            return recipient.push_offers
-        case ListingNotificationKind.SEARCH_ALERT | ListingNotificationKind.MATCH:
-            return recipient.push_alerts
+def build_preview(text: str) -> str:
+    if len(text) <= MAX_PREVIEW_LENGTH:
+        return text
+    # The last grapheme cluster is dropped, since the cut can fall inside an emoji or an accented letter.
+    graphemes = regex.findall(r"\X", text[:MAX_PREVIEW_LENGTH])
+    return f"{''.join(graphemes[:-1])}…"
 
 
 async def is_reachable(db_session: AsyncSession, recipient: User, *, from_user_id: UUID) -> bool:

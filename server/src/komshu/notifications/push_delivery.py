@@ -20,6 +20,7 @@ from komshu.integrations.push import (
 )
 from komshu.models.notifications import DeviceToken, PendingPushReceipt
 from komshu.notifications.push_content import PushContent
+from komshu.users.unread_counts import get_unread_counts
 
 logger = logging.getLogger(__name__)
 
@@ -42,7 +43,7 @@ async def deliver_push(context: AppContext, content: PushContent, *, recipient_i
         tokens = list(await db_session.scalars(DEVICE_TOKENS_STATEMENT, {"user_id": recipient_id}))
         if not tokens:
             return False
-        badge_count = None
+        badge_count = (await get_unread_counts(db_session, user_id=recipient_id)).unread_message_count
 
     data = content.data.model_dump(mode="json")
     messages = [PushMessage(token, content.title, content.body, data, badge_count) for token in tokens]

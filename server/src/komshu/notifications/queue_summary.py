@@ -53,7 +53,9 @@ async def mail_queue_summary(context: AppContext, notification: Notification) ->
 
 
 async def count_queue_items(db_session: AsyncSession) -> tuple[int, int]:
-    """Return the numbers of open reports and of flagged listings."""
-    report_count = await db_session.scalar(select(func.count()).where(Report.status == ReportStatus.OPEN))
+    """Return the numbers of reported targets and of flagged listings."""
+    report_count = await db_session.scalar(
+        select(func.count(Report.target_id.distinct())).where(Report.status == ReportStatus.OPEN)
+    )
     listing_count = await db_session.scalar(select(func.count()).where(Listing.flag_cause.is_not(None)))
     return report_count or 0, listing_count or 0

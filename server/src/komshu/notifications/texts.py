@@ -39,6 +39,9 @@ OFFER_PUSHES = {
     OfferKind.WITHDRAWN: LocalizedText("{name} withdrew their offer.", "{name} teklifini geri çekti."),
     OfferKind.EXPIRED: LocalizedText("The offer has expired.", "Teklifin süresi doldu."),
     OfferKind.CANCELLED: LocalizedText("The offer was cancelled.", "Teklif iptal edildi."),
+    OfferKind.AVAILABLE_AGAIN: LocalizedText(
+        "It's available again. Still interested?", "Yeniden yayında. Hâlâ ilgileniyor musun?"
+    ),
     OfferKind.COMPLETION_REQUESTED: LocalizedText(
         "{name} marked this as complete. Can you confirm?",
         "{name} tamamlandı olarak işaretledi. Sen de onaylar mısın?",
@@ -75,9 +78,6 @@ REQUEST_PUSHES = OFFER_PUSHES | {
 LISTING_PUSHES = {
     ListingKind.REJECTED: LocalizedText(
         "We couldn't publish your listing. Reason: {reason}.", "İlanını yayımlayamadık. Nedeni: {reason}."
-    ),
-    ListingKind.AVAILABLE_AGAIN: LocalizedText(
-        "It's available again. Still interested?", "Yeniden yayında. Hâlâ ilgileniyor musun?"
     ),
     ListingKind.SEARCH_ALERT: LocalizedText(
         "New nearby, and it fits a search you saved.", "Yakınında, kayıtlı aramana uyan yeni bir ilan var."
