@@ -8,6 +8,15 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const MAX_ATTEMPT_COUNT = 8;
 const ATTEMPT_INTERVAL_MS = 250;
 
+async function waitForImages(page: Page): Promise<void> {
+  await page.waitForFunction(() => {
+    const images = [...document.images];
+    // A lazy image outside the viewport would never complete.
+    images.forEach((image) => (image.loading = 'eager'));
+    return images.every((image) => image.complete);
+  });
+}
+
 /** Retries until two screenshots are equal, so that photos have faded in and sheets have opened. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
   let screenshot = await page.screenshot({ animations: 'disabled' });
@@ -35,7 +44,7 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 export async function capture(page: Page, name: string): Promise<void> {
   const directory = path.join(OUTPUT_DIRECTORY, test.info().project.name);
   await mkdir(directory, { recursive: true });
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await waitForImages(page);
   await writeFile(path.join(directory, `${name}.png`), await takeStableScreenshot(page));
 
   expect.soft(await findSeriousViolations(page), `axe violations in ${name}`).toEqual([]);

@@ -4,7 +4,8 @@ import { translate, type Translate } from '@/i18n/translate';
 import type { Coordinates } from '@/services/device';
 
 import { TestApi, type TestUser } from './api';
-import { SERVER_START_TIMEOUT_MS, startDevServer } from './devServer';
+import { startDevServer } from './devServer';
+import { SERVER_START_TIMEOUT_MS } from './serverProcess';
 
 export type ServerOptions = { isSeeded: boolean };
 

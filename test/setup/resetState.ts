@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { act } from 'react';
 import { setUpTests } from 'react-native-reanimated';
 
 import { apiClient } from '@/services/apis/apiClient';
@@ -22,13 +23,10 @@ queryClient.setDefaultOptions({
   mutations: { ...mutations, gcTime: Infinity },
 });
 
-// Responses arrive between a test's steps, where React would warn about updates outside `act`.
-notifyManager.setNotifyFunction((notify) => {
-  const isActEnvironment: unknown = Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT');
-  Reflect.set(globalThis, 'IS_REACT_ACT_ENVIRONMENT', false);
-  notify();
-  Reflect.set(globalThis, 'IS_REACT_ACT_ENVIRONMENT', isActEnvironment);
-});
+// Responses also arrive between a test's steps, where React expects updates to be inside `act`.
+notifyManager.setNotifyFunction((notify) =>
+  Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT') ? act(notify) : notify(),
+);
 
 beforeEach(async () => {
   apiMock.reset();

@@ -19,12 +19,13 @@ export function AvatarField({ name, uri, onChange }: AvatarFieldProps): ReactEle
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
-    <>
+    <View>
+      <Avatar name={name} url={uri} size={78} />
       <PressableSurface
         accessibilityLabel={t(uri ? 'profileSetup.changePhoto' : 'profileSetup.addPhoto')}
         onPress={() => setIsSheetVisible(true)}
+        className="absolute inset-0"
       >
-        <Avatar name={name} url={uri} size={78} />
         <View className="absolute -bottom-1 -right-1 h-8 w-8 items-center justify-center rounded-full border border-border bg-surface">
           <Icon icon={Camera} size={16} />
         </View>
@@ -35,6 +36,6 @@ export function AvatarField({ name, uri, onChange }: AvatarFieldProps): ReactEle
         onPick={(photo) => onChange(photo.uri)}
         onRemove={uri ? () => onChange(null) : undefined}
       />
-    </>
+    </View>
   );
 }

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useUnreadCountsQuery } from '@/services/queries/conversationQueries';
 import { TAB_BAR_HEIGHT, TAB_BAR_OVERHANG } from '@/theme/layout';
 
 import type { TabParamList } from '../types';
@@ -11,7 +12,11 @@ import { TabButton } from './TabButton';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const rootNavigation = useAppNavigation();
-  const badgeCounts: Partial<Record<keyof TabParamList, number>> = {};
+  const unreadCounts = useUnreadCountsQuery().data;
+  const badgeCounts: Partial<Record<keyof TabParamList, number>> = {
+    Offers: unreadCounts?.pendingOfferCount,
+    Chats: unreadCounts?.unreadMessageCount,
+  };
 
   function renderTab(name: keyof TabParamList): ReactElement {
     const route = state.routes.find((candidate) => candidate.name === name);

@@ -4,7 +4,6 @@ import Compass from 'lucide-react-native/icons/compass';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { CountBadge } from '@/components/badges/CountBadge';
 import { PressableSurface } from '@/components/buttons/PressableSurface';
@@ -43,12 +42,7 @@ export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonPr
       onPress={onPress}
       className="flex-1 items-center justify-center gap-1"
     >
-      <View>
-        <Icon icon={TAB_ICONS[name]} color={color} size={24} />
-        <View className="absolute -top-1.5 left-4">
-          <CountBadge count={badgeCount} />
-        </View>
-      </View>
+      <Icon icon={TAB_ICONS[name]} color={color} size={24} />
       <AppText
         variant="micro"
         weight="semibold"
@@ -58,6 +52,7 @@ export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonPr
       >
         {label}
       </AppText>
+      <CountBadge count={badgeCount} className="absolute left-1/2 top-1.5 ml-1" />
     </PressableSurface>
   );
 }

@@ -11,16 +11,11 @@ import type { OwnListing } from '@/services/apis/schema.generated';
 export function OwnListingRow({ listing }: { listing: OwnListing }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { title, mode, status, isWaitingForModerator, moderationReason, pendingOfferCount } =
-    listing;
-  const statusText = t(
-    isWaitingForModerator ? 'listing.waitingForModerator' : `listing.statuses.${status}`,
-  );
+  const { mode, status, isWaitingForModerator, moderationReason, pendingOfferCount } = listing;
 
   return (
     <ListingRow
       listing={listing}
-      accessibilityLabel={`${title}, ${statusText}`}
       onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
     >
       <View className="flex-row flex-wrap items-center gap-x-2">

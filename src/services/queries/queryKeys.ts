@@ -20,9 +20,11 @@ export const queryKeys = {
     detail: (listingId: string) => ['listings', 'detail', listingId] as const,
     /** Paged lists of listings. */
     lists: ['listings', 'list'],
+    allDiscover: ['listings', 'list', 'discover'],
     discover: (params: QueryParams) => ['listings', 'list', 'discover', params] as const,
     /** Without `params`, matches every list of the signed-in user's listings. */
     own: (params: QueryParams = {}) => ['listings', 'list', 'own', params] as const,
+    allByUser: ['listings', 'list', 'user'],
     byUser: (userId: string) => ['listings', 'list', 'user', userId] as const,
     favorites: ['listings', 'list', 'favorites'],
     map: (params: QueryParams) => ['listings', 'map', params] as const,

@@ -2,6 +2,7 @@ import { queryClient } from '@/services/queries/queryClient';
 import { persistOptions } from '@/services/queries/queryPersistence';
 import { useChatStore } from '@/store/chatStore';
 import { useDiscoverStore } from '@/store/discoverStore';
+import { useFavoritesStore } from '@/store/favoritesStore';
 import { useListingDraftStore } from '@/store/listingDraftStore';
 
 /** Removes from the device everything that belongs to the user whose session ended. */
@@ -10,5 +11,6 @@ export async function clearUserData(): Promise<void> {
   useChatStore.setState(useChatStore.getInitialState());
   useListingDraftStore.setState(useListingDraftStore.getInitialState());
   useDiscoverStore.setState(useDiscoverStore.getInitialState());
+  useFavoritesStore.setState(useFavoritesStore.getInitialState());
   await persistOptions.persister.removeClient();
 }

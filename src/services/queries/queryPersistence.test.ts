@@ -1,0 +1,48 @@
+import { dehydrate, type DehydratedState } from '@tanstack/react-query';
+
+import { queryClient } from './queryClient';
+import { MAX_CACHE_BYTES, persistOptions, serializeCache } from './queryPersistence';
+
+function getPersistedQueries(): DehydratedState['queries'] {
+  const clientState = dehydrate(queryClient, persistOptions.dehydrateOptions);
+  return JSON.parse(serializeCache({ timestamp: 0, buster: '', clientState })).clientState.queries;
+}
+
+test('drops the oldest queries beyond the size limit, counted in bytes', () => {
+  // Two bytes a character, so each query takes two thirds of the limit.
+  const largeText = 'ş'.repeat(MAX_CACHE_BYTES / 3);
+  queryClient.setQueryData(['older'], largeText, { updatedAt: 1 });
+  queryClient.setQueryData(['newer'], largeText, { updatedAt: 2 });
+
+  expect(getPersistedQueries().map(({ queryKey }) => queryKey)).toEqual([['newer']]);
+});
+
+test('keeps the first three pages of a list', () => {
+  queryClient.setQueryData(['list'], { pages: ['a', 'b', 'c', 'd'], pageParams: [1, 2, 3, 4] });
+
+  expect(getPersistedQueries()[0]?.state.data).toEqual({
+    pages: ['a', 'b', 'c'],
+    pageParams: [1, 2, 3],
+  });
+});
+
+test('keeps the data of a query whose refresh failed', async () => {
+  queryClient.setQueryData(['list'], 'cached', { updatedAt: 1 });
+
+  await queryClient.prefetchQuery({
+    queryKey: ['list'],
+    queryFn: () => Promise.reject(new Error('Refresh failed')),
+  });
+
+  expect(getPersistedQueries()[0]?.state).toMatchObject({ data: 'cached', status: 'success' });
+});
+
+test('leaves out a query that opts out', async () => {
+  await queryClient.prefetchQuery({
+    queryKey: ['admin'],
+    queryFn: () => 'private',
+    meta: { isPersisted: false },
+  });
+
+  expect(getPersistedQueries()).toEqual([]);
+});
