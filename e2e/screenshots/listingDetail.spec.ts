@@ -67,7 +67,7 @@ test('an own listing, and the states without a listing', async ({ api, openApp, 
   await capture(page, 'listing-detail-own');
 
   await navigateTo(page, 'ListingDetail', { listingId: randomUUID() });
-  await expect(page.getByText(t('listing.detail.notFoundTitle'))).toBeVisible();
+  await expect(page.getByText(t('listing.detail.gone.title'))).toBeVisible();
   await capture(page, 'listing-detail-gone');
 
   await failRequests(page, /^\/listings\//);

@@ -4,15 +4,21 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { cn } from '@/utils/cn';
 
-type PressableSurfaceProps = Omit<PressableProps, 'style'> & {
-  accessibilityLabel: string;
-  // NativeWind drops the function form of `style` on iOS and Android.
-  style?: StyleProp<ViewStyle>;
-};
+/** A label must contain the visible text, so a target with several texts is named by them. */
+type LabelProps =
+  | { accessibilityLabel: string; isLabeledByContent?: undefined }
+  | { accessibilityLabel?: string; isLabeledByContent: true };
+
+type PressableSurfaceProps = Omit<PressableProps, 'style'> &
+  LabelProps & {
+    // NativeWind drops the function form of `style` on iOS and Android.
+    style?: StyleProp<ViewStyle>;
+  };
 
 /** The base of every tap target: it requires a label, and dims and shrinks while pressed. */
 export function PressableSurface({
   role = 'button',
+  isLabeledByContent,
   className,
   ...pressableProps
 }: PressableSurfaceProps): ReactElement {

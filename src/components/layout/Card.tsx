@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import { PressableSurface } from '@/components/buttons/PressableSurface';
 import { cn } from '@/utils/cn';
 
-type PressProps =
-  | { onPress: () => void; accessibilityLabel: string }
-  | { onPress?: undefined; accessibilityLabel?: undefined };
-
-type CardProps = PressProps & { className?: string; children: ReactNode };
+type CardProps = {
+  onPress?: () => void;
+  /** Without it, a pressable card is named by its text. */
+  accessibilityLabel?: string;
+  className?: string;
+  children: ReactNode;
+};
 
 export function Card({
   onPress,
@@ -26,6 +28,7 @@ export function Card({
   }
   return (
     <PressableSurface
+      isLabeledByContent
       accessibilityLabel={accessibilityLabel}
       onPress={() => onPress()}
       className={cardClassName}

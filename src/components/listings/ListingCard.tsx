@@ -27,26 +27,16 @@ export const ListingCard = memo(function ListingCard({
   const status = listing.status === 'active' ? null : t(`listing.statuses.${listing.status}`);
   const ownership = isOwn ? t('listing.yours') : null;
   const mode = t(`listing.modes.${listing.mode}`);
-  const labelParts = [listing.title, mode, category, distance, status, ownership];
+  const labelParts = [listing.title, category, distance, status, mode, ownership];
 
   return (
     <View>
       <Card
         accessibilityLabel={labelParts.filter(Boolean).join(', ')}
         onPress={() => navigation.push('ListingDetail', { listingId: listing.id })}
+        // The text precedes the photo's badges in the tree, as it does in the label.
+        className="flex-col-reverse"
       >
-        <View>
-          <Photo url={listing.thumbnailUrl} className="aspect-[8/7] w-full" />
-          {status && (
-            <View className="absolute inset-0 items-center justify-center bg-surface/60">
-              <Badge label={status} tone="overlay" />
-            </View>
-          )}
-          <ModeBadge mode={listing.mode} className="absolute left-2 top-2.5" />
-          {ownership && (
-            <Badge label={ownership} tone="overlay" className="absolute bottom-2 left-2" />
-          )}
-        </View>
         <View className="gap-0.5 px-2.5 py-2.5">
           <AppText variant="label" numberOfLines={1}>
             {listing.title}
@@ -59,6 +49,18 @@ export const ListingCard = memo(function ListingCard({
               {distance}
             </AppText>
           </View>
+        </View>
+        <View>
+          <Photo url={listing.thumbnailUrl} className="aspect-[8/7] w-full" />
+          {status && (
+            <View className="absolute inset-0 items-center justify-center bg-surface/60">
+              <Badge label={status} tone="overlay" />
+            </View>
+          )}
+          <ModeBadge mode={listing.mode} className="absolute left-2 top-2.5" />
+          {ownership && (
+            <Badge label={ownership} tone="overlay" className="absolute bottom-2 left-2" />
+          )}
         </View>
       </Card>
     </View>

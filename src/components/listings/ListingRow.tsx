@@ -15,7 +15,7 @@ type ListingRowProps = {
   /** Shown under the title and the subtitle. */
   children?: ReactNode;
   onPress?: () => void;
-  /** Defaults to the title. */
+  /** Without it, a pressable row is named by its text. */
   accessibilityLabel?: string;
 };
 
@@ -26,7 +26,7 @@ export function ListingRow({
   subtitle,
   children,
   onPress,
-  accessibilityLabel = listing.title,
+  accessibilityLabel,
 }: ListingRowProps): ReactElement {
   const content = (
     <View className="flex-row items-center gap-3 p-3">
@@ -56,7 +56,11 @@ export function ListingRow({
   if (!onPress) return content;
 
   return (
-    <PressableSurface accessibilityLabel={accessibilityLabel} onPress={() => onPress()}>
+    <PressableSurface
+      isLabeledByContent
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => onPress()}
+    >
       {content}
     </PressableSurface>
   );

@@ -26,7 +26,9 @@ export function ListRow({
   showsChevron = onPress !== undefined && isSelected === undefined,
   ...contentProps
 }: ListRowProps): ReactElement {
-  const { title, subtitle } = contentProps;
+  const { title, subtitle, leading } = contentProps;
+  const label = subtitle ? `${title}, ${subtitle}` : title;
+  const hasCustomContent = Boolean(leading || trailing);
   const content = (
     <RowContent {...contentProps}>
       {trailing}
@@ -41,7 +43,8 @@ export function ListRow({
   return (
     <PressableSurface
       role={isSelected === undefined ? 'button' : 'radio'}
-      accessibilityLabel={subtitle ? `${title}, ${subtitle}` : title}
+      isLabeledByContent
+      accessibilityLabel={hasCustomContent ? undefined : label}
       aria-busy={isLoading}
       aria-checked={isSelected}
       disabled={isLoading}

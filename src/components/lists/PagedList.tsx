@@ -72,9 +72,14 @@ export function PagedList<Item>({
     [isGrouped, items.length, renderItem],
   );
 
-  function fetchNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  async function fetchNextPage(): Promise<void> {
+    // A query runs one request at a time, and FlashList reports the end of the list only once.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
+
+  // After a failure the next page waits for Retry, so that requests cannot loop.
+  const shouldFetchAtEnd = query.hasNextPage && !query.isFetchNextPageError;
 
   return (
     <FlashList
@@ -83,7 +88,7 @@ export function PagedList<Item>({
       renderItem={renderCell}
       keyExtractor={getItemKey}
       numColumns={columnCount}
-      onEndReached={fetchNextPage}
+      onEndReached={shouldFetchAtEnd ? fetchNextPage : undefined}
       onEndReachedThreshold={1}
       refreshControl={<RefreshControl {...refreshControlProps} />}
       // Items that a refresh adds at the top must scroll into view.

@@ -30,8 +30,7 @@ export function SwitchRow({
   return (
     <PressableSurface
       role="switch"
-      accessibilityLabel={contentProps.title}
-      accessibilityHint={contentProps.subtitle}
+      isLabeledByContent
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => {

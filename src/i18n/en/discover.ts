@@ -1,10 +1,10 @@
 export const discover = {
   radiusCaption: 'Within {{radius}} km of',
-  changeArea: 'Change area: within {{radius}} km of {{areaName}}',
+  changeArea: 'Changes the area',
   viewMode: 'View',
   viewModes: { list: 'List', map: 'Map' },
   searchPlaceholder: 'Search nearby',
-  offlineBanner: "You're offline. These are the items loaded earlier.",
+  offlineBanner: "You're offline. Showing items loaded earlier.",
   filters: {
     title: 'Filters',
     titleWithCount: 'Filters, {{count}} active',

@@ -27,7 +27,6 @@ export const listing = {
     photo: 'Photo {{position}} of {{total}}',
     distance: '{{distance}} away',
     desiredCategories: 'Would swap for',
-    openOwnerProfile: 'Open profile: {{name}}',
     report: 'Report listing',
     makeOffer: 'Make offer',
     requestItem: 'Request item',
@@ -42,8 +41,14 @@ export const listing = {
       completed: 'This item has found a new home.',
       removed: 'This listing has been removed.',
     },
-    notFoundTitle: 'This listing is no longer available',
-    notFoundMessage: 'It may have found a new home, or its owner may have hidden it.',
+    gone: {
+      title: 'This listing is no longer available',
+      message: 'It may have found a new home, or it was removed.',
+    },
+    hidden: {
+      title: 'This listing is hidden for now',
+      message: "It's paused or being reviewed, and may be back soon.",
+    },
     browseNearby: 'See what else is nearby',
   },
 };

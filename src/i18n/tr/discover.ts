@@ -2,7 +2,7 @@ import type { discover as english } from '../en/discover';
 
 export const discover: typeof english = {
   radiusCaption: 've {{radius}} km çevresi',
-  changeArea: 'Bölgeyi değiştir: {{areaName}} ve {{radius}} km çevresi',
+  changeArea: 'Bölgeyi değiştirir',
   viewMode: 'Görünüm',
   viewModes: { list: 'Liste', map: 'Harita' },
   searchPlaceholder: 'Yakınında ara',

@@ -29,7 +29,6 @@ export const listing: typeof english = {
     photo: 'Fotoğraf {{position}} / {{total}}',
     distance: '{{distance}} uzakta',
     desiredCategories: 'Karşılığında aradıkları',
-    openOwnerProfile: 'Profili aç: {{name}}',
     report: 'İlanı bildir',
     makeOffer: 'Teklif ver',
     requestItem: 'Eşyayı iste',
@@ -44,8 +43,14 @@ export const listing: typeof english = {
       completed: 'Bu eşya yeni evini buldu.',
       removed: 'Bu ilan kaldırıldı.',
     },
-    notFoundTitle: 'Bu ilan artık yayında değil',
-    notFoundMessage: 'Eşya yeni evini bulmuş ya da sahibi ilanı gizlemiş olabilir.',
+    gone: {
+      title: 'Bu ilan artık yayında değil',
+      message: 'Eşya yeni evini bulmuş ya da ilan kaldırılmış olabilir.',
+    },
+    hidden: {
+      title: 'Bu ilan şimdilik gizli',
+      message: 'İlan duraklatılmış ya da inceleniyor. Yakında geri dönebilir.',
+    },
     browseNearby: 'Yakındaki diğer ilanlara bak',
   },
 };

@@ -6,7 +6,6 @@ import { PressableSurface } from '@/components/buttons/PressableSurface';
 import { Icon } from '@/components/media/Icon';
 import { AppText } from '@/components/text/AppText';
 import { useTranslation } from '@/i18n/useTranslation';
-import { cn } from '@/utils/cn';
 import type { Area } from '@/utils/localities';
 
 import { AreaSourceSheet } from './AreaSourceSheet';
@@ -14,31 +13,43 @@ import { OtherAreaSheet } from './OtherAreaSheet';
 
 type AreaButtonProps = { origin: Area; radiusKm: number };
 
+const MAX_LARGE_NAME_LENGTH = 9;
+
 export function AreaButton({ origin, radiusKm }: AreaButtonProps): ReactElement {
   const { t, locale } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'source' | 'other' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
+  // "Within 10 km of Kadıköy", but "Kadıköy ve 10 km çevresi".
+  const isAreaNameFirst = locale === 'tr';
+  const radiusCaption = (
+    <AppText variant="caption" color="muted" numberOfLines={1}>
+      {t('discover.radiusCaption', { radius: radiusKm })}
+    </AppText>
+  );
+
   return (
     <>
       <PressableSurface
-        accessibilityLabel={t('discover.changeArea', {
-          areaName: origin.areaName,
-          radius: radiusKm,
-        })}
+        isLabeledByContent
+        accessibilityHint={t('discover.changeArea')}
         onPress={() => setOpenSheet('source')}
-        // Turkish names the area before the radius.
-        className={cn('max-w-full self-start', locale === 'tr' && 'flex-col-reverse')}
+        className="min-h-[50px] max-w-full justify-center self-start"
       >
-        <AppText variant="caption" color="muted" numberOfLines={1}>
-          {t('discover.radiusCaption', { radius: radiusKm })}
-        </AppText>
+        {!isAreaNameFirst && radiusCaption}
         <View className="flex-row items-center gap-1">
-          <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit className="shrink">
+          <AppText
+            variant={origin.areaName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+            weight="extrabold"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className="shrink"
+          >
             {origin.areaName}
           </AppText>
           <Icon icon={ChevronDown} />
         </View>
+        {isAreaNameFirst && radiusCaption}
       </PressableSurface>
       {openSheet === 'source' && (
         <AreaSourceSheet onClose={closeSheet} onChooseOther={() => setOpenSheet('other')} />

@@ -3,6 +3,8 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomActionBar } from '@/components/layout/BottomActionBar';
+import { ListingModerationNotice } from '@/components/listings/ListingModerationNotice';
+import { ListingOwnerActions } from '@/components/listings/ListingOwnerActions';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { ListingPublic } from '@/services/apis/schema.generated';
 import { RADII } from '@/theme/tokens';
@@ -51,11 +53,18 @@ export function ListingDetailContent({ listing, notice }: ListingDetailContentPr
           style={{ marginTop: -RADII.sheet }}
         >
           {notice}
+          {listing.isOwn && <ListingModerationNotice listing={listing} />}
           <ListingFacts listing={listing} />
           {!listing.isOwn && <OwnerCard owner={listing.owner} />}
         </View>
       </ScrollView>
-      <BottomActionBar>{!listing.isOwn && <ViewerAction listing={listing} />}</BottomActionBar>
+      <BottomActionBar>
+        {listing.isOwn ? (
+          <ListingOwnerActions listing={listing} />
+        ) : (
+          <ViewerAction listing={listing} />
+        )}
+      </BottomActionBar>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/badges/Badge';
 import { Chip } from '@/components/inputs/Chip';
+import { ListingStatusBadge } from '@/components/listings/ListingStatusBadge';
 import { ModeBadge } from '@/components/listings/ModeBadge';
 import { AppText } from '@/components/text/AppText';
 import { Hint } from '@/components/text/Hint';
@@ -24,6 +25,12 @@ export function ListingFacts({ listing }: { listing: ListingPublic }): ReactElem
   return (
     <View className="gap-3">
       <View className="flex-row flex-wrap gap-2">
+        {listing.status !== 'active' && (
+          <ListingStatusBadge
+            status={listing.status}
+            isWaitingForModerator={listing.isWaitingForModerator}
+          />
+        )}
         <ModeBadge mode={listing.mode} />
         <Badge label={t(`listing.conditions.${listing.condition}`)} />
         <Badge label={t(`listing.categories.${listing.category}`)} tone="neutral" />

@@ -19,7 +19,6 @@ export function OwnerCard({ owner }: { owner: UserSummary }): ReactElement {
 
   return (
     <Card
-      accessibilityLabel={t('listing.detail.openOwnerProfile', { name })}
       onPress={() => navigation.push('NeighborProfile', { userId: owner.id })}
       className="flex-row items-center gap-3 p-3"
     >

@@ -20,6 +20,9 @@ type MapNoticeProps = {
   isRadiusEmpty: boolean;
 };
 
+/** Separates a green notice from the green of the map. */
+const OUTLINE_CLASS_NAME = 'overflow-hidden rounded-input border border-primary';
+
 /** The map's offline, error, empty and loading states, shown over its top edge. */
 export function MapNotice({ query, filters, isRadiusEmpty }: MapNoticeProps): ReactElement | null {
   const { t } = useTranslation();
@@ -43,6 +46,7 @@ export function MapNotice({ query, filters, isRadiusEmpty }: MapNoticeProps): Re
       <Notice
         message={t('discover.empty.title', { radius: filters.radiusKm })}
         action={emptyResultAction}
+        className={OUTLINE_CLASS_NAME}
       />
     );
   }
@@ -54,7 +58,7 @@ export function MapNotice({ query, filters, isRadiusEmpty }: MapNoticeProps): Re
     );
   }
   if (query.data.pins.length + query.data.clusters.length === 0) {
-    return <Notice message={t('discover.map.empty')} />;
+    return <Notice message={t('discover.map.empty')} className={OUTLINE_CLASS_NAME} />;
   }
   return null;
 }

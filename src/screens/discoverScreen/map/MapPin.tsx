@@ -9,12 +9,10 @@ import type { PinGroup } from './clustering';
 
 type MapPinProps = { group: PinGroup; isSelected: boolean };
 
-const MAX_DISPLAYED_COUNT = 999;
-
 function PinCount({ count }: { count: number }): ReactElement {
   return (
     <AppText variant="micro" color="white" allowFontScaling={false}>
-      {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+      {count}
     </AppText>
   );
 }
@@ -25,8 +23,8 @@ export function MapPin({ group, isSelected }: MapPinProps): ReactElement {
 
   if (!listing) {
     return (
-      <View className="h-14 w-14 items-center justify-center rounded-full bg-brand/30">
-        <View className="h-11 w-11 items-center justify-center rounded-full border-2 border-white bg-swap">
+      <View className="rounded-full bg-brand/30 p-1.5">
+        <View className="h-11 min-w-11 items-center justify-center rounded-full border-2 border-white bg-swap px-1.5">
           <PinCount count={group.count} />
         </View>
       </View>

@@ -32,7 +32,6 @@ function MiniCard({ listing }: { listing: ListingCard }): ReactElement {
         listing={listing}
         overline={<ModeBadge mode={listing.mode} />}
         subtitle={subtitle}
-        accessibilityLabel={`${listing.title}, ${t(`listing.modes.${listing.mode}`)}, ${subtitle}`}
         onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
       />
     </Card>

@@ -1,9 +1,9 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useMemo, useRef, useState, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/buttons/IconButton';
-import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -11,6 +11,7 @@ import type { ListingCard } from '@/services/apis/schema.generated';
 import type { MapViewHandle, MapViewProps } from '@/services/device';
 import { useMapResultsQuery } from '@/services/queries/listingQueries';
 import type { PagedQueryResult } from '@/services/queries/usePagedQuery';
+import { CARD_GAP, TAB_BAR_HEIGHT, TAB_BAR_OVERHANG } from '@/theme/layout';
 import { RADIUS_FILL_COLOR } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { playSelectionHaptic } from '@/utils/haptics';
@@ -31,7 +32,7 @@ export type ResultsMapProps = {
   onShowList: () => void;
 };
 
-/** Aims at the middle of a zoom level, since a map may stop slightly short of the request. */
+/** Extra zoom levels after a tap on a cluster, so that its parts end up clearly apart. */
 const ZOOM_MARGIN = 0.5;
 
 export function ResultsMap({
@@ -43,7 +44,7 @@ export function ResultsMap({
   const { t } = useTranslation();
   const { colorScheme, colors } = useTheme();
   const isOnline = useIsOnline();
-  const bottomClearance = useBottomClearance();
+  const insets = useSafeAreaInsets();
   const { width: mapWidth, onLayout } = useLayoutSize();
   const mapRef = useRef<MapViewHandle>(null);
 
@@ -73,8 +74,8 @@ export function ResultsMap({
 
     playSelectionHaptic();
     setSelectedGroupId(null);
-    if (group.expansionZoom !== null) {
-      const levelCount = group.expansionZoom + ZOOM_MARGIN - zoom;
+    if (group.zoomLevelsToSplit !== null) {
+      const levelCount = group.zoomLevelsToSplit + ZOOM_MARGIN;
       mapRef.current?.animateToRegion(zoomRegion(region, group.coordinates, levelCount));
     } else if (group.listings.length > 0) {
       setSelectedGroupId(group.id);
@@ -85,7 +86,12 @@ export function ResultsMap({
   }
 
   return (
-    <View className="flex-1 overflow-hidden rounded-t-card" onLayout={onLayout}>
+    <View
+      className="flex-1 overflow-hidden rounded-t-card"
+      onLayout={onLayout}
+      // The map provider's logo and legal link, at the bottom edge, must stay visible.
+      style={{ marginBottom: insets.bottom + TAB_BAR_HEIGHT }}
+    >
       <MapView
         ref={mapRef}
         accessibilityLabel={t('discover.map.label')}
@@ -115,7 +121,7 @@ export function ResultsMap({
       <View
         pointerEvents="box-none"
         className="absolute inset-x-0 gap-3"
-        style={{ bottom: bottomClearance }}
+        style={{ bottom: TAB_BAR_OVERHANG + CARD_GAP }}
       >
         <IconButton
           icon={LocateFixed}

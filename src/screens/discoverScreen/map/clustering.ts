@@ -12,8 +12,8 @@ export type PinGroup = {
   count: number;
   /** Nearest first. Empty when the server sent only counts. */
   listings: ListingCard[];
-  /** The zoom level at which the group splits, or null when zooming would not split it. */
-  expansionZoom: number | null;
+  /** How many levels to zoom in to split the group, or null when zooming would not split it. */
+  zoomLevelsToSplit: number | null;
 };
 
 type PointProperties = { count: number; listing?: ListingCard };
@@ -36,7 +36,8 @@ function createPoint(
 export function groupPins({ pins, clusters }: MapResults, zoom: number): PinGroup[] {
   const zoomLevel = Math.min(Math.floor(zoom), MAX_ZOOM);
   const index = new Supercluster<PointProperties>({
-    radius: CLUSTER_RADIUS,
+    // Supercluster knows only whole zoom levels, so the radius absorbs the fraction.
+    radius: CLUSTER_RADIUS / 2 ** (zoom - zoomLevel),
     extent: TILE_SIZE,
     maxZoom: MAX_ZOOM,
   }).load([
@@ -63,7 +64,7 @@ export function groupPins({ pins, clusters }: MapResults, zoom: number): PinGrou
       coordinates: { lat, lng },
       count: points.reduce((sum, point) => sum + point.count, 0),
       listings,
-      expansionZoom: expansionZoom <= MAX_ZOOM ? expansionZoom : null,
+      zoomLevelsToSplit: expansionZoom <= MAX_ZOOM ? expansionZoom - zoomLevel : null,
     };
   });
 }

@@ -1,0 +1,49 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { useState, type ReactElement } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { AppText } from '@/components/text/AppText';
+import { renderWithProviders } from '@test/render';
+
+import { BottomSheet } from './BottomSheet';
+
+const androidTest = Platform.OS === 'android' ? test : test.skip;
+
+function ScreenWithSheet(): ReactElement {
+  const [isVisible, setIsVisible] = useState(true);
+
+  return (
+    <>
+      <AppText>Screen content</AppText>
+      <BottomSheet title="Filters" isVisible={isVisible} onClose={() => setIsVisible(false)}>
+        <AppText>Sheet content</AppText>
+      </BottomSheet>
+    </>
+  );
+}
+
+test('an open sheet hides the screen from screen readers', async () => {
+  await renderWithProviders(<ScreenWithSheet />);
+
+  expect(screen.getByText('Sheet content')).toBeOnTheScreen();
+  expect(screen.queryByText('Screen content')).not.toBeOnTheScreen();
+});
+
+test('the close button returns to the screen', async () => {
+  await renderWithProviders(<ScreenWithSheet />);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(screen.getByText('Screen content')).toBeOnTheScreen();
+});
+
+androidTest('Android back closes the sheet and stays on the screen', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderWithProviders(<ScreenWithSheet />);
+  // Android calls the most recent listener first.
+  const handleBackPress = addListener.mock.lastCall?.[1] as () => boolean;
+
+  await act(handleBackPress);
+
+  expect(screen.getByText('Screen content')).toBeOnTheScreen();
+});
