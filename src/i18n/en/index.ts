@@ -19,6 +19,7 @@ import { reports } from './reports';
 import { reviews } from './reviews';
 import { savedSearches } from './savedSearches';
 import { settings } from './settings';
+import { sharing } from './sharing';
 import { welcome } from './welcome';
 
 export const en = {
@@ -43,5 +44,6 @@ export const en = {
   reviews,
   savedSearches,
   settings,
+  sharing,
   welcome,
 };

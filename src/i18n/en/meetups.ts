@@ -1,1 +1,28 @@
-export const meetups = {};
+export const meetups = {
+  propose: 'Propose a meetup',
+  proposeAnother: 'Propose another',
+  change: 'Change meetup',
+  confirm: 'Confirm',
+  loadError: "We couldn't load the meetup.",
+  invitation: { title: 'When and where?', message: 'Pick a time and a place for the handover.' },
+  stages: {
+    awaitingViewer: 'Proposed by {{name}}',
+    awaitingCounterpart: 'Waiting for {{name}}',
+    expired: 'Not confirmed in time',
+    confirmed: 'Confirmed',
+  },
+  form: {
+    counterpart: 'Meeting with {{name}}',
+    date: 'Date',
+    time: 'Time',
+    place: 'Place',
+    placePlaceholder: 'A ferry pier, a café, a metro exit…',
+    placeRequired: 'Say where you would like to meet.',
+    timeInvalid: 'Choose a time within the next {{dayCount}} days.',
+    timePassed: 'That time has already passed.',
+    replacesConfirmed: 'This replaces the confirmed meetup, so it has to be confirmed again.',
+    safetyHint: 'A busy public place in daylight is safest.',
+    reminderHint: "Once it's confirmed, you both get a reminder 2 hours before.",
+    submit: 'Send proposal',
+  },
+};

@@ -1,0 +1,56 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/buttons/Button';
+import { Notice } from '@/components/feedback/Notice';
+import { Card } from '@/components/layout/Card';
+import { useTranslation } from '@/i18n/useTranslation';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useMeetupQuery } from '@/services/queries/meetupQueries';
+import { useOfferQuery } from '@/services/queries/offerQueries';
+
+import { MeetupDetailsCard } from './MeetupDetailsCard';
+import { MeetupSummary } from './MeetupSummary';
+
+/** An accepted offer's meetup or the invitation to plan one; a completed offer's confirmed one. */
+export function MeetupCard({ offerId }: { offerId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const offer = useOfferQuery(offerId).data;
+  const { data: meetup, isError, refetch } = useMeetupQuery(offerId);
+
+  function openProposalForm(): void {
+    navigation.navigate('ProposeMeetup', { offerId });
+  }
+
+  const hasTakenPlace = offer?.status === 'completed' && meetup?.status === 'confirmed';
+  if (offer?.status !== 'accepted' && !hasTakenPlace) return null;
+
+  if (meetup) {
+    return <MeetupDetailsCard meetup={meetup} offer={offer} onPropose={openProposalForm} />;
+  }
+  if (meetup === null) {
+    return (
+      <Card className="gap-3 p-3">
+        <MeetupSummary
+          icon={CalendarPlus}
+          title={t('meetups.invitation.title')}
+          subtitle={t('meetups.invitation.message')}
+        />
+        <Button
+          label={t('meetups.propose')}
+          variant="tonal"
+          size="medium"
+          onPress={openProposalForm}
+        />
+      </Card>
+    );
+  }
+  return isError ? (
+    <Notice
+      tone="danger"
+      message={t('meetups.loadError')}
+      action={{ label: t('common.retry'), onPress: () => void refetch() }}
+    />
+  ) : null;
+}

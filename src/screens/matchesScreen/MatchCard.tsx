@@ -1,0 +1,70 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/badges/Badge';
+import { Button } from '@/components/buttons/Button';
+import { Card } from '@/components/layout/Card';
+import { Icon } from '@/components/media/Icon';
+import { AppText } from '@/components/text/AppText';
+import { useFormatters } from '@/i18n/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { MatchPublic } from '@/services/apis/schema.generated';
+import { getDisplayName } from '@/utils/users';
+
+import { DismissMatchButton } from './DismissMatchButton';
+import { MatchItem } from './MatchItem';
+
+export function MatchCard({ match }: { match: MatchPublic }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const navigation = useAppNavigation();
+  const { ownListing, otherListing } = match;
+
+  function openPrefilledOffer(): void {
+    navigation.navigate('MakeOffer', {
+      listingId: otherListing.id,
+      offeredListingIds: [ownListing.id],
+    });
+  }
+
+  return (
+    <Card className="px-3.5 pb-3.5 pt-1.5">
+      <View className="-mr-3 flex-row items-center">
+        <Badge
+          icon={Sparkles}
+          label={t(`matches.kinds.${match.kind}`, {
+            category: t(`listing.categories.${ownListing.category}`),
+          })}
+          className="flex-1"
+        />
+        <DismissMatchButton match={match} />
+      </View>
+      <View className="flex-row gap-1">
+        <MatchItem listing={ownListing} caption={t('matches.youGive')} />
+        <View className="justify-center pb-12">
+          <Icon icon={ArrowLeftRight} color="primary" size={18} />
+        </View>
+        <MatchItem listing={otherListing} caption={t('matches.youGet')} />
+      </View>
+      <View className="mt-3 flex-row items-center gap-3">
+        <View className="flex-1">
+          <AppText variant="captionStrong" numberOfLines={1}>
+            {getDisplayName(match.neighbor, t)}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {formatDistance(match.distanceM)}
+          </AppText>
+        </View>
+        <Button
+          label={t('matches.makeOffer')}
+          size="medium"
+          onPress={openPrefilledOffer}
+          className="min-w-28"
+        />
+      </View>
+    </Card>
+  );
+}

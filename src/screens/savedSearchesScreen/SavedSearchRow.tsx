@@ -1,0 +1,77 @@
+import Search from 'lucide-react-native/icons/search';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/buttons/IconButton';
+import { ListRow } from '@/components/lists/ListRow';
+import { useConfirm } from '@/components/overlays/useConfirm';
+import { useToast } from '@/components/overlays/useToast';
+import { getDiscoverFilters, hasOrigin } from '@/components/savedSearches/savedSearchFilters';
+import { useHomeArea } from '@/hooks/useHomeArea';
+import type { Translate } from '@/i18n/translate';
+import { useTranslation } from '@/i18n/useTranslation';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { SavedSearchPublic } from '@/services/apis/schema.generated';
+import { useDeleteSavedSearchMutation } from '@/services/mutations/savedSearchMutations';
+import { useDiscoverStore } from '@/store/discoverStore';
+
+function describeFilters(search: SavedSearchPublic, t: Translate): string {
+  const parts = [
+    search.q && t('savedSearches.quotedQuery', { query: search.q }),
+    search.mode && t(`listing.modes.${search.mode}`),
+    search.category.map((category) => t(`listing.categories.${category}`)).join(', '),
+  ];
+  return parts.filter(Boolean).join(' · ') || t('savedSearches.everything');
+}
+
+export function SavedSearchRow({ search }: { search: SavedSearchPublic }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const { showApiError } = useToast();
+  const homeArea = useHomeArea();
+  const deleteMutation = useDeleteSavedSearchMutation();
+  const title = describeFilters(search, t);
+
+  function openInDiscover(): void {
+    const { updateFilters, setAreaOverride } = useDiscoverStore.getState();
+    const area = { lat: search.lat, lng: search.lng, areaName: search.areaName };
+    updateFilters(getDiscoverFilters(search));
+    setAreaOverride(hasOrigin(search, homeArea) ? null : { source: 'other', area });
+    navigation.popTo('Tabs', { screen: 'Discover' });
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      icon: Trash,
+      title: t('savedSearches.delete.title'),
+      message: t('savedSearches.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteMutation.mutate(search.id, { onError: showApiError });
+  }
+
+  return (
+    <View className="flex-row items-center pr-1.5">
+      <View className="-mr-3 flex-1">
+        <ListRow
+          icon={Search}
+          title={title}
+          subtitle={t('savedSearches.area', { radius: search.radius, areaName: search.areaName })}
+          showsChevron={false}
+          onPress={openInDiscover}
+        />
+      </View>
+      <IconButton
+        icon={Trash}
+        variant="plain"
+        accessibilityLabel={t('savedSearches.delete.label', { title })}
+        // The list recycles this row for other searches.
+        isLoading={deleteMutation.isPending && deleteMutation.variables === search.id}
+        onPress={() => void confirmDeletion()}
+      />
+    </View>
+  );
+}
