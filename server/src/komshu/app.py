@@ -35,6 +35,7 @@ from komshu.offers.router import router as offers_router
 from komshu.openapi import add_event_schemas
 from komshu.realtime.router import router as realtime_router
 from komshu.reviews.router import router as reviews_router
+from komshu.sharing.router import router as sharing_router
 from komshu.users.router import router as users_router
 
 MAX_BODY_BYTES = 64 * 1024
@@ -54,6 +55,7 @@ ROUTERS = (
     reviews_router,
     matching_router,
     meetups_router,
+    sharing_router,
     moderation_router,
     health_router,
 )

@@ -80,7 +80,7 @@ async def pause_listing(listing_id: UUID, user: CurrentUser, db_session: Databas
 
 @router.post("/listings/{listing_id}/resume")
 async def resume_listing(listing_id: UUID, user: CurrentUser, db_session: DatabaseSession) -> ListingPublic:
-    await service.resume_listing(db_session, listing_id=listing_id, owner_id=user.id)
+    await listing_changes.resume_listing(db_session, listing_id=listing_id, owner_id=user.id)
     await enqueue_match_check(db_session, listing_id=listing_id)
     return await queries.get_listing(db_session, listing_id=listing_id, viewer_id=user.id)
 
