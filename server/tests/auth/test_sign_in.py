@@ -73,6 +73,7 @@ async def test_banned_user_is_refused_with_the_reason(client, factory):
 
 async def test_expired_session_token_is_unauthenticated(client):
     token = (await sign_in(client)).json()["token"]
+    await client.get("/profile", headers=build_headers(token))
 
     with time_machine.travel(get_current_time() + SESSION_LIFETIME + timedelta(minutes=1)):
         response = await client.get("/profile", headers=build_headers(token))

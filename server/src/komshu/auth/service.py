@@ -53,9 +53,9 @@ class AuthenticatedUser:
 async def authenticate_token(
     connection: AsyncConnection, settings: Settings, *, token: str
 ) -> AuthenticatedUser:
-    session_id = decode_session_id(settings, token)
+    session_id = decode_session_id(settings.jwt_secret, token)
     row = (await connection.execute(SESSION_USER_STATEMENT, {"session_id": session_id})).first()
-    if row is None:
+    if row is None or row.expires_at <= get_current_time():
         raise UnauthenticatedError(f"session_id={session_id} has ended")
     return AuthenticatedUser(*row)
 

@@ -1,9 +1,11 @@
 """Session tokens: JWTs that name a row of `user_sessions`."""
 
 import hmac
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 
 from komshu.core.settings import Settings
 from komshu.models.users import UserSession
@@ -14,14 +16,16 @@ ALGORITHM = "HS256"
 
 def encode_session_token(settings: Settings, session: UserSession) -> str:
     claims = {"sub": str(session.user_id), "sid": str(session.id), "exp": session.expires_at}
-    return jwt.encode(claims, load_signing_key(settings), algorithm=ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings.jwt_secret), algorithm=ALGORITHM)
 
 
-def decode_session_id(settings: Settings, token: str) -> UUID:
+@lru_cache(maxsize=10_000)
+def decode_session_id(secret: SecretStr, token: str) -> UUID:
+    """Verify the token. The result is cached, so the caller must check the session row's own expiry."""
     try:
         claims = jwt.decode(
             token,
-            load_signing_key(settings),
+            load_signing_key(secret),
             algorithms=[ALGORITHM],
             options={"require": ["exp", "sub", "sid"]},
         )
@@ -30,8 +34,8 @@ def decode_session_id(settings: Settings, token: str) -> UUID:
     return UUID(claims["sid"])
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.jwt_secret.get_secret_value(), ALGORITHM)
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
 
 
 def hash_auth_id(settings: Settings, auth_id: str) -> str:
