@@ -1,4 +1,5 @@
 import asyncio
+import traceback
 from dataclasses import replace
 from email import message_from_bytes, policy
 
@@ -106,6 +107,15 @@ async def test_reply_code_decides_whether_failure_is_permanent(smtp_server, repl
 
     with pytest.raises(expected_error):
         await build_sender(smtp_server.port).send_mail(MESSAGE)
+
+
+async def test_traceback_omits_address_that_server_quotes(smtp_server):
+    smtp_server.recipient_reply = f"451 {MESSAGE.recipient_address} is over quota"
+
+    with pytest.raises(MailServerUnavailableError) as error_info:
+        await build_sender(smtp_server.port).send_mail(MESSAGE)
+
+    assert MESSAGE.recipient_address not in "".join(traceback.format_exception(error_info.value))
 
 
 async def test_invalid_recipient_address_is_rejected(smtp_server):

@@ -16,7 +16,7 @@ logger = logging.getLogger("komshu.requests")
 REQUEST_ID_HEADER = "X-Request-ID"
 REQUEST_ID_PATTERN = re.compile(r"[A-Za-z0-9._-]{1,64}")
 # Below WARNING these log URLs with query strings, client addresses, or a line per scheduled task.
-VERBOSE_LOGGER_NAMES = ("uvicorn", "websockets", "httpx2", "httpcore2", "urllib3", "apscheduler", "pgqueuer")
+VERBOSE_LOGGER_NAMES = ("uvicorn", "websockets", "httpx2", "httpcore2", "urllib3", "apscheduler")
 
 
 def configure_logging(level: str) -> None:

@@ -49,13 +49,9 @@ class SmtpMailSender:
     async def send_mail(self, message: MailMessage) -> None:
         try:
             await self._client.send_message(_build_message_schema(message))
-        except ValidationError as error:
-            raise MailRejectedError("recipient_address is not a valid email address") from error
-        except (ConnectionErrors, SMTPException, OSError) as error:
-            # The server's reply can quote the address, so only the type is passed on.
-            if _is_permanent_failure(error):
-                raise MailRejectedError(f"SMTP server refused the message: {type(error).__name__}") from error
-            raise MailServerUnavailableError(f"SMTP delivery failed: {type(error).__name__}") from error
+        except (ConnectionErrors, SMTPException, OSError, ValidationError) as error:
+            # Not chained: the original error can quote the address, and tracebacks are logged and stored.
+            raise _translate_error(error) from None
 
 
 class UnconfiguredMailSender:
@@ -81,6 +77,12 @@ def _encode_subject(subject: str) -> str:
     return Header(" ".join(subject.split()), "utf-8", header_name="Subject").encode(linesep="")
 
 
-def _is_permanent_failure(error: Exception) -> bool:
+def _translate_error(error: Exception) -> MailRejectedError | MailServerUnavailableError:
+    if isinstance(error, ValidationError):
+        return MailRejectedError("recipient_address is not a valid email address")
     reply = error.recipients[0] if isinstance(error, SMTPRecipientsRefused) else error
-    return isinstance(reply, SMTPResponseException) and reply.code >= FIRST_PERMANENT_REPLY_CODE
+    if not isinstance(reply, SMTPResponseException):
+        return MailServerUnavailableError(f"SMTP connection failed: {error}")
+    if reply.code >= FIRST_PERMANENT_REPLY_CODE:
+        return MailRejectedError(f"SMTP server refused the message with code={reply.code}")
+    return MailServerUnavailableError(f"SMTP server deferred the message with code={reply.code}")

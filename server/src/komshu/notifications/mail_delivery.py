@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.clock import get_current_time
 from komshu.core.context import AppContext
-from komshu.integrations.mail import MailMessage, MailRejectedError
+from komshu.integrations.mail import MailMessage, MailRejectedError, MailServerUnavailableError
 from komshu.models.enums import Locale
 from komshu.models.notifications import MailThrottle
 from komshu.notifications.texts import MailText
@@ -42,6 +42,9 @@ async def deliver_mail(
         await context.adapters.mail_sender.send_mail(message)
     except MailRejectedError as error:
         logger.error("Mail was rejected: %s", error)
+    except MailServerUnavailableError as error:
+        logger.warning("Mail will be retried: %s", error)
+        raise
 
 
 async def acquire_mail_throttle(

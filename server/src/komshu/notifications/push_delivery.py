@@ -52,6 +52,9 @@ async def deliver_push(context: AppContext, content: PushContent, *, recipient_i
     except PushRequestRejectedError as error:
         logger.error("Push to user_id=%s was rejected: %s", recipient_id, error)
         return False
+    except PushServiceUnavailableError as error:
+        logger.warning("Push to user_id=%s will be retried: %s", recipient_id, error)
+        raise
 
     await record_tickets(context, dict(zip(tokens, tickets, strict=True)))
     if any(ticket.error_code == MESSAGE_RATE_EXCEEDED for ticket in tickets):
