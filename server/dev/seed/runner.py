@@ -4,7 +4,9 @@ from sqlalchemy import exists, select
 from dev.demo_catalog.catalog import DemoCatalog
 from dev.fakes.adapters import create_fake_adapters
 from dev.seed.accounts import seed_moderator, seed_residents
+from dev.seed.chat import seed_chat
 from dev.seed.listings import seed_listings
+from dev.seed.moderation import seed_moderation
 from dev.seed.neighborhood import Neighborhood
 from dev.seed.offers import seed_offers
 from komshu.app import create_app
@@ -12,7 +14,7 @@ from komshu.core.context import AppContext
 from komshu.core.settings import Settings
 from komshu.models.users import User
 
-NEIGHBORHOOD_STEPS = (seed_residents, seed_listings, seed_offers)
+NEIGHBORHOOD_STEPS = (seed_residents, seed_listings, seed_offers, seed_chat, seed_moderation)
 
 
 async def seed_database(settings: Settings, catalog: DemoCatalog, *, with_neighborhood: bool) -> None:

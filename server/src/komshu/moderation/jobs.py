@@ -3,7 +3,7 @@ from datetime import timedelta
 from komshu.core.context import AppContext
 from komshu.core.jobs import JobRegistry
 from komshu.listings.service import MODERATE_LISTING_JOB, ListingVersionPayload
-from komshu.moderation import automatic_review
+from komshu.moderation import automatic_review, reports
 
 RETRY_INTERVAL = timedelta(minutes=10)
 
@@ -21,3 +21,9 @@ async def retry_pending_listings(context: AppContext) -> None:
         await automatic_review.flag_overdue_listings(db_session)
     async with context.database.begin_transaction() as db_session:
         await automatic_review.enqueue_pending_listings(db_session)
+
+
+@jobs.repeat(timedelta(hours=1))
+async def delete_expired_reports(context: AppContext) -> None:
+    async with context.database.begin_transaction() as db_session:
+        await reports.delete_expired_reports(db_session)

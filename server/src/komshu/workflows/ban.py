@@ -1,0 +1,113 @@
+"""Banning a person and lifting the ban.
+
+A person who deleted their account while reported, and signed up again, has several `users` rows with one
+`auth_id_hash`. A ban applies to all of them; at most one is not deleted.
+"""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from komshu.core.errors import NotFoundError
+from komshu.core.events import EventType, publish_event
+from komshu.core.locks import lock_rows
+from komshu.listings.states import ListingTransition, apply_transition
+from komshu.matching.service import announce_approved_listing
+from komshu.models.enums import ListingStatus, ModerationReason, UserStatus
+from komshu.models.listings import Listing
+from komshu.models.moderation import ModerationAction, ModerationActionKind, ReportTargetType
+from komshu.models.users import User
+from komshu.moderation.errors import AlreadyModeratedError
+from komshu.moderation.reports import has_open_reports
+from komshu.notifications.kinds import ModerationNotificationKind
+from komshu.notifications.service import notify_about_moderation
+from komshu.offers.closing import close_offers_of_user
+from komshu.users.errors import CannotTargetSelfError
+from komshu.users.service import lock_users, require_active
+
+
+async def lock_accounts(db_session: AsyncSession, *, moderator_id: UUID, user_id: UUID) -> list[User]:
+    """Lock the moderator and every account of the person behind `user_id`, and return those accounts.
+
+    Every write to a user's listings or reports locks that user first, so these stay as they are read.
+    """
+    auth_id_hash = await db_session.scalar(select(User.auth_id_hash).where(User.id == user_id))
+    is_same_person = User.auth_id_hash == auth_id_hash if auth_id_hash else User.id == user_id
+    account_ids = {user_id, *await db_session.scalars(select(User.id).where(is_same_person))}
+    users = await lock_users(db_session, moderator_id, *account_ids)
+    require_active(users[moderator_id])
+    return [users[account_id] for account_id in account_ids]
+
+
+async def ban_accounts(
+    db_session: AsyncSession, *, accounts: list[User], moderator_id: UUID, reason: ModerationReason
+) -> None:
+    for account in accounts:
+        if account.id == moderator_id:
+            raise CannotTargetSelfError(f"user_id={account.id} is the caller")
+        if account.ban_reason:
+            raise AlreadyModeratedError(f"user_id={account.id} is already banned")
+        account.ban_reason = reason
+        if not account.is_deleted:
+            await suspend_account(db_session, user=account, reason=reason)
+
+
+async def suspend_account(db_session: AsyncSession, *, user: User, reason: ModerationReason) -> None:
+    user.status = UserStatus.BANNED
+    for listing in await close_offers_of_user(db_session, user_id=user.id):
+        if listing.status is ListingStatus.ACTIVE:
+            listing.is_paused_by_ban = True
+            await apply_transition(db_session, listing, ListingTransition.PAUSE)
+    await publish_event(db_session, EventType.USER_BANNED, resource_id=user.id, recipient_ids=[user.id])
+    await notify_about_moderation(
+        db_session, ModerationNotificationKind.BANNED, recipient_id=user.id, reason=reason
+    )
+
+
+async def lift_ban(db_session: AsyncSession, *, action_id: UUID, moderator_id: UUID) -> None:
+    ban = await db_session.get(ModerationAction, action_id)
+    if ban is None or ban.kind is not ModerationActionKind.BAN:
+        raise NotFoundError(f"action_id={action_id} is not a ban")
+    accounts = await lock_accounts(db_session, moderator_id=moderator_id, user_id=ban.target_user_id)
+    await db_session.refresh(ban)
+    if ban.lifted_by_id == moderator_id:
+        return
+    if ban.lifted_by_id:
+        raise AlreadyModeratedError(f"action_id={action_id} was lifted by another moderator")
+
+    for account in accounts:
+        account.ban_reason = None
+        if account.status is UserStatus.BANNED:
+            await restore_account(db_session, user=account)
+    await erase_unneeded_hashes(db_session, accounts=accounts)
+    ban.lifted_by_id = moderator_id
+    db_session.add(
+        ModerationAction(
+            moderator_id=moderator_id,
+            kind=ModerationActionKind.LIFT_BAN,
+            target_type=ReportTargetType.USER,
+            target_id=ban.target_user_id,
+            target_user_id=ban.target_user_id,
+        )
+    )
+
+
+async def restore_account(db_session: AsyncSession, *, user: User) -> None:
+    user.status = UserStatus.ACTIVE
+    listings = await lock_rows(db_session, Listing, Listing.owner_id == user.id, Listing.is_paused_by_ban)
+    for listing in listings.values():
+        listing.is_paused_by_ban = False
+        if listing.status is ListingStatus.PAUSED:
+            await apply_transition(db_session, listing, ListingTransition.RESUME)
+            # A listing that was approved during the ban has not been announced yet.
+            await announce_approved_listing(db_session, listing_id=listing.id)
+
+
+async def erase_unneeded_hashes(db_session: AsyncSession, *, accounts: list[User]) -> None:
+    """A deleted account keeps `auth_id_hash` only for as long as it is banned or has an open report."""
+    for account in accounts:
+        if not account.is_deleted or account.ban_reason:
+            continue
+        if not await has_open_reports(db_session, user_id=account.id):
+            account.auth_id_hash = None
