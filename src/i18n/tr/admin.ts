@@ -1,3 +1,110 @@
 import type { admin as english } from '../en/admin';
 
-export const admin: typeof english = {};
+export const admin: typeof english = {
+  title: 'İnceleme sırası',
+  waitingCount: { one: '1 kayıt bekliyor', other: '{{count}} kayıt bekliyor' },
+  nothingWaiting: 'Bekleyen kayıt yok',
+  tabs: { reports: 'Şikâyet', flagged: 'Şüpheli', rejected: 'Ret' },
+  empty: {
+    reports: {
+      title: 'Açık şikâyet yok',
+      message: 'Bir komşu şikâyette bulunduğunda burada görürsün.',
+    },
+    flagged: {
+      title: 'Şüpheli ilan yok',
+      message: 'İtirazlar ve yapay zekânın karar veremediği ilanlar burada görünür.',
+    },
+    rejected: {
+      title: 'Reddedilen ilan yok',
+      message: 'Otomatik incelemeden geçemeyen ilanlar burada görünür.',
+    },
+    action: 'Geçmişe bak',
+  },
+  reasons: {
+    phone_number: 'Telefon numarası',
+    link: 'Bağlantı',
+    email: 'E-posta adresi',
+    iban: 'IBAN',
+    contact_details: 'İletişim bilgisi',
+    asking_for_money: 'Para talebi',
+    weapons: 'Silah',
+    drugs: 'Uyuşturucu',
+    animals: 'Canlı hayvan',
+    counterfeits: 'Taklit ürün',
+    adult_content: 'Müstehcen içerik',
+    scam: 'Dolandırıcılık',
+    offensive: 'Rahatsız edici içerik',
+    spam: 'Spam',
+    misleading: 'Yanıltıcı',
+    other: 'Topluluk kuralları',
+  },
+  targetTypes: { listing: 'İlan', user: 'Profil', message: 'Mesaj' },
+  flagCauses: {
+    needs_review: 'Yapay zekâ kararsız',
+    overdue: 'Yapay zekâ yanıt vermedi',
+    appealed: 'İtiraz',
+  },
+  card: {
+    automaticRejection: 'Otomatik ret',
+    notChecked: 'İnceleme gerek',
+    changedSnapshot: 'Değiştirildi ve yeniden şikâyet edildi',
+    moreReports: { one: 've 1 şikâyet daha', other: 've {{count}} şikâyet daha' },
+    noRemovals: 'kaldırılan içeriği yok',
+    removalCount: { one: '1 içeriği kaldırıldı', other: '{{count}} içeriği kaldırıldı' },
+    banned: 'Yasaklı',
+  },
+  actions: {
+    approve: 'Onayla',
+    dismiss: 'Yok say',
+    send_back: 'Sahibine geri gönder',
+    remove: 'Kaldır',
+    ban: 'Yasakla',
+  },
+  results: {
+    approve: 'İlan onaylandı',
+    dismiss: 'Şikâyet kapatıldı',
+    send_back: 'İlan sahibine geri gönderildi',
+    remove: 'Kaldırıldı',
+    ban: 'Kullanıcı yasaklandı',
+  },
+  sanction: {
+    reasonLabel: 'Neden',
+    banTitle: '{{name}} yasaklansın mı?',
+    banConsequence:
+      'Erişimi hemen kesilir, ilanları gizlenir ve teklifleri iptal edilir. Nedenini e-postayla bildiririz. Yasağı geçmiş ekranından kaldırabilirsin.',
+    removalTitles: {
+      listing: 'İlan kaldırılsın mı?',
+      user: 'Adı ve fotoğrafı kaldırılsın mı?',
+      message: 'Mesaj kaldırılsın mı?',
+    },
+    removalConsequences: {
+      listing: 'Teklifleri iptal edilir, sahibine e-posta gider. Geri alınamaz.',
+      user: 'Hesabı açık kalır, yenilerini seçebilir. Nedenini e-postayla bildiririz.',
+      message: 'Sohbetten silinir, gönderene e-posta gider. Geri alınamaz.',
+    },
+    sendBackConsequence: 'Nedenini görür ve ilanı düzeltebilir. Kaldırma sayılmaz.',
+  },
+  history: {
+    title: 'İnceleme geçmişi',
+    emptyTitle: 'Henüz karar yok',
+    emptyMessage: 'Her onay, kaldırma ve yasak buraya kaydedilir.',
+    emptyAction: 'İnceleme sırasına dön',
+    kinds: {
+      approve: 'İlan onaylandı',
+      send_back: 'İlan geri gönderildi',
+      dismiss: 'Şikâyet yok sayıldı',
+      ban: 'Kullanıcı yasaklandı',
+      lift_ban: 'Yasak kaldırıldı',
+    },
+    removals: {
+      listing: 'İlan kaldırıldı',
+      user: 'Ad ve fotoğraf kaldırıldı',
+      message: 'Mesaj kaldırıldı',
+    },
+    byline: 'Karar: {{name}} · {{time}}',
+    liftBan: 'Yasağı kaldır',
+    liftBanTitle: '{{name}} için yasak kalksın mı?',
+    liftBanMessage: 'Uygulamayı yeniden kullanabilir, yasakla duraklatılan ilanları yayına döner.',
+    liftBanSuccess: 'Yasak kaldırıldı',
+  },
+};
