@@ -1,5 +1,6 @@
 import { useRealtimeConnection } from '@/hooks/useRealtimeConnection';
 import { usePreferencesSync } from '@/hooks/usePreferencesSync';
+import { useReviewPrompt } from '@/hooks/useReviewPrompt';
 import { usePendingPhotoRecovery } from '@/services/drafts/usePendingPhotoRecovery';
 import { usePushNotifications } from '@/services/push/usePushNotifications';
 
@@ -9,5 +10,6 @@ export function SignedInEffects(): null {
   usePreferencesSync();
   usePushNotifications();
   usePendingPhotoRecovery();
+  useReviewPrompt();
   return null;
 }

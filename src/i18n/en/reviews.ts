@@ -1,1 +1,21 @@
-export const reviews = {};
+export const reviews = {
+  title: { swap: 'Swap complete!', donation: 'Handed over!' },
+  totalKeptInUse: "That makes {{count}} things you've kept in use.",
+  question: 'How was it with {{name}}?',
+  starLabels: {
+    none: 'Tap a star',
+    bad: 'Bad',
+    poor: 'Not great',
+    okay: 'Okay',
+    good: 'Good',
+    great: 'Great',
+  },
+  starsRequired: 'Choose from 1 to 5 stars.',
+  commentLabel: 'Comment (optional)',
+  commentPlaceholder: 'What should other neighbors know?',
+  commentHint: "Your review is public and can't be changed later.",
+  send: 'Send review',
+  success: 'Thanks for your review!',
+  alreadyReviewed: 'Your review of {{name}}',
+  closed: 'This can no longer be reviewed.',
+};

@@ -38,6 +38,7 @@ export const queryKeys = {
     detail: (offerId: string) => ['offers', 'detail', offerId] as const,
     meetup: (offerId: string) => ['offers', 'meetup', offerId] as const,
     awaitingReview: ['offers', 'awaitingReview'],
+    counterOfferCandidates: (offerId: string) => ['offers', 'candidates', offerId] as const,
   },
   conversations: {
     all: ['conversations'],

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/buttons/Button';
+import type { ConfirmOptions } from '@/components/overlays/useConfirm';
+import { useToast } from '@/components/overlays/useToast';
+import { MODE_ICONS } from '@/constants/listings';
+import type { Translate } from '@/i18n/translate';
+import { useTranslation } from '@/i18n/useTranslation';
+import type { OfferPublic } from '@/services/apis/schema.generated';
+import { useOfferReloadMutation } from '@/services/mutations/offerMutations';
+import { getDisplayName } from '@/utils/users';
+
+import { areAllItemsActive, getAllItems } from './offerDetails';
+import { useConfirmedOfferAction } from './useConfirmedOfferAction';
+
+type AcceptButtonProps = { offerId: string; onAccepted?: () => void };
+
+function buildDialog(offer: OfferPublic, t: Translate): ConfirmOptions {
+  const { mode, competingOfferCount } = offer;
+  const terms = t(`offers.accept.message.${mode}`, {
+    given: offer.listing.title,
+    received: offer.offeredListings.map((item) => item.title).join(', '),
+  });
+  const othersDeclined = t(`offers.accept.othersDeclined.${mode}`, { count: competingOfferCount });
+
+  return {
+    title: t(`offers.accept.title.${mode}`, { name: getDisplayName(offer.counterpart, t) }),
+    message: competingOfferCount > 0 ? `${terms} ${othersDeclined}` : terms,
+    confirmLabel: t(`offers.accept.action.${mode}`),
+    cancelLabel: t('common.notNow'),
+    icon: MODE_ICONS[mode],
+  };
+}
+
+/** Reloads the offer first, so that the user confirms its items as they are now. */
+export function AcceptButton({ offerId, onAccepted }: AcceptButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { showSuccess, showError, showApiError } = useToast();
+  const reloadMutation = useOfferReloadMutation(offerId);
+  const { confirmAndSend, isPending } = useConfirmedOfferAction(offerId);
+
+  async function acceptOffer(offer: OfferPublic): Promise<void> {
+    if (offer.status !== 'pending') return showError(t('errors.INVALID_OFFER_STATUS'));
+    if (!areAllItemsActive(offer)) return showError(t('errors.LISTING_UNAVAILABLE'));
+
+    const listingVersions = Object.fromEntries(
+      getAllItems(offer).map((item) => [item.id, item.version]),
+    );
+    if (
+      await confirmAndSend({ name: 'accept', body: { listingVersions } }, buildDialog(offer, t))
+    ) {
+      showSuccess(t('offers.accept.success'));
+      onAccepted?.();
+    }
+  }
+
+  return (
+    <Button
+      label={t('offers.actions.accept')}
+      size="medium"
+      isLoading={reloadMutation.isPending || isPending}
+      onPress={() => reloadMutation.mutateAsync().then(acceptOffer, showApiError)}
+      className="flex-1"
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { ListingRow } from '@/components/listings/ListingRow';
+import { ListingStatusBadge } from '@/components/listings/ListingStatusBadge';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { BottomSheet } from '@/components/overlays/BottomSheet';
+import { useTranslation } from '@/i18n/useTranslation';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { ListingSummary, OfferPublic } from '@/services/apis/schema.generated';
+
+import { getGivenItems, getReceivedItems } from './offerDetails';
+
+type OfferItemsSheetProps = {
+  offer: OfferPublic;
+  isVisible: boolean;
+  onClose: () => void;
+  footer?: ReactNode;
+};
+
+export function OfferItemsSheet({ offer, ...sheetProps }: OfferItemsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const sections = [
+    { title: t('offers.youGet'), items: getReceivedItems(offer) },
+    { title: t('offers.youGive'), items: getGivenItems(offer) },
+  ].filter(({ items }) => items.length > 0);
+
+  function openListing(item: ListingSummary): void {
+    sheetProps.onClose();
+    navigation.push('ListingDetail', { listingId: item.id });
+  }
+
+  return (
+    <BottomSheet {...sheetProps} title={t(`offers.details.title.${offer.mode}`)}>
+      {sections.map(({ title, items }) => (
+        <ListGroup key={title} title={title}>
+          {items.map((item) => (
+            <ListingRow
+              key={item.id}
+              listing={item}
+              onPress={item.status === 'removed' ? undefined : () => openListing(item)}
+            >
+              <ListingStatusBadge status={item.status} />
+            </ListingRow>
+          ))}
+        </ListGroup>
+      ))}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,3 @@
+export const MAX_OFFERED_LISTING_COUNT = 5;
+export const MAX_OFFER_MESSAGE_LENGTH = 500;
+export const MAX_REVIEW_COMMENT_LENGTH = 300;
