@@ -6,6 +6,7 @@ from dev.fakes.adapters import create_fake_adapters
 from dev.seed.accounts import seed_moderator, seed_residents
 from dev.seed.chat import seed_chat
 from dev.seed.listings import seed_listings
+from dev.seed.matching import seed_matching
 from dev.seed.moderation import seed_moderation
 from dev.seed.neighborhood import Neighborhood
 from dev.seed.offers import seed_offers
@@ -14,7 +15,7 @@ from komshu.core.context import AppContext
 from komshu.core.settings import Settings
 from komshu.models.users import User
 
-NEIGHBORHOOD_STEPS = (seed_residents, seed_listings, seed_offers, seed_chat, seed_moderation)
+NEIGHBORHOOD_STEPS = (seed_residents, seed_listings, seed_offers, seed_chat, seed_matching, seed_moderation)
 
 
 async def seed_database(settings: Settings, catalog: DemoCatalog, *, with_neighborhood: bool) -> None:
