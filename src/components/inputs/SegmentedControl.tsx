@@ -90,7 +90,7 @@ export function SegmentedControl<Value extends string | number>({
   }
 
   // With three or more segments, a long label borrows width from the short ones.
-  const segmentClassName = isCompact || options.length > 2 ? 'flex-auto' : 'flex-1';
+  const segmentClassName = isCompact || options.length > 2 ? 'shrink grow' : 'flex-1';
 
   return (
     <View

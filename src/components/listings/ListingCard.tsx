@@ -2,17 +2,28 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/badges/Badge';
+import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { Card } from '@/components/layout/Card';
 import { Photo } from '@/components/media/Photo';
 import { AppText } from '@/components/text/AppText';
+import type { Translate } from '@/i18n/translate';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { ListingCard as ListingCardData } from '@/services/apis/schema.generated';
+import type {
+  ListingCard as ListingCardData,
+  ListingStatus,
+} from '@/services/apis/schema.generated';
 
 import { ModeBadge } from './ModeBadge';
 
 type ListingCardProps = { listing: ListingCardData; isOwn: boolean };
+
+function getStatusLabel(status: ListingStatus, t: Translate): string | null {
+  if (status === 'active') return null;
+  if (status === 'completed') return t('favorites.unavailable.gone.badge');
+  return t(`listing.statuses.${status}`);
+}
 
 export const ListingCard = memo(function ListingCard({
   listing,
@@ -24,7 +35,7 @@ export const ListingCard = memo(function ListingCard({
 
   const category = t(`listing.categories.${listing.category}`);
   const distance = listing.distanceM === null ? null : formatDistance(listing.distanceM);
-  const status = listing.status === 'active' ? null : t(`listing.statuses.${listing.status}`);
+  const status = getStatusLabel(listing.status, t);
   const ownership = isOwn ? t('listing.yours') : null;
   const mode = t(`listing.modes.${listing.mode}`);
   const labelParts = [listing.title, category, distance, status, mode, ownership];
@@ -63,6 +74,14 @@ export const ListingCard = memo(function ListingCard({
           )}
         </View>
       </Card>
+      {!isOwn && (
+        <FavoriteButton
+          listingId={listing.id}
+          isFavorite={listing.isFavorite}
+          size="small"
+          className="absolute right-0.5 top-0.5"
+        />
+      )}
     </View>
   );
 });

@@ -75,7 +75,7 @@ function SheetPanel({
       <Animated.View entering={SlideInDown} exiting={SlideOutDown} style={sizeStyle}>
         <Animated.View style={[sizeStyle, dragStyle]}>
           <View
-            className="shrink grow rounded-t-sheet bg-background"
+            className="shrink grow rounded-t-sheet border-t border-border bg-background"
             style={{ paddingBottom: insets.bottom }}
           >
             <GestureDetector gesture={dragGesture}>

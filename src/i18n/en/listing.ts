@@ -30,6 +30,16 @@ export const listing = {
     report: 'Report listing',
     makeOffer: 'Make offer',
     requestItem: 'Request item',
+    pendingOffers: {
+      swap: {
+        one: '1 offer is waiting for your answer',
+        other: '{{count}} offers are waiting for your answer',
+      },
+      donation: {
+        one: '1 request is waiting for your answer',
+        other: '{{count}} requests are waiting for your answer',
+      },
+    },
     viewOffer: 'View your offer',
     viewRequest: 'View your request',
     reservedForViewer: 'This item is reserved for you. Agree on a time and a place in the chat.',

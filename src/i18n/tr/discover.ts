@@ -35,7 +35,7 @@ export const discover: typeof english = {
     widestMessage: 'İlk ilanı sen ver! Kullanmadığın bir eşya, bir komşunun aradığı şey olabilir.',
     listItem: 'İlan ver',
   },
-  widen: 'Alanı {{radius}} km yap',
+  widen: "{{radius}} km'ye genişlet",
   endOfList: '{{radius}} km içindeki ilanların hepsi bu kadar.',
   map: {
     label: 'Yakındaki ilanların haritası',

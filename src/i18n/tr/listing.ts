@@ -28,10 +28,14 @@ export const listing: typeof english = {
   detail: {
     photo: 'Fotoğraf {{position}} / {{total}}',
     distance: '{{distance}} uzakta',
-    desiredCategories: 'Karşılığında aradıkları',
+    desiredCategories: 'Karşılığında',
     report: 'İlanı bildir',
     makeOffer: 'Teklif ver',
     requestItem: 'Eşyayı iste',
+    pendingOffers: {
+      swap: { one: '1 teklif yanıtını bekliyor', other: '{{count}} teklif yanıtını bekliyor' },
+      donation: { one: '1 istek yanıtını bekliyor', other: '{{count}} istek yanıtını bekliyor' },
+    },
     viewOffer: 'Teklifini gör',
     viewRequest: 'İsteğini gör',
     reservedForViewer: 'Bu eşya senin için ayrıldı. Yeri ve zamanı sohbette kararlaştırın.',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { SaveSearchButton } from '@/components/savedSearches/SaveSearchButton';
 import type { TranslationKey } from '@/i18n/translate';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { DiscoverFilters } from '@/store/discoverStore';
@@ -25,6 +26,8 @@ export function DiscoverEmptyState({ search }: { search: DiscoverSearch }): Reac
       message={t(getMessageKey(search.filters))}
       action={action}
       secondaryAction={secondaryAction}
-    />
+    >
+      <SaveSearchButton filters={search.filters} origin={search.origin} className="self-center" />
+    </EmptyState>
   );
 }

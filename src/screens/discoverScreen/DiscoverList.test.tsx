@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ModeBadge } from '@/components/listings/ModeBadge';
 import { queryClient } from '@/services/queries/queryClient';
@@ -45,4 +45,14 @@ test('a keystroke renders no card again', async () => {
   await fireEvent.changeText(screen.getByLabelText('Search nearby'), 'l');
 
   expect(ModeBadge).not.toHaveBeenCalled();
+});
+
+test('a favorite renders only its own card again', async () => {
+  apiMock.onPut('/favorites/listing-0').reply(replyNever);
+  await renderCards(4);
+  const [firstButton] = screen.getAllByRole('button', { name: 'Add to favorites' });
+
+  await userEvent.press(firstButton!);
+
+  await waitFor(() => expect(ModeBadge).toHaveBeenCalledTimes(1));
 });

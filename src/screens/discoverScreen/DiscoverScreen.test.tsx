@@ -9,6 +9,7 @@ import { apiMock, buildErrorResponse, buildPage, replyNever } from '@test/apiMoc
 import { getLastSearchParams, mockNearbyListings } from '@test/fixtures/discover';
 import { buildListingCard } from '@test/fixtures/listings';
 import { PROFILE_ID } from '@test/fixtures/users';
+import { pressButton, selectRadio } from '@test/interactions';
 import { getCurrentRoute, renderWithProviders } from '@test/render';
 
 import { DiscoverScreen } from './DiscoverScreen';
@@ -22,8 +23,8 @@ async function renderDiscover(listings = [chair]): Promise<void> {
   await screen.findByText(listings[0]?.title ?? /No items within/);
 }
 
-async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
+async function toggleChip(name: string): Promise<void> {
+  await userEvent.press(screen.getByRole('checkbox', { name }));
 }
 
 describe('the list', () => {
@@ -46,7 +47,7 @@ describe('the list', () => {
     apiMock.onGet('/listings').replyOnce(200, buildPage([chair]));
     await renderWithProviders(<DiscoverScreen />);
 
-    await pressControl('button', 'Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText(chair.title)).toBeOnTheScreen();
   });
@@ -67,7 +68,7 @@ describe('the list', () => {
   test('opens the detail of a card', async () => {
     await renderDiscover();
 
-    await pressControl('button', /^Blue reading chair/);
+    await pressButton(/^Blue reading chair/);
 
     expect(getCurrentRoute()).toEqual({ name: 'ListingDetail', params: { listingId: chair.id } });
   });
@@ -75,7 +76,7 @@ describe('the list', () => {
   test('offers the next radius at its end', async () => {
     await renderDiscover();
 
-    await pressControl('button', 'Widen to 25 km');
+    await pressButton('Widen to 25 km');
 
     await waitFor(() => expect(getLastSearchParams().radius).toBe(25));
   });
@@ -101,7 +102,7 @@ describe('filters', () => {
   test('the Free chip asks for donations', async () => {
     await renderDiscover();
 
-    await pressControl('checkbox', 'Free');
+    await toggleChip('Free');
 
     await waitFor(() => expect(getLastSearchParams().mode).toBe('donation'));
   });
@@ -109,12 +110,12 @@ describe('filters', () => {
   test('the sheet applies a radius, a mode and several categories', async () => {
     await renderDiscover();
 
-    await pressControl('button', 'Filters');
-    await pressControl('radio', '3 km');
-    await pressControl('radio', 'Swap');
-    await pressControl('checkbox', 'Toys');
-    await pressControl('checkbox', 'Books');
-    await pressControl('button', 'Show items');
+    await pressButton('Filters');
+    await selectRadio('3 km');
+    await selectRadio('Swap');
+    await toggleChip('Toys');
+    await toggleChip('Books');
+    await pressButton('Show items');
 
     const expectedParams = { radius: 3, mode: 'swap', category: ['books', 'toys'] };
     await waitFor(() => expect(getLastSearchParams()).toMatchObject(expectedParams));
@@ -123,9 +124,9 @@ describe('filters', () => {
   test('closing the sheet discards its changes', async () => {
     await renderDiscover();
 
-    await pressControl('button', 'Filters');
-    await pressControl('radio', '3 km');
-    await pressControl('button', 'Close');
+    await pressButton('Filters');
+    await selectRadio('3 km');
+    await pressButton('Close');
 
     expect(screen.getByText('Within 10 km of')).toBeOnTheScreen();
   });
@@ -142,9 +143,9 @@ describe('filters', () => {
     updateFilters({ radiusKm: 3, mode: 'swap', categories: ['books'] });
     await renderDiscover();
 
-    await pressControl('button', /^Filters/);
-    await pressControl('button', 'Reset');
-    await pressControl('button', 'Show items');
+    await pressButton(/^Filters/);
+    await pressButton('Reset');
+    await pressButton('Show items');
 
     expect(await screen.findByRole('button', { name: 'Filters' })).toBeOnTheScreen();
   });
@@ -152,7 +153,7 @@ describe('filters', () => {
   test('are saved on the device', async () => {
     await renderDiscover();
 
-    await pressControl('checkbox', 'Books');
+    await toggleChip('Books');
 
     expect(await AsyncStorage.getItem('komshu.discover')).toContain('"categories":["books"]');
   });
@@ -163,7 +164,7 @@ describe('an empty result', () => {
     updateFilters({ radiusKm: 1 });
     await renderDiscover([]);
 
-    await pressControl('button', 'Widen to 3 km');
+    await pressButton('Widen to 3 km');
 
     expect(await screen.findByText('No items within 3 km')).toBeOnTheScreen();
   });
@@ -172,7 +173,7 @@ describe('an empty result', () => {
     updateFilters({ radiusKm: 3, categories: ['toys'], mode: 'swap', searchText: 'piano' });
     await renderDiscover([]);
 
-    await pressControl('button', 'Clear filters');
+    await pressButton('Clear filters');
 
     const expectedParams = { radius: 3, category: [], mode: undefined, q: undefined };
     await waitFor(() => expect(getLastSearchParams()).toMatchObject(expectedParams));
@@ -202,7 +203,7 @@ describe('offline', () => {
     await renderDiscover();
     await act(() => onlineManager.setOnline(false));
 
-    await pressControl('checkbox', 'Toys');
+    await toggleChip('Toys');
 
     expect(screen.queryByText(chair.title)).not.toBeOnTheScreen();
   });

@@ -4,8 +4,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/buttons/IconButton';
+import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { FocusedStatusBar } from '@/components/layout/FocusedStatusBar';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ShareListingButton } from '@/components/listings/ShareListingButton';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ListingPublic } from '@/services/apis/schema.generated';
@@ -22,8 +24,8 @@ export function DetailHeader({ listing, isOverPhoto }: DetailHeaderProps): React
   return (
     <View
       className={cn(
-        'absolute inset-x-0 top-0 z-10',
-        isOverPhoto ? 'bg-transparent' : 'bg-background',
+        'absolute inset-x-0 top-0 z-10 border-b',
+        isOverPhoto ? 'border-transparent bg-transparent' : 'border-border bg-background',
       )}
       style={{ paddingTop: insets.top }}
     >
@@ -31,6 +33,10 @@ export function DetailHeader({ listing, isOverPhoto }: DetailHeaderProps): React
       <ScreenHeader
         headerActions={
           <>
+            {!listing.isOwn && (
+              <FavoriteButton listingId={listing.id} isFavorite={listing.isFavorite} />
+            )}
+            <ShareListingButton listing={listing} />
             {!listing.isOwn && (
               <IconButton
                 icon={Flag}

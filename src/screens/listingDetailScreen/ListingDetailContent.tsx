@@ -12,6 +12,7 @@ import { RADII } from '@/theme/tokens';
 import { DetailHeader } from './DetailHeader';
 import { ListingFacts } from './ListingFacts';
 import { OwnerCard } from './OwnerCard';
+import { PendingOffersNotice } from './PendingOffersNotice';
 import { PhotoCarousel } from './PhotoCarousel';
 import { ViewerAction } from './ViewerAction';
 
@@ -54,6 +55,7 @@ export function ListingDetailContent({ listing, notice }: ListingDetailContentPr
         >
           {notice}
           {listing.isOwn && <ListingModerationNotice listing={listing} />}
+          {listing.pendingOfferCount > 0 && <PendingOffersNotice listing={listing} />}
           <ListingFacts listing={listing} />
           {!listing.isOwn && <OwnerCard owner={listing.owner} />}
         </View>

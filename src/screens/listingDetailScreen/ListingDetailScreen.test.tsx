@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { ListingPublic } from '@/services/apis/schema.generated';
 import { queryClient } from '@/services/queries/queryClient';
@@ -9,6 +9,7 @@ import { apiMock, buildErrorResponse, replyNever } from '@test/apiMock';
 import { getLastSearchParams } from '@test/fixtures/discover';
 import { buildListing } from '@test/fixtures/listings';
 import { NEIGHBOR_ID } from '@test/fixtures/users';
+import { pressButton } from '@test/interactions';
 import { getCurrentRoute, renderScreen } from '@test/render';
 
 import { ListingDetailScreen } from './ListingDetailScreen';
@@ -25,10 +26,6 @@ async function renderListing(overrides: Partial<ListingPublic> = {}): Promise<vo
   apiMock.onGet(listingPath).reply(200, buildListing(overrides));
   await renderDetail();
   await screen.findByRole('heading', { name: title });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('the content', () => {
@@ -118,6 +115,14 @@ describe('the actions', () => {
 
     expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Make offer' })).not.toBeOnTheScreen();
+  });
+
+  test("the owner's pending offers open together", async () => {
+    await renderListing({ isOwn: true, pendingOfferCount: 3 });
+
+    await pressButton('3 offers are waiting for your answer');
+
+    expect(getCurrentRoute()).toEqual({ name: 'ListingOffers', params: { listingId } });
   });
 
   test('a reserved listing says so instead of taking an offer', async () => {

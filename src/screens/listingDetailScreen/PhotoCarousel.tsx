@@ -29,6 +29,7 @@ export function PhotoCarousel({ listing, width, height }: PhotoCarouselProps): R
     return (
       <Pressable
         role="button"
+        tabIndex={index === activeIndex ? 0 : -1}
         accessibilityLabel={t('listing.detail.photo', {
           position: index + 1,
           total: photoUrls.length,

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { ListingCard, MapResults } from '@/services/apis/schema.generated';
 import { useDiscoverStore } from '@/store/discoverStore';
@@ -7,6 +7,7 @@ import { apiMock, buildErrorResponse } from '@test/apiMock';
 import { createTestAdapters } from '@test/createTestAdapters';
 import { getLastSearchParams, mockNearbyListings } from '@test/fixtures/discover';
 import { buildListingCard } from '@test/fixtures/listings';
+import { pressButton, selectRadio } from '@test/interactions';
 import { getCurrentRoute, renderWithProviders } from '@test/render';
 
 import { DiscoverScreen } from '../DiscoverScreen';
@@ -17,15 +18,11 @@ function buildLamp(overrides: Partial<ListingCard> = {}): ListingCard {
   return buildListingCard({ id: 'listing-lamp', title: 'Desk lamp', ...overrides });
 }
 
-async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function renderMap({ pins = [], clusters = [] }: Partial<MapResults>): Promise<void> {
   mockNearbyListings(pins.length + clusters.length > 0 ? [chair] : []);
   apiMock.onGet('/listings/map').reply(200, { pins, clusters });
   await renderWithProviders(<DiscoverScreen />);
-  await pressControl('radio', 'Map');
+  await selectRadio('Map');
 }
 
 function getViewportHeight(): number {
@@ -49,8 +46,8 @@ test('the map uses the filters of the list', async () => {
 test('a pin opens a mini card that leads to the detail', async () => {
   await renderMap({ pins: [chair] });
 
-  await pressControl('button', chair.title);
-  await pressControl('button', /Kadıköy · 500 m/);
+  await pressButton(chair.title);
+  await pressButton(/Kadıköy · 500 m/);
 
   expect(getCurrentRoute()).toEqual({ name: 'ListingDetail', params: { listingId: chair.id } });
 });
@@ -58,7 +55,7 @@ test('a pin opens a mini card that leads to the detail', async () => {
 test('a tap on overlapping pins zooms in until they separate', async () => {
   await renderMap({ pins: [chair, buildLamp({ lat: chair.lat + 0.002 })] });
 
-  await pressControl('button', '2 items');
+  await pressButton('2 items');
 
   expect(await screen.findByRole('button', { name: 'Desk lamp' })).toBeOnTheScreen();
 });
@@ -66,7 +63,7 @@ test('a tap on overlapping pins zooms in until they separate', async () => {
 test('listings that share a point open as several mini cards', async () => {
   await renderMap({ pins: [chair, buildLamp()] });
 
-  await pressControl('button', '2 items');
+  await pressButton('2 items');
 
   expect(screen.getAllByRole('button', { name: /Kadıköy · 500 m/ })).toHaveLength(2);
 });
@@ -76,7 +73,7 @@ test("a tap on a server's cluster requests a smaller viewport", async () => {
   await screen.findByRole('button', { name: '1840 items' });
   const initialHeight = getViewportHeight();
 
-  await pressControl('button', '1840 items');
+  await pressButton('1840 items');
 
   await waitFor(() => expect(getViewportHeight()).toBeLessThan(initialHeight / 2));
 });
@@ -84,7 +81,7 @@ test("a tap on a server's cluster requests a smaller viewport", async () => {
 test('an empty radius offers the next one', async () => {
   await renderMap({});
 
-  await pressControl('button', 'Widen to 25 km');
+  await pressButton('Widen to 25 km');
 
   await waitFor(() => expect(getLastSearchParams('/listings/map').radius).toBe(25));
 });
@@ -94,7 +91,7 @@ test('a failed request offers Retry', async () => {
   apiMock.onGet('/listings/map').reply(500, buildErrorResponse('INTERNAL_ERROR'));
   await renderWithProviders(<DiscoverScreen />);
 
-  await pressControl('radio', 'Map');
+  await selectRadio('Map');
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
@@ -105,7 +102,7 @@ test('offline, the cached list supplies the pins', async () => {
   await screen.findByText(chair.title);
   await act(() => onlineManager.setOnline(false));
 
-  await pressControl('radio', 'Map');
+  await selectRadio('Map');
 
   expect(screen.getByRole('button', { name: chair.title })).toBeOnTheScreen();
 });
@@ -115,8 +112,8 @@ test('a build without a map leads back to the list', async () => {
   const adapters = createTestAdapters({ MapView: null });
   await renderWithProviders(<DiscoverScreen />, { adapters });
 
-  await pressControl('radio', 'Map');
-  await pressControl('button', 'Show the list');
+  await selectRadio('Map');
+  await pressButton('Show the list');
 
   expect(await screen.findByText(chair.title)).toBeOnTheScreen();
 });

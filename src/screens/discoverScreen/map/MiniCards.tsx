@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
+import { Badge } from '@/components/badges/Badge';
 import { Card } from '@/components/layout/Card';
 import { ListingRow } from '@/components/listings/ListingRow';
 import { ModeBadge } from '@/components/listings/ModeBadge';
@@ -22,15 +23,18 @@ function MiniCard({ listing }: { listing: ListingCard }): ReactElement {
   const navigation = useAppNavigation();
   const isOwn = useProfile().id === listing.ownerId;
   const distance = listing.distanceM !== null && formatDistance(listing.distanceM);
-  const subtitle = [isOwn && t('listing.yours'), listing.areaName, distance]
-    .filter(Boolean)
-    .join(' · ');
+  const subtitle = [listing.areaName, distance].filter(Boolean).join(' · ');
 
   return (
     <Card>
       <ListingRow
         listing={listing}
-        overline={<ModeBadge mode={listing.mode} />}
+        overline={
+          <View className="flex-row gap-1 overflow-hidden">
+            <ModeBadge mode={listing.mode} />
+            {isOwn && <Badge label={t('listing.yours')} tone="neutral" className="shrink" />}
+          </View>
+        }
         subtitle={subtitle}
         onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
       />
