@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/App';
 import { navigationRef } from '@/navigation/navigationRef';
@@ -10,6 +11,9 @@ import { createDevAdapters } from './adapters/createDevAdapters';
 import { DevChooserHost } from './adapters/DevChooserHost';
 import { getApiUrl } from './apiUrl';
 import { BrowserPreview } from './preview/BrowserPreview';
+
+// On by default on a phone. Without it, a browser keeps inactive tabs visible behind the active one.
+enableScreens();
 
 const adapters = createDevAdapters(getApiUrl());
 const SafeAreaSource = Platform.OS === 'web' ? BrowserPreview : SafeAreaProvider;

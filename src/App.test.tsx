@@ -3,6 +3,7 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { navigationRef } from '@/navigation/navigationRef';
 import type { Adapters } from '@/services/device';
 import { queryClient } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
@@ -110,7 +111,37 @@ test('opens a deep link after the sign-in', async () => {
   expect(getCurrentRoute().params).toEqual({ listingId: LISTING_ID });
 });
 
+describe('the tab bar', () => {
+  test.each(['Offers, 2 new', 'Chats, 5 new'])('has the badge "%s"', async (name) => {
+    apiMock
+      .onGet('/profile/unread-counts')
+      .reply(200, { pendingOfferCount: 2, unreadMessageCount: 5 });
+
+    await startApp({ storedToken: 'token' });
+
+    expect(await screen.findByRole('tab', { name })).toBeOnTheScreen();
+  });
+
+  test('starts a listing from the center button', async () => {
+    await startApp({ storedToken: 'token' });
+
+    await pressButton('List an item');
+
+    await waitForRoute('CreateListing');
+  });
+});
+
 describe('the end of a session', () => {
+  test('returns to Welcome from a screen that both navigators have', async () => {
+    await startApp({ storedToken: 'token' });
+    await waitForRoute('Discover');
+    await act(() => navigationRef.navigate('AccountDeletion'));
+
+    await act(() => useSessionStore.getState().endSession());
+
+    await waitForRoute('Welcome');
+  });
+
   test('deletes the stored token', async () => {
     const adapters = await startAppAndEndSession();
 

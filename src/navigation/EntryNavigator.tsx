@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { AccountDeletionScreen } from '@/screens/accountDeletionScreen/AccountDeletionScreen';
 import { BannedScreen } from '@/screens/bannedScreen/BannedScreen';
@@ -7,6 +7,7 @@ import { ProfileSetupScreen } from '@/screens/profileSetupScreen/ProfileSetupScr
 import { TermsScreen } from '@/screens/termsScreen/TermsScreen';
 import { WelcomeScreen } from '@/screens/welcomeScreen/WelcomeScreen';
 
+import { navigationRef } from './navigationRef';
 import { Stack, STACK_OPTIONS } from './Stack';
 
 const ENTRY_SCREENS = {
@@ -19,6 +20,13 @@ type EntryNavigatorProps = { routeName: keyof typeof ENTRY_SCREENS };
 
 /** The stack of a user who cannot use the app yet, or any more. */
 export function EntryNavigator({ routeName }: EntryNavigatorProps): ReactElement {
+  // React Navigation carries over the open routes that the previous navigator shares with this one.
+  useEffect(() => {
+    if (navigationRef.getRootState()?.routes[0]?.name !== routeName) {
+      navigationRef.resetRoot({ routes: [{ name: routeName }] });
+    }
+  }, [routeName]);
+
   return (
     <Stack.Navigator key={routeName} screenOptions={STACK_OPTIONS}>
       <Stack.Screen name={routeName} component={ENTRY_SCREENS[routeName]} />

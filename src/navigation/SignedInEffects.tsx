@@ -1,5 +1,5 @@
-import { useRealtimeConnection } from '@/hooks/useRealtimeConnection';
 import { usePreferencesSync } from '@/hooks/usePreferencesSync';
+import { useRealtimeConnection } from '@/hooks/useRealtimeConnection';
 import { useReviewPrompt } from '@/hooks/useReviewPrompt';
 import { usePendingPhotoRecovery } from '@/services/drafts/usePendingPhotoRecovery';
 import { usePushNotifications } from '@/services/push/usePushNotifications';

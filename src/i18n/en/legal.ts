@@ -84,7 +84,7 @@ export const legal = {
     },
     retention: {
       title: 'When you delete your account',
-      body: 'We erase your details, listings and photos. Your messages and reviews stay, shown as from "Deleted user".\nReported content stays visible to moderators only, until 30 days after their decision. If you are suspended or a report about you is open, we keep a keyed hash of your Google ID so that it still applies if you return.',
+      body: 'We erase your details, listings and photos. Your messages and reviews stay, shown as from "Deleted user", and so do past offers with the titles of their items.\nReported content stays visible to moderators only, until 30 days after their decision. If you are suspended or a report about you is open, we keep a keyed hash of your Google ID so that it still applies if you return.',
     },
     choices: {
       title: 'Your choices',

@@ -38,6 +38,7 @@ export const profile = {
     },
   },
   own: {
+    nameRemoved: 'A moderator removed your name. Choose a new one.',
     noListingsTitle: 'Nothing listed yet',
     noListingsMessage: 'Something you no longer use could be just what a neighbor needs.',
     noListingsWithStatus: 'No listings with this status',

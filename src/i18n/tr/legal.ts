@@ -86,7 +86,7 @@ export const legal: typeof english = {
     },
     retention: {
       title: 'Hesabını sildiğinde',
-      body: 'Bilgilerini, ilanlarını ve fotoğraflarını sileriz. Mesajların ve yorumların "Silinmiş kullanıcı" adıyla kalır.\nŞikâyet edilen içeriği, karardan 30 gün sonrasına kadar yalnızca moderatörler görebilir. Hesabın askıdaysa ya da hakkında açık bir şikâyet varsa, geri döndüğünde de geçerli olması için Google kimliğinin anahtarlı bir özetini (hash) saklarız.',
+      body: 'Bilgilerini, ilanlarını ve fotoğraflarını sileriz. Mesajların ve yorumların "Silinmiş kullanıcı" adıyla, geçmiş tekliflerin de eşya başlıklarıyla birlikte kalır.\nŞikâyet edilen içeriği, karardan 30 gün sonrasına kadar yalnızca moderatörler görebilir. Hesabın askıdaysa ya da hakkında açık bir şikâyet varsa, geri döndüğünde de geçerli olması için Google kimliğinin anahtarlı bir özetini (hash) saklarız.',
     },
     choices: {
       title: 'Seçimlerin',

@@ -40,6 +40,7 @@ export const profile: typeof english = {
     },
   },
   own: {
+    nameRemoved: 'Bir moderatör adını kaldırdı. Yeni bir ad seç.',
     noListingsTitle: 'Henüz ilanın yok',
     noListingsMessage: 'Kullanmadığın bir eşya, bir komşunun tam aradığı şey olabilir.',
     noListingsWithStatus: 'Bu durumda ilanın yok',

@@ -132,6 +132,28 @@ test('shows the review of a deleted account without its name', async () => {
   expect(await screen.findByText('Deleted user')).toBeOnTheScreen();
 });
 
+test('invites a new name after a moderator removed it', async () => {
+  await renderProfile(buildProfile({ displayName: null }));
+
+  await pressButton(/Choose a new one/);
+
+  expect(getCurrentRoute().name).toBe('EditProfile');
+});
+
+test('gives a moderator the Admin queue', async () => {
+  await renderProfile(buildProfile({ role: 'moderator' }));
+
+  await pressButton(/Admin queue/);
+
+  expect(getCurrentRoute().name).toBe('AdminQueue');
+});
+
+test('hides the Admin queue from other users', async () => {
+  await renderProfile();
+
+  expect(screen.queryByText('Admin queue')).not.toBeOnTheScreen();
+});
+
 test.each([
   ['Edit profile', 'EditProfile'],
   ['Settings', 'Settings'],

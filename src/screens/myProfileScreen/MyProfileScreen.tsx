@@ -4,8 +4,11 @@ import SearchCheck from 'lucide-react-native/icons/search-check';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
 
+import { AdminQueueRow } from '@/components/admin/AdminQueueRow';
 import { IconButton } from '@/components/buttons/IconButton';
+import { Notice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/layout/Screen';
+import { ListGroup } from '@/components/lists/ListGroup';
 import { ProfileCard } from '@/components/profile/ProfileCard';
 import {
   ProfileSectionPicker,
@@ -45,6 +48,18 @@ export function MyProfileScreen(): ReactElement {
           />
         }
       />
+      {profile.displayName === null && (
+        <Notice
+          tone="warning"
+          message={t('profile.own.nameRemoved')}
+          onPress={() => navigate('EditProfile')}
+        />
+      )}
+      {profile.role === 'moderator' && (
+        <ListGroup>
+          <AdminQueueRow />
+        </ListGroup>
+      )}
       <ProfileSectionPicker value={section} onChange={setSection} />
     </>
   );

@@ -27,7 +27,7 @@ export function OwnListingRow({ listing }: { listing: OwnListing }): ReactElemen
         )}
       </View>
       {moderationReason && !isWaitingForModerator && (
-        <AppText variant="caption" color="danger" numberOfLines={2}>
+        <AppText variant="caption" color="danger">
           {t(`listingForm.rejectionReasons.${moderationReason}`)}
         </AppText>
       )}
