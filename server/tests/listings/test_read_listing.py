@@ -75,6 +75,14 @@ async def test_own_listings_are_counted_by_status_without_removed_ones(client, f
     assert response.json()["statusCounts"] == {"active": 2, "paused": 1}
 
 
+async def test_own_completed_listings_come_last(client, factory, user):
+    listings = [await factory.create_listing(user, status=status) for status in ("active", "completed")]
+
+    response = await client.get("/profile/listings", headers=user.headers)
+
+    assert get_item_ids(response) == [str(listing.id) for listing in listings]
+
+
 async def test_own_listings_are_filtered_by_status(client, factory, user):
     await factory.create_listing(user)
     paused_listing = await factory.create_listing(user, status="paused")

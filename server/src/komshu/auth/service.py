@@ -45,6 +45,10 @@ class AuthenticatedUser:
     ban_reason: ModerationReason | None
     locale: Locale
 
+    def require_unexpired_session(self) -> None:
+        if self.session_expires_at <= get_current_time():
+            raise UnauthenticatedError(f"session_id={self.session_id} has expired")
+
     def require_not_banned(self) -> None:
         if self.status is UserStatus.BANNED:
             raise UserBannedError(self.ban_reason)
@@ -55,9 +59,11 @@ async def authenticate_token(
 ) -> AuthenticatedUser:
     session_id = decode_session_id(settings.jwt_secret, token)
     row = (await connection.execute(SESSION_USER_STATEMENT, {"session_id": session_id})).first()
-    if row is None or row.expires_at <= get_current_time():
+    if row is None:
         raise UnauthenticatedError(f"session_id={session_id} has ended")
-    return AuthenticatedUser(*row)
+    user = AuthenticatedUser(*row)
+    user.require_unexpired_session()
+    return user
 
 
 async def verify_identity(verifier: IdentityVerifier, *, id_token: str) -> Identity:

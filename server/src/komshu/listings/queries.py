@@ -144,7 +144,7 @@ async def list_own_listings(
     statement = (
         select(Listing, count_pending_offers())
         .where(is_listed)
-        .order_by(Listing.created_at.desc(), Listing.id)
+        .order_by(Listing.status == ListingStatus.COMPLETED, Listing.created_at.desc(), Listing.id)
     )
     if status:
         statement = statement.where(Listing.status == status)
