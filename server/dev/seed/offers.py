@@ -63,13 +63,13 @@ COMPLETED_OFFERS = [
     ),
 ]
 PENDING_OFFERS = [
-    DemoOffer("deniz", "can", "twin-lens-camera", ["instant-camera"], "One camera for another?", timedelta(days=1)),
+    DemoOffer("deniz", "can", "twin-lens-camera", ["instant-camera"], "Shall we trade?", timedelta(days=1)),
     DemoOffer("mert", "deniz", "stool", [], "It would be perfect for my workshop.", timedelta(hours=30)),
     DemoOffer("can", "deniz", "stool", [], "Balkonuma çok yakışır. Yarın alabilirim.", timedelta(hours=26)),
     DemoOffer("selin", "deniz", "stool", [], "I need a stand for my plants.", timedelta(hours=20)),
     DemoOffer("emre", "deniz", "stool", [], "Hâlâ duruyorsa akşam uğrayabilirim.", timedelta(hours=9)),
     DemoOffer("anna", "deniz", "stool", [], "Just moved in. I can collect it today.", timedelta(hours=5)),
-    DemoOffer("zeynep", "deniz", "stool", [], "Kızım lavaboya yetişemiyor, çok iyi olur.", timedelta(hours=2)),
+    DemoOffer("zeynep", "deniz", "stool", [], "Kızımın odasına çok iyi olur.", timedelta(hours=2)),
     DemoOffer("mert", "deniz", "bonsai", ["skateboard"], "The wheels are new.", timedelta(minutes=90)),
 ]  # fmt: skip
 DECLINED_OFFER = DemoOffer("deniz", "mert", "road-bike", ["bonsai"], "A long shot!", timedelta(days=5))

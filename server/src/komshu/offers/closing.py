@@ -3,10 +3,9 @@
 The caller locks the users first, and no listing or offer: these functions take the remaining locks.
 """
 
-from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select, union_all
+from sqlalchemy import ColumnElement, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.locks import lock_rows
@@ -20,16 +19,15 @@ from komshu.offers.conditions import (
     IS_OPEN,
     has_participant,
     involves_any_listing,
-    select_item_ids,
+    is_item_of,
 )
 from komshu.offers.states import change_status
 
 
 async def lock_listing_for_removal(db_session: AsyncSession, *, listing_id: UUID) -> Listing:
     """Lock a listing whose owner is locked, together with the other items of its accepted offer."""
-    listings = await lock_reserved_items(
-        db_session, involves_any_listing([listing_id]), also_lock=Listing.id == listing_id
-    )
+    is_reserved_item = is_item_of(IS_ACCEPTED, involves_any_listing([listing_id]))
+    listings = await lock_rows(db_session, Listing, or_(Listing.id == listing_id, is_reserved_item))
     if listing_id not in listings:
         raise ListingNotFoundError(f"listing_id={listing_id} does not exist")
     return listings[listing_id]
@@ -50,31 +48,20 @@ async def close_offers_between(
 async def close_offers_of_user(db_session: AsyncSession, *, user_id: UUID) -> list[Listing]:
     """Return the user's listings that are not removed. They are locked, and none is reserved any more."""
     is_own_listing = and_(Listing.owner_id == user_id, Listing.status != ListingStatus.REMOVED)
-    listings = await lock_reserved_items(db_session, has_participant(user_id), also_lock=is_own_listing)
+    is_reserved_item = is_item_of(IS_ACCEPTED, has_participant(user_id))
+    listings = await lock_rows(db_session, Listing, or_(is_own_listing, is_reserved_item))
     await cancel_open_offers(db_session, has_participant(user_id), OfferCloseReason.USER_UNAVAILABLE)
     return [listing for listing in listings.values() if listing.owner_id == user_id]
-
-
-async def lock_reserved_items(
-    db_session: AsyncSession, offer_condition: ColumnElement[bool], *, also_lock: ColumnElement[bool]
-) -> dict[UUID, Listing]:
-    other_ids = select(Listing.id).where(also_lock).correlate(None)
-    listing_ids = union_all(select_item_ids(IS_ACCEPTED, offer_condition), other_ids)
-    return await lock_rows(db_session, Listing, Listing.id.in_(listing_ids))
 
 
 async def cancel_open_offers(
     db_session: AsyncSession, offer_condition: ColumnElement[bool], reason: OfferCloseReason
 ) -> None:
-    await lock_rows(db_session, Listing, Listing.id.in_(select_item_ids(IS_ACCEPTED, offer_condition)))
+    is_reserved_item = is_item_of(IS_ACCEPTED, offer_condition)
+    await lock_rows(db_session, Listing, is_reserved_item)
     offers = await lock_rows(db_session, Offer, IS_OPEN, offer_condition)
-    for listing in await get_reserved_items(db_session, offers.values()):
+    # Read again, because an accepted offer may have closed while the locks were awaited.
+    for listing in await db_session.scalars(select(Listing).where(is_reserved_item)):
         await release_listing(db_session, listing)
     for offer in offers.values():
         await change_status(db_session, offer, OfferStatus.CANCELLED, actor_id=None, close_reason=reason)
-
-
-async def get_reserved_items(db_session: AsyncSession, offers: Iterable[Offer]) -> list[Listing]:
-    accepted_ids = [offer.id for offer in offers if offer.status is OfferStatus.ACCEPTED]
-    item_ids = select_item_ids(Offer.id.in_(accepted_ids))
-    return list(await db_session.scalars(select(Listing).where(Listing.id.in_(item_ids))))

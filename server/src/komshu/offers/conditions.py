@@ -1,16 +1,32 @@
-"""SQL conditions on `Offer` that reads and writes share."""
+"""SQL conditions that the reads and writes of offers share."""
 
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, SQLColumnExpression, and_, exists, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    SQLColumnExpression,
+    and_,
+    any_,
+    exists,
+    func,
+    or_,
+    select,
+)
 from sqlalchemy.orm import aliased
 
+from komshu.models.listings import Listing
 from komshu.models.offers import Offer, OfferCloseReason, OfferItem, OfferStatus
 
 IS_PENDING = Offer.status == OfferStatus.PENDING
 IS_ACCEPTED = Offer.status == OfferStatus.ACCEPTED
 IS_OPEN = Offer.status.in_([OfferStatus.PENDING, OfferStatus.ACCEPTED])
+
+
+def is_among(id_column: SQLColumnExpression[UUID], ids: CompoundSelect[UUID]) -> ColumnElement[bool]:
+    # An array, because IN becomes a join, which can lose a row that changed while its lock was awaited.
+    return id_column == any_(func.array(ids.scalar_subquery()))
 
 
 def has_participant(user_id: UUID) -> ColumnElement[bool]:
@@ -21,7 +37,7 @@ def involves_any_listing(listing_ids: Collection[UUID]) -> ColumnElement[bool]:
     """Match the offers that request one of the listings or give one in exchange."""
     requesting = select(Offer.id).where(Offer.listing_id.in_(listing_ids)).correlate(None)
     giving = select(OfferItem.offer_id).where(OfferItem.listing_id.in_(listing_ids))
-    return Offer.id.in_(requesting.union_all(giving))
+    return is_among(Offer.id, requesting.union_all(giving))
 
 
 def is_awaiting_availability() -> ColumnElement[bool]:
@@ -35,8 +51,8 @@ def is_awaiting_availability() -> ColumnElement[bool]:
     return and_(Offer.close_reason == OfferCloseReason.LISTING_RESERVED, ~has_asked_again)
 
 
-def select_item_ids(*offer_conditions: SQLColumnExpression[bool]) -> CompoundSelect[UUID]:
-    """Select the ids of the requested and the offered listings of the matching offers."""
+def is_item_of(*offer_conditions: SQLColumnExpression[bool]) -> ColumnElement[bool]:
+    """Match the requested and the offered listings of the offers that meet the conditions."""
     requested = select(Offer.listing_id).where(*offer_conditions)
     offered = select(OfferItem.listing_id).join(Offer).where(*offer_conditions)
-    return requested.union_all(offered)
+    return is_among(Listing.id, requested.union_all(offered))

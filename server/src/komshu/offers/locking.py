@@ -12,7 +12,7 @@ from komshu.core.locks import lock_rows
 from komshu.models.listings import Listing
 from komshu.models.offers import Offer
 from komshu.models.users import User
-from komshu.offers.conditions import select_item_ids
+from komshu.offers.conditions import is_item_of
 from komshu.offers.queries import get_participant_offer
 from komshu.users.service import lock_users, require_active
 
@@ -27,7 +27,7 @@ async def lock_participants(db_session: AsyncSession, *, offer_id: UUID, user_id
 
 async def lock_items(db_session: AsyncSession, *, offer_id: UUID) -> dict[UUID, Listing]:
     """Lock the requested listing and the offered ones."""
-    return await lock_rows(db_session, Listing, Listing.id.in_(select_item_ids(Offer.id == offer_id)))
+    return await lock_rows(db_session, Listing, is_item_of(Offer.id == offer_id))
 
 
 async def lock_offer(db_session: AsyncSession, *, offer_id: UUID) -> Offer:
