@@ -12,7 +12,7 @@ export const favorites: typeof english = {
   },
   unavailable: {
     hidden: { badge: 'Şimdilik gizli', title: 'Geri gelebilir' },
-    gone: { badge: 'Kaldırıldı', title: 'Yayında değil' },
+    gone: { badge: 'Artık yok', title: 'Yayında değil' },
   },
   empty: {
     title: 'Henüz favorin yok',

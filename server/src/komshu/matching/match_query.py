@@ -47,7 +47,7 @@ def select_pairs(kind: MatchKind) -> Select[*tuple[Any, ...]]:
     has_neighbor_favorite = exists().where(
         NeighborFavorite.user_id == OtherListing.owner_id, NeighborFavorite.listing_id == OwnListing.id
     )
-    interest_conditions = {
+    interest_conditions: dict[MatchKind, list[ColumnElement[bool]]] = {
         MatchKind.MUTUAL_FAVORITES: [has_viewer_favorite, has_neighbor_favorite],
         MatchKind.VIEWER_FAVORITE: [
             has_viewer_favorite,
