@@ -7,7 +7,8 @@ import pytest
 from komshu.media.urls import build_media_url
 from komshu.models.listings import Listing
 from komshu.models.moderation import ModerationAction
-from tests.notifications.helpers import get_mails
+from tests.notifications.helpers import get_mails, get_pushes, register_device
+from tests.support.matching import create_saved_search
 from tests.support.moderation import (
     create_flagged_listing,
     create_rejected_listing,
@@ -43,6 +44,18 @@ async def test_approval_keeps_a_listing_paused_that_was_paused_when_edited(clien
     await decide_listing(client, moderator, listing, "approve")
 
     assert (await fetch_listing(client, user, listing.id))["status"] == "paused"
+
+
+async def test_approval_alerts_a_saved_search(
+    client, factory, neighbor, moderator, flagged_listing, adapters, run_jobs
+):
+    await create_saved_search(factory, neighbor)
+    await register_device(client, neighbor)
+
+    await decide_listing(client, moderator, flagged_listing, "approve")
+    await run_jobs()
+
+    assert len(get_pushes(adapters, neighbor)) == 1
 
 
 async def test_sending_back_rejects_with_the_reason(client, user, moderator, flagged_listing):

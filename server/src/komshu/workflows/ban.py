@@ -95,7 +95,9 @@ async def lift_ban(db_session: AsyncSession, *, action_id: UUID, moderator_id: U
 
 async def restore_account(db_session: AsyncSession, *, user: User) -> None:
     user.status = UserStatus.ACTIVE
-    listings = await lock_rows(db_session, Listing, Listing.owner_id == user.id, Listing.is_paused_by_ban)
+    listings = await lock_rows(
+        db_session, Listing, Listing.owner_id == user.id, Listing.is_paused_by_ban.is_(True)
+    )
     for listing in listings.values():
         listing.is_paused_by_ban = False
         if listing.status is ListingStatus.PAUSED:

@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+
+import type { ReportGroup } from '@/services/apis/schema.generated';
+import { apiMock, getRequestBodies } from '@test/apiMock';
+import { buildQueueContent, buildQueueUser, buildReportGroup } from '@test/fixtures/moderation';
+import { pressButton, selectRadio } from '@test/interactions';
+import { renderWithProviders } from '@test/render';
+
+import { ReportGroupCard } from './ReportGroupCard';
+
+async function renderCard(overrides: Partial<ReportGroup> = {}): Promise<void> {
+  await renderWithProviders(<ReportGroupCard group={buildReportGroup(overrides)} />);
+}
+
+it('shows the reporter with their reason and note', async () => {
+  await renderCard();
+
+  expect(screen.getByText('Elif A. · Scam')).toBeOnTheScreen();
+  expect(screen.getByText('Asked for a deposit.')).toBeOnTheScreen();
+});
+
+it('shows the reported message', async () => {
+  const snapshot = buildQueueContent({ title: null, text: 'Send 150 TL first.', photos: [] });
+
+  await renderCard({ targetType: 'message', snapshots: [snapshot] });
+
+  expect(screen.getByText('Send 150 TL first.')).toBeOnTheScreen();
+});
+
+it('shows each reported version of the content', async () => {
+  await renderCard({ snapshots: [buildQueueContent(), buildQueueContent({ title: 'Mittens' })] });
+
+  expect(screen.getByText('Boxing gloves')).toBeOnTheScreen();
+  expect(screen.getByText('Mittens')).toBeOnTheScreen();
+});
+
+it('counts the reports that are not listed', async () => {
+  await renderCard({ reportCount: 4 });
+
+  expect(screen.getByText('and 3 more reports')).toBeOnTheScreen();
+});
+
+it('marks a banned user in place of the ban button', async () => {
+  await renderCard({ targetUser: buildQueueUser({ isBanned: true }) });
+
+  expect(screen.getByText('Banned')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Ban user' })).not.toBeOnTheScreen();
+});
+
+it('names what a removal takes from a user', async () => {
+  await renderCard({ targetType: 'user' });
+
+  await pressButton('Remove');
+
+  expect(await screen.findByText('Remove name and photo?')).toBeOnTheScreen();
+});
+
+it('addresses a decision to the last report shown', async () => {
+  const decisionPath = '/admin/reports/report-7/decision';
+  apiMock.onPost(decisionPath).reply(204);
+  await renderCard({ lastReportId: 'report-7' });
+
+  await pressButton('Remove');
+  await selectRadio('Scam');
+  await pressButton('Remove');
+
+  expect(getRequestBodies('post', decisionPath)).toEqual([{ action: 'remove', reason: 'scam' }]);
+});

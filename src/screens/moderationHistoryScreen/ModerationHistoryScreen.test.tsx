@@ -1,0 +1,82 @@
+import { onlineManager } from '@tanstack/react-query';
+import { screen } from '@testing-library/react-native';
+
+import { apiMock, buildPage, replyNever } from '@test/apiMock';
+import { buildModerationAction } from '@test/fixtures/moderation';
+import { pressButton } from '@test/interactions';
+import { renderScreen } from '@test/render';
+
+import { ModerationHistoryScreen } from './ModerationHistoryScreen';
+
+const BAN = buildModerationAction({ id: 'ban-1', kind: 'ban', canLiftBan: true });
+
+async function renderHistory(): Promise<void> {
+  await renderScreen('ModerationHistory', ModerationHistoryScreen);
+}
+
+async function openLiftBanDialog(): Promise<void> {
+  apiMock.onGet('/admin/history').replyOnce(200, buildPage([BAN]));
+  await renderHistory();
+  await pressButton('Lift ban, Can Y.');
+}
+
+it('shows a skeleton while loading', async () => {
+  apiMock.onGet('/admin/history').reply(replyNever);
+
+  await renderHistory();
+
+  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+});
+
+it('shows an empty state', async () => {
+  apiMock.onGet('/admin/history').reply(200, buildPage([]));
+
+  await renderHistory();
+
+  expect(await screen.findByText('No decisions yet')).toBeOnTheScreen();
+});
+
+it('offers Retry after a failure', async () => {
+  apiMock.onGet('/admin/history').timeout();
+
+  await renderHistory();
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('says when the phone is offline', async () => {
+  onlineManager.setOnline(false);
+
+  await renderHistory();
+
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+});
+
+it('shows who did what to whom', async () => {
+  apiMock.onGet('/admin/history').reply(200, buildPage([buildModerationAction()]));
+
+  await renderHistory();
+
+  expect(await screen.findByText('Removed a listing')).toBeOnTheScreen();
+  expect(screen.getByText('Can Y. · Boxing gloves')).toBeOnTheScreen();
+  expect(screen.getByText(/^By Ayşe M\./)).toBeOnTheScreen();
+});
+
+it('drops the button once the ban is lifted', async () => {
+  await openLiftBanDialog();
+  apiMock.onPost('/admin/bans/ban-1/lift').reply(204);
+  apiMock.onGet('/admin/history').reply(200, buildPage([{ ...BAN, canLiftBan: false }]));
+
+  await pressButton('Lift ban');
+
+  await screen.findByText('Ban lifted');
+  expect(screen.queryByRole('button', { name: 'Lift ban, Can Y.' })).not.toBeOnTheScreen();
+});
+
+it('keeps the ban when the dialog is cancelled', async () => {
+  await openLiftBanDialog();
+
+  await pressButton('Cancel');
+
+  expect(apiMock.history.post).toHaveLength(0);
+});

@@ -1,0 +1,98 @@
+import { onlineManager } from '@tanstack/react-query';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { ReportTargetType } from '@/services/apis/schema.generated';
+import { apiMock, getRequestBodies, replyNever } from '@test/apiMock';
+import { pressButton, selectRadio } from '@test/interactions';
+import { getCurrentRoute, renderScreen } from '@test/render';
+
+import { ReportScreen } from './ReportScreen';
+
+async function renderReport(targetType: ReportTargetType = 'listing'): Promise<void> {
+  await renderScreen('Report', ReportScreen, { params: { targetType, targetId: 'target-1' } });
+}
+
+async function fillForm(): Promise<void> {
+  await selectRadio(/Scam/);
+  await fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Asked for a deposit.');
+}
+
+it.each([
+  ['listing', 'Report listing'],
+  ['user', 'Report neighbor'],
+  ['message', 'Report message'],
+] as const)('names a target of type %s in the title', async (targetType, expectedTitle) => {
+  await renderReport(targetType);
+
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
+it('sends the target, reason and note', async () => {
+  apiMock.onPost('/reports').reply(201, {});
+  await renderReport('message');
+  await fillForm();
+
+  await pressButton('Send report');
+
+  expect(getRequestBodies('post', '/reports')).toEqual([
+    { targetType: 'message', targetId: 'target-1', reason: 'scam', note: 'Asked for a deposit.' },
+  ]);
+});
+
+it('thanks the reporter and closes', async () => {
+  apiMock.onPost('/reports').reply(201, {});
+  await renderReport();
+  await fillForm();
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Thank you. A moderator will take a look.')).toBeOnTheScreen();
+  expect(getCurrentRoute().name).toBe('Tabs');
+});
+
+it('asks for a reason before sending', async () => {
+  await renderReport();
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
+});
+
+it('ignores a second tap while sending', async () => {
+  apiMock.onPost('/reports').reply(replyNever);
+  await renderReport();
+  await fillForm();
+
+  await pressButton('Send report');
+  await pressButton('Send report');
+
+  expect(apiMock.history.post).toHaveLength(1);
+});
+
+it('keeps the note when sending fails', async () => {
+  apiMock.onPost('/reports').networkError();
+  await renderReport();
+  await fillForm();
+
+  await pressButton('Send report');
+
+  await screen.findByText(/couldn't reach Komshu/);
+  expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Asked for a deposit.');
+});
+
+it('says when the phone is offline', async () => {
+  onlineManager.setOnline(false);
+
+  await renderReport();
+
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+});
+
+it('asks before discarding a note', async () => {
+  await renderReport();
+  await fillForm();
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
