@@ -3,6 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import {
   FONT_FAMILIES,
+  FONT_VARIANT,
   MAX_FONT_SCALE,
   TEXT_VARIANTS,
   type ColorToken,
@@ -35,7 +36,10 @@ export function AppText({
     <Text
       role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[{ color: colors[color], fontFamily, fontSize, lineHeight }, style]}
+      style={[
+        { color: colors[color], fontFamily, fontVariant: FONT_VARIANT, fontSize, lineHeight },
+        style,
+      ]}
       {...textProps}
     />
   );
