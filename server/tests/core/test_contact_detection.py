@@ -80,6 +80,7 @@ def test_iban_is_found(text):
         "ISBN 0532123456",
         "Model no 2163456789",
         "Barkod 8690532000000",
+        "Model ZZ12 3456 7890 1234 5678",
         "Samsung UE55TU8000UXTK",
         "temiz.az kullanıldı",
         "Boyu 120.cm",

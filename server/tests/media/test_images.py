@@ -1,3 +1,4 @@
+import struct
 from io import BytesIO
 
 import pytest
@@ -21,7 +22,12 @@ def open_full_image(data):
 
 @pytest.mark.parametrize(
     ("size", "expected_size"),
-    [((3264, 2448), (1600, 1200)), ((1200, 1800), (1067, 1600)), ((640, 480), (640, 480))],
+    [
+        ((3264, 2448), (1600, 1200)),
+        ((1200, 1800), (1067, 1600)),
+        ((640, 480), (640, 480)),
+        ((5000, 1), (1600, 1)),
+    ],
 )
 def test_long_edge_is_at_most_1600_pixels(size, expected_size):
     assert open_full_image(encode_image(Image.new("RGB", size))).size == expected_size
@@ -83,6 +89,14 @@ def test_metadata_is_removed_from_both_sizes():
     processed_image = process_image(data)
 
     assert b"private" not in processed_image.full + processed_image.thumbnail
+
+
+def test_damaged_exif_tag_does_not_prevent_rotation():
+    # A big-endian directory of two entries: orientation 6, and an XResolution whose type is text.
+    entries = struct.pack(">HHIH2x", 0x0112, 3, 1, 6) + struct.pack(">HHI4s", 0x011A, 2, 4, b"bad")
+    exif = b"Exif\0\0MM\0*" + struct.pack(">IH", 8, 2) + entries + bytes(4)
+
+    assert open_full_image(encode_image(Image.new("RGB", (64, 48)), exif=exif)).size == (48, 64)
 
 
 def test_cmyk_keeps_its_color():

@@ -73,6 +73,14 @@ async def test_only_moderators_get_the_summary(send_summaries, factory, adapters
     assert [mail.recipient_address for mail in adapters.mail_sender.sent_messages] == [moderator.email]
 
 
+async def test_flagged_listing_of_banned_owner_sends_no_summary(send_summaries, factory, adapters, moderator):
+    await create_flagged_listing(factory, await factory.create_user(status=UserStatus.BANNED))
+
+    await send_summaries()
+
+    assert get_mails(adapters, moderator) == []
+
+
 async def test_empty_queue_sends_no_summary(send_summaries, adapters, moderator):
     await send_summaries()
 

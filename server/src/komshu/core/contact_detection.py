@@ -11,6 +11,7 @@ from enum import StrEnum, auto
 import phonenumbers
 from linkify_it import LinkifyIt
 from schwifty import IBAN
+from schwifty.exceptions import InvalidCountryCode
 
 
 class ContactKind(StrEnum):
@@ -23,8 +24,6 @@ class ContactKind(StrEnum):
 
 
 DEFAULT_PHONE_REGION = "TR"
-MIN_IBAN_LENGTH = 15
-MAX_IBAN_LENGTH = 34
 
 DISGUISED_PERIOD_PATTERN = re.compile(r" ?[\[(](?:\.|dot|nokta)[\])] ?", re.IGNORECASE)
 DISGUISED_AT_SIGN_PATTERN = re.compile(r" ?[\[(](?:@|at)[\])] ?", re.IGNORECASE)
@@ -84,13 +83,17 @@ def _normalize_text(text: str) -> str:
 
 
 def _contains_iban(text: str) -> bool:
-    for candidate in IBAN_CANDIDATE_PATTERN.findall(text):
-        # A candidate can run on into the following words, so every length is tried.
-        characters = re.sub(r"[ -]", "", candidate)
-        lengths = range(MIN_IBAN_LENGTH, min(len(characters), MAX_IBAN_LENGTH) + 1)
-        if any(IBAN(characters[:length], allow_invalid=True).is_valid for length in lengths):
-            return True
-    return False
+    return any(_starts_with_iban(candidate) for candidate in IBAN_CANDIDATE_PATTERN.findall(text))
+
+
+def _starts_with_iban(candidate: str) -> bool:
+    """`candidate` can run on into the following words, so it is cut to its country's IBAN length."""
+    characters = re.sub(r"[ -]", "", candidate)
+    try:
+        length = IBAN(characters, allow_invalid=True).spec.iban_length
+    except InvalidCountryCode:
+        return False
+    return IBAN(characters[:length], allow_invalid=True).is_valid
 
 
 def _contains_email(text: str) -> bool:

@@ -1,8 +1,8 @@
-import math
+import struct
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, UnidentifiedImageError
 
 from komshu.media.errors import ImageTooLargeError, InvalidImageError, UnsupportedImageFormatError
 
@@ -11,6 +11,15 @@ MAX_PIXEL_COUNT = 50_000_000
 FULL_LONG_EDGE = 1600
 THUMBNAIL_LONG_EDGE = 480
 JPEG_QUALITY = 80
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 @dataclass(frozen=True)
@@ -22,10 +31,15 @@ class ProcessedImage:
 def process_image(data: bytes) -> ProcessedImage:
     """Re-encode an upload as upright RGB JPEGs without metadata. This blocks, so call it in a thread."""
     image = _decode_image(data)
-    image.thumbnail((FULL_LONG_EDGE, FULL_LONG_EDGE))
-    full = _encode_jpeg(image)
-    image.thumbnail((THUMBNAIL_LONG_EDGE, THUMBNAIL_LONG_EDGE))
-    return ProcessedImage(full=full, thumbnail=_encode_jpeg(image))
+    full = image.resize(_limit_size(image.size, FULL_LONG_EDGE))
+    thumbnail = full.resize(_limit_size(full.size, THUMBNAIL_LONG_EDGE))
+    return ProcessedImage(full=_encode_jpeg(full), thumbnail=_encode_jpeg(thumbnail))
+
+
+def _limit_size(size: tuple[int, int], max_long_edge: int) -> tuple[int, int]:
+    width, height = size
+    scale = min(1, max_long_edge / max(size))
+    return max(1, round(width * scale)), max(1, round(height * scale))
 
 
 def _decode_image(data: bytes) -> Image.Image:
@@ -36,16 +50,25 @@ def _decode_image(data: bytes) -> Image.Image:
                 f"file has {image.width}x{image.height} pixels; expected at most {MAX_PIXEL_COUNT}"
             )
         # A large JPEG is decoded at a fraction of its size, which saves time and memory.
-        scale = min(1, FULL_LONG_EDGE / max(image.size))
-        image.draft(None, (math.ceil(image.width * scale), math.ceil(image.height * scale)))
-        ImageOps.exif_transpose(image, in_place=True)
-        return _convert_to_rgb(image)
+        image.draft(None, _limit_size(image.size, FULL_LONG_EDGE))
+        image.load()
+        return _convert_to_rgb(_rotate_upright(image))
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(f"file has too many pixels; expected at most {MAX_PIXEL_COUNT}") from error
     except UnidentifiedImageError as error:
         raise UnsupportedImageFormatError(f"file is not one of {', '.join(SUPPORTED_FORMATS)}") from error
     except (OSError, ValueError, SyntaxError) as error:
         raise InvalidImageError(f"file cannot be decoded: {error}") from error
+
+
+def _rotate_upright(image: Image.Image) -> Image.Image:
+    # Not ImageOps.exif_transpose, which rewrites every EXIF tag and fails on any damaged one.
+    try:
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    except (LookupError, SyntaxError, struct.error):
+        return image
+    transposition = TRANSPOSITIONS_BY_ORIENTATION.get(orientation)
+    return image if transposition is None else image.transpose(transposition)
 
 
 def _convert_to_rgb(image: Image.Image) -> Image.Image:

@@ -57,5 +57,9 @@ async def count_queue_items(db_session: AsyncSession) -> tuple[int, int]:
     report_count = await db_session.scalar(
         select(func.count(Report.target_id.distinct())).where(Report.status == ReportStatus.OPEN)
     )
-    listing_count = await db_session.scalar(select(func.count()).where(Listing.flag_cause.is_not(None)))
+    listing_count = await db_session.scalar(
+        select(func.count())
+        .join_from(Listing, User)
+        .where(Listing.flag_cause.is_not(None), User.status == UserStatus.ACTIVE)
+    )
     return report_count or 0, listing_count or 0

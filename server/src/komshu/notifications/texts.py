@@ -148,7 +148,7 @@ MODERATION_MAILS = {
         ),
     ),
     ModerationKind.BANNED: MailText(
-        LocalizedText("Your Komshu account was banned", "Komshu hesabın yasaklandı"),
+        LocalizedText("Your Komshu account is suspended", "Komshu hesabın askıya alındı"),
         (
             REASON_PARAGRAPH,
             LocalizedText(
@@ -175,7 +175,7 @@ DELETION_MAIL = MailText(
             "We erased your profile, listings, photos and locations. "
             "Messages and reviews that you wrote now appear as from “Deleted user”.",
             "Profilini, ilanlarını, fotoğraflarını ve konum bilgilerini sildik. "
-            "Yazdığın mesajlar ve değerlendirmeler artık “Silinmiş kullanıcı” adıyla görünüyor.",
+            "Yazdığın mesajlar ve yorumlar artık “Silinmiş kullanıcı” adıyla görünüyor.",
         ),
         LocalizedText(
             "This is our last email to you. Thank you for being a neighbor.",
