@@ -88,10 +88,12 @@ test('create listing on a bad network', async ({ api, openApp, t }) => {
   await stallRequests(page, '/media');
   await addPhoto(page, t, 'suitcase');
   await expect(page.getByRole('progressbar', { name: /2/ })).toBeVisible();
+  await capture(page, 'create-listing-uploading');
+
   await failRequests(page, '/media');
   await addPhoto(page, t, 'toolbox');
   await expect(page.getByText(t('listingForm.errors.upload'))).toBeVisible();
-  await capture(page, 'create-listing-uploads');
+  await capture(page, 'create-listing-upload-failed');
 
   await goOffline(page);
   await expect(page.getByText(t('listingForm.create.offline'))).toBeVisible();
@@ -103,6 +105,7 @@ test('create listing on a bad network', async ({ api, openApp, t }) => {
 
   await openTab(page, 'MyProfile');
   await expect(page.getByText(t('listingForm.drafts.continue'))).toBeVisible();
+  await expect(page.getByText(t('listingForm.create.title'), { exact: true })).toHaveCount(0);
   await capture(page, 'my-profile-drafts');
 });
 

@@ -2,12 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import {
-  EMPTY_LISTING_VALUES,
-  type ListingFormValues,
-} from '@/components/listingForm/listingFormValues';
-import type { ListingPhoto } from '@/components/listingForm/listingPhotoStore';
 import type { ListingMode } from '@/services/apis/schema.generated';
+import { EMPTY_LISTING_VALUES, type ListingFormValues } from '@/utils/listingFormValues';
+
+import type { ListingPhoto } from './listingPhotoStore';
 
 /** `unused`: the AI draft failed, was skipped or found no empty field. */
 export type AiDraftStatus = 'pending' | 'applied' | 'unused';

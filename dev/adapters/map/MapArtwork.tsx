@@ -55,7 +55,7 @@ export function MapArtwork({ camera, size, colorScheme, circle }: MapArtworkProp
   const palette = PALETTES[colorScheme];
   const origin = projectCoordinates(STREET_ORIGIN, camera, size);
   // The streets grow with the zoom, and return to their base size at each power of two.
-  const streetScale = 2 ** (Math.log2(camera.scale) % 1) * 0.75;
+  const streetScale = 2 ** (Math.log2(camera.scale) % 1) * 0.55;
   const circleCenter = circle && projectCoordinates(circle.center, camera, size);
 
   return (

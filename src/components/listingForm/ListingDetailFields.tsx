@@ -9,12 +9,11 @@ import { SelectField } from '@/components/inputs/SelectField';
 import { OptionSheet } from '@/components/overlays/OptionSheet';
 import { CATEGORY_ICONS, LISTING_CATEGORIES } from '@/constants/listings';
 import { useTranslation } from '@/i18n/useTranslation';
-
 import {
   MAX_DESCRIPTION_LENGTH,
   MAX_TITLE_LENGTH,
   type ListingFormValues,
-} from './listingFormValues';
+} from '@/utils/listingFormValues';
 
 /** The fields that the AI draft can fill: title, description and category. */
 export function ListingDetailFields({ isAiFilled }: { isAiFilled?: boolean }): ReactElement {

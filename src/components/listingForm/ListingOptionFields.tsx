@@ -8,9 +8,9 @@ import { Hint } from '@/components/text/Hint';
 import { SectionLabel } from '@/components/text/SectionLabel';
 import { LISTING_CONDITIONS, MODE_ICONS } from '@/constants/listings';
 import { useTranslation } from '@/i18n/useTranslation';
+import type { ListingFormValues } from '@/utils/listingFormValues';
 
 import { DesiredCategoriesField } from './DesiredCategoriesField';
-import type { ListingFormValues } from './listingFormValues';
 
 const MODES = ['swap', 'donation'] as const;
 

@@ -14,8 +14,8 @@ import { MAX_LISTING_PHOTO_COUNT } from '@/constants/photos';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAdapters } from '@/services/device';
+import { getDisplayUrl, type ListingPhotoStore } from '@/store/listingPhotoStore';
 
-import { getDisplayUrl, type ListingPhotoStore } from './listingPhotoStore';
 import { ListingPhotoTile } from './ListingPhotoTile';
 import { useAddListingPhoto } from './useAddListingPhoto';
 
@@ -33,6 +33,7 @@ export function ListingPhotoGrid({ store }: { store: ListingPhotoStore }): React
   const [isSourceSheetVisible, setIsSourceSheetVisible] = useState(false);
 
   const photoCount = photos.length + convertingCount;
+  const countText = t('listingForm.photos.count', { photoCount, max: MAX_LISTING_PHOTO_COUNT });
   const hasFailedUpload = photos.some(({ id }) => uploads[id]?.status === 'failed');
 
   return (
@@ -60,13 +61,13 @@ export function ListingPhotoGrid({ store }: { store: ListingPhotoStore }): React
         {photoCount < MAX_LISTING_PHOTO_COUNT && (
           <GridCell>
             <PressableSurface
-              accessibilityLabel={t('device.photos.add')}
+              accessibilityLabel={`${t('device.photos.add')}, ${countText}`}
               onPress={() => setIsSourceSheetVisible(true)}
               className="flex-1 items-center justify-center gap-1 rounded-input border-[1.5px] border-dashed border-border-strong"
             >
               <Icon icon={Plus} color="primary" />
               <AppText variant="captionStrong" color="primary">
-                {t('listingForm.photos.count', { photoCount, max: MAX_LISTING_PHOTO_COUNT })}
+                {countText}
               </AppText>
             </PressableSurface>
           </GridCell>

@@ -10,8 +10,7 @@ import { Icon } from '@/components/media/Icon';
 import { Photo } from '@/components/media/Photo';
 import { AppText } from '@/components/text/AppText';
 import { useTranslation } from '@/i18n/useTranslation';
-
-import type { PhotoUpload } from './listingPhotoStore';
+import type { PhotoUpload } from '@/store/listingPhotoStore';
 
 type ListingPhotoTileProps = {
   url: string;

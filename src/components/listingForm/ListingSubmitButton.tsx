@@ -5,9 +5,8 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/buttons/Button';
 import { useToast } from '@/components/overlays/useToast';
 import { useTranslation } from '@/i18n/useTranslation';
-
-import type { ListingFormValues } from './listingFormValues';
-import type { ListingPhotoStore } from './listingPhotoStore';
+import type { ListingPhotoStore } from '@/store/listingPhotoStore';
+import type { ListingFormValues } from '@/utils/listingFormValues';
 
 type ListingSubmitButtonProps = {
   label: string;

@@ -2,12 +2,11 @@ import { useEffect, useState } from 'react';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAdapters } from '@/services/device';
-
 import {
   createListingPhotoStore,
   type ListingPhoto,
   type ListingPhotoStore,
-} from './listingPhotoStore';
+} from '@/store/listingPhotoStore';
 
 /** Creates the form's photo store, and resumes its uploads on mount and on reconnection. */
 export function useListingPhotoStore(initialPhotos: ListingPhoto[]): ListingPhotoStore {

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { getDisplayUrl } from '@/components/listingForm/listingPhotoStore';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { Photo } from '@/components/media/Photo';
@@ -8,6 +7,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAdapters } from '@/services/device';
 import { useListingDraftStore } from '@/store/listingDraftStore';
+import { getDisplayUrl } from '@/store/listingPhotoStore';
 
 /** The listings that were started on this device and not published. */
 export function ListingDraftRows(): ReactElement | null {

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { ListingPublic } from '@/services/apis/schema.generated';
 import { apiMock, buildErrorResponse } from '@test/apiMock';
 import { buildListing } from '@test/fixtures/listings';
+import { pressButton } from '@test/interactions';
 import { getCurrentRoute, renderWithProviders } from '@test/render';
 
 import { ListingOwnerActions } from './ListingOwnerActions';
@@ -12,10 +13,6 @@ const LISTING_PATH = `/listings/${LISTING.id}`;
 
 async function renderActions(overrides: Partial<ListingPublic> = {}): Promise<void> {
   await renderWithProviders(<ListingOwnerActions listing={{ ...LISTING, ...overrides }} />);
-}
-
-async function pressButton(name: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test.each([

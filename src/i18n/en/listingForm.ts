@@ -25,7 +25,7 @@ export const listingForm = {
     setCover: 'Make photo {{number}} the cover',
     remove: 'Remove photo {{number}}',
     uploading: 'Uploading photo {{number}}',
-    retry: 'Upload photo {{number}} again',
+    retry: 'Retry photo {{number}}',
   },
   fields: {
     title: 'Title',

@@ -27,7 +27,7 @@ export const listingForm: typeof english = {
     setCover: '{{number}}. fotoğrafı kapak yap',
     remove: '{{number}}. fotoğrafı kaldır',
     uploading: '{{number}}. fotoğraf yükleniyor',
-    retry: '{{number}}. fotoğrafı tekrar yükle',
+    retry: '{{number}}. fotoğrafı tekrar dene',
   },
   fields: {
     title: 'Başlık',

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { RootStackParamList } from '@/navigation/types';
 import type { ListingPublic } from '@/services/apis/schema.generated';
@@ -11,6 +11,7 @@ import { apiMock, buildErrorResponse, getRequestBodies, replyNever } from '@test
 import { createTestAdapters } from '@test/createTestAdapters';
 import { buildListingDraft } from '@test/fixtures/listingDrafts';
 import { buildListing } from '@test/fixtures/listings';
+import { pressButton } from '@test/interactions';
 import { getCurrentRoute, renderScreen } from '@test/render';
 
 import { CreateListingScreen } from './CreateListingScreen';
@@ -22,10 +23,6 @@ let adapters: Adapters;
 
 async function renderCreateListing(params?: RootStackParamList['CreateListing']): Promise<void> {
   await renderScreen('CreateListing', CreateListingScreen, { adapters, params });
-}
-
-async function pressButton(name: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function photographItem(): Promise<void> {
@@ -160,7 +157,7 @@ describe('draft', () => {
     await screen.findByText(/A photo didn't upload/);
     apiMock.onPost('/media').reply(201, { url: '/media/1.jpg' });
 
-    await pressButton('Upload photo 1 again');
+    await pressButton('Retry photo 1');
 
     expect(await screen.findByText('Cover')).toBeOnTheScreen();
   });
@@ -200,7 +197,7 @@ describe('Publish', () => {
   test('sends the desired categories', async () => {
     await openDraft();
     await pressButton('Would swap for (optional): Open to anything');
-    await fireEvent.press(await screen.findByRole('checkbox', { name: 'Books' }));
+    await userEvent.press(await screen.findByRole('checkbox', { name: 'Books' }));
     await pressButton('Done');
 
     await pressButton('Publish');

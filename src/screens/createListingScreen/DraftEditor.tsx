@@ -10,12 +10,6 @@ import { Notice } from '@/components/feedback/Notice';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { Screen } from '@/components/layout/Screen';
 import { ListingDetailFields } from '@/components/listingForm/ListingDetailFields';
-import {
-  buildListingSchema,
-  hasListingText,
-  toListingFields,
-  type ListingFormValues,
-} from '@/components/listingForm/listingFormValues';
 import { ListingOptionFields } from '@/components/listingForm/ListingOptionFields';
 import { ListingPhotoGrid } from '@/components/listingForm/ListingPhotoGrid';
 import { ListingSubmitButton } from '@/components/listingForm/ListingSubmitButton';
@@ -28,6 +22,12 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ListingPublic } from '@/services/apis/schema.generated';
 import { useCreateListingMutation } from '@/services/mutations/listingMutations';
 import { useListingDraftStore, type ListingDraft } from '@/store/listingDraftStore';
+import {
+  buildListingSchema,
+  hasListingText,
+  toListingFields,
+  type ListingFormValues,
+} from '@/utils/listingFormValues';
 
 import { DetailFieldsSkeleton } from './DetailFieldsSkeleton';
 import { FirstPhotoStep } from './FirstPhotoStep';

@@ -7,13 +7,13 @@ import { Button } from '@/components/buttons/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/layout/Screen';
-import type { ListingPhotoStore } from '@/components/listingForm/listingPhotoStore';
 import { useAddListingPhoto } from '@/components/listingForm/useAddListingPhoto';
 import { MAX_LISTING_PHOTO_COUNT } from '@/constants/photos';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { PhotoSource } from '@/services/device';
 import { useListingDraftStore } from '@/store/listingDraftStore';
+import type { ListingPhotoStore } from '@/store/listingPhotoStore';
 
 type FirstPhotoStepProps = { photoStore: ListingPhotoStore; opensCamera: boolean };
 

@@ -1,5 +1,9 @@
 import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pencil from 'lucide-react-native/icons/pencil';
+import UserSearch from 'lucide-react-native/icons/user-search';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
@@ -9,20 +13,43 @@ import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
 import { AppealButton } from '@/components/listings/AppealButton';
 import { ModeBadge } from '@/components/listings/ModeBadge';
+import { Icon } from '@/components/media/Icon';
 import { Photo } from '@/components/media/Photo';
 import { AppText } from '@/components/text/AppText';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ListingPublic } from '@/services/apis/schema.generated';
 import { useListingQuery } from '@/services/queries/listingQueries';
+import { cn } from '@/utils/cn';
 import { playSuccessHaptic } from '@/utils/haptics';
 
 type PublishedListingProps = { initialListing: ListingPublic; onListAnother: () => void };
 
-function getModerationStage(listing: ListingPublic): 'waiting' | 'pending' | 'rejected' | 'passed' {
+const STAGE_STYLES = {
+  pending: { icon: Hourglass, color: 'warning', className: 'bg-warning-muted' },
+  waiting: { icon: UserSearch, color: 'warning', className: 'bg-warning-muted' },
+  rejected: { icon: CircleAlert, color: 'danger', className: 'bg-danger-muted' },
+  passed: { icon: Check, color: 'onPrimary', className: 'bg-primary' },
+} as const;
+
+type ModerationStage = keyof typeof STAGE_STYLES;
+
+function getModerationStage(listing: ListingPublic): ModerationStage {
   if (listing.isWaitingForModerator) return 'waiting';
   if (listing.status === 'pending_review') return 'pending';
   return listing.status === 'rejected' ? 'rejected' : 'passed';
+}
+
+function StageIcon({ stage }: { stage: ModerationStage }): ReactElement {
+  const { icon, color, className } = STAGE_STYLES[stage];
+
+  return (
+    <Animated.View entering={ZoomIn} style={{ position: 'absolute', top: -18, right: -18 }}>
+      <View className={cn('rounded-full border-4 border-background p-3', className)}>
+        <Icon icon={icon} color={color} size={24} />
+      </View>
+    </Animated.View>
+  );
 }
 
 /** Follows the new listing through moderation, whose verdict arrives as a socket event. */
@@ -71,7 +98,7 @@ export function PublishedListing({
       isScrollable
       footer={stage === 'rejected' ? rejectedActions : submittedActions}
     >
-      <View className="grow items-center justify-center gap-6">
+      <View className="grow items-center justify-center gap-5 pt-5">
         <Animated.View entering={ZoomIn} style={{ width: '56%' }}>
           <Card className="overflow-hidden">
             <Photo url={listing.thumbnailUrl} className="aspect-square w-full" />
@@ -80,13 +107,10 @@ export function PublishedListing({
               {listing.title}
             </AppText>
           </Card>
+          <StageIcon key={stage} stage={stage} />
         </Animated.View>
         <View aria-live="polite" className="gap-2 px-2">
-          <AppText
-            variant="title"
-            color={stage === 'rejected' ? 'danger' : 'foreground'}
-            className="text-center"
-          >
+          <AppText variant="title" className="text-center">
             {t(`listingForm.moderation.${stage}.title`)}
           </AppText>
           <AppText color="muted" className="text-center">

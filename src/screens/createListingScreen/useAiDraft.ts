@@ -2,14 +2,14 @@ import type { FormikProps } from 'formik';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { ListingFormValues } from '@/components/listingForm/listingFormValues';
-import { getPhotoUrls, type ListingPhotoStore } from '@/components/listingForm/listingPhotoStore';
 import { useToast } from '@/components/overlays/useToast';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTranslation } from '@/i18n/useTranslation';
 import { fetchAiDraft } from '@/services/apis/listingWriteApi';
 import type { AiDraftPublic } from '@/services/apis/schema.generated';
 import type { AiDraftStatus } from '@/store/listingDraftStore';
+import { getPhotoUrls, type ListingPhotoStore } from '@/store/listingPhotoStore';
+import type { ListingFormValues } from '@/utils/listingFormValues';
 
 type AiDraftOptions = {
   form: Pick<FormikProps<ListingFormValues>, 'values' | 'setValues'>;

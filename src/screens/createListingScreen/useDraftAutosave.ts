@@ -1,7 +1,5 @@
 import { useEffect, useRef } from 'react';
 
-import { hasListingText } from '@/components/listingForm/listingFormValues';
-import { deletePhotoFiles } from '@/components/listingForm/listingPhotoStore';
 import { useToast } from '@/components/overlays/useToast';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -11,6 +9,8 @@ import {
   useListingDraftStore,
   type ListingDraft,
 } from '@/store/listingDraftStore';
+import { deletePhotoFiles } from '@/store/listingPhotoStore';
+import { hasListingText } from '@/utils/listingFormValues';
 
 type DraftAutosave = {
   /** Deletes the draft with its photo files, and stops saving it. */

@@ -8,14 +8,8 @@ import { Notice } from '@/components/feedback/Notice';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { Screen } from '@/components/layout/Screen';
 import { ListingDetailFields } from '@/components/listingForm/ListingDetailFields';
-import {
-  buildListingSchema,
-  toListingFields,
-  type ListingFormValues,
-} from '@/components/listingForm/listingFormValues';
 import { ListingOptionFields } from '@/components/listingForm/ListingOptionFields';
 import { ListingPhotoGrid } from '@/components/listingForm/ListingPhotoGrid';
-import { deletePhotoFiles } from '@/components/listingForm/listingPhotoStore';
 import { ListingSubmitButton } from '@/components/listingForm/ListingSubmitButton';
 import { useListingPhotoStore } from '@/components/listingForm/useListingPhotoStore';
 import { useToast } from '@/components/overlays/useToast';
@@ -26,6 +20,12 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ListingPublic } from '@/services/apis/schema.generated';
 import { useAdapters } from '@/services/device';
 import { useUpdateListingMutation } from '@/services/mutations/listingMutations';
+import { deletePhotoFiles } from '@/store/listingPhotoStore';
+import {
+  buildListingSchema,
+  toListingFields,
+  type ListingFormValues,
+} from '@/utils/listingFormValues';
 
 function getFormValues(listing: ListingPublic): ListingFormValues {
   const { title, description, category, condition, mode, desiredCategories } = listing;

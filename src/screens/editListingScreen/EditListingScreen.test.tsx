@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ListingPublic } from '@/services/apis/schema.generated';
 import { apiMock, buildErrorResponse, getRequestBodies, replyNever } from '@test/apiMock';
 import { buildListing } from '@test/fixtures/listings';
+import { pressButton } from '@test/interactions';
 import { getCurrentRoute, renderScreen } from '@test/render';
 
 import { EditListingScreen } from './EditListingScreen';
@@ -18,10 +19,6 @@ async function renderEditListing(): Promise<void> {
 async function openListing(overrides: Partial<ListingPublic> = {}): Promise<void> {
   apiMock.onGet(LISTING_PATH).reply(200, { ...LISTING, ...overrides });
   await renderEditListing();
-}
-
-async function pressButton(name: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function typeTitle(title: string): Promise<void> {

@@ -2,7 +2,7 @@ export type PushPermissionStatus = 'granted' | 'denied' | 'undetermined';
 
 export interface PushNotification {
   id: string;
-  /** The payload that the server attached, not yet validated. */
+  /** The payload that the server attached: a `PushData`, unless the server is newer than the app. */
   data: Record<string, unknown>;
 }
 

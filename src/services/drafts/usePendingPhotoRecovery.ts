@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 
-import { createNewPhoto } from '@/components/listingForm/listingPhotoStore';
 import { MAX_LISTING_PHOTO_COUNT } from '@/constants/photos';
 import { navigationRef } from '@/navigation/navigationRef';
 import { useAdapters, type PhotoService } from '@/services/device';
@@ -9,13 +8,14 @@ import {
   findListingDraft,
   useListingDraftStore,
 } from '@/store/listingDraftStore';
+import { createNewPhoto } from '@/store/listingPhotoStore';
 
 async function recoverPendingPhotos(photoService: PhotoService): Promise<void> {
-  const pendingPhotos = await photoService.getPendingPhotos();
-  if (pendingPhotos.length === 0) return;
   await useListingDraftStore.persist.rehydrate();
   const { openDraftId, saveDraft } = useListingDraftStore.getState();
-  if (openDraftId === null) return;
+  useListingDraftStore.setState({ openDraftId: null });
+  const pendingPhotos = await photoService.getPendingPhotos();
+  if (openDraftId === null || pendingPhotos.length === 0) return;
 
   const draft = findListingDraft(openDraftId) ?? createListingDraft(openDraftId);
   const photos = [...draft.photos];

@@ -2,6 +2,7 @@ import { StackActions } from '@react-navigation/native';
 
 import { navigationRef } from '@/navigation/navigationRef';
 import type { RootStackParamList } from '@/navigation/types';
+import type { PushData } from '@/services/apis/schema.generated';
 import type { PushNotification } from '@/services/device';
 
 type PushRouteName = 'Chat' | 'ListingDetail' | 'Matches';
@@ -11,15 +12,18 @@ type PushRoute = {
 }[PushRouteName];
 
 /** Returns `null` for a payload that this build does not know, which then only opens the app. */
-function getPushRoute({ data }: PushNotification): PushRoute | null {
-  const { screen, conversationId, listingId } = data;
-  if (screen === 'chat' && typeof conversationId === 'string') {
-    return { name: 'Chat', params: { conversationId } };
+function getPushRoute(notification: PushNotification): PushRoute | null {
+  const data = notification.data as PushData;
+  switch (data.screen) {
+    case 'chat':
+      return { name: 'Chat', params: { conversationId: data.conversationId } };
+    case 'listing':
+      return { name: 'ListingDetail', params: { listingId: data.listingId } };
+    case 'matches':
+      return { name: 'Matches', params: undefined };
+    default:
+      return null;
   }
-  if (screen === 'listing' && typeof listingId === 'string') {
-    return { name: 'ListingDetail', params: { listingId } };
-  }
-  return screen === 'matches' ? { name: 'Matches', params: undefined } : null;
 }
 
 function isRouteOpen({ name, params = {} }: { name: string; params?: object }): boolean {

@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useAdapters, type PushService, type Unsubscribe } from '@/services/device';
+import { useUnreadCountsQuery } from '@/services/queries/conversationQueries';
 import { queryClient } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
 
@@ -41,10 +42,21 @@ function invalidateInbox(): void {
   }
 }
 
+function useIconBadge(push: PushService): void {
+  const { data, dataUpdatedAt } = useUnreadCountsQuery();
+  const count = data?.unreadMessageCount;
+
+  // A notification sets the badge in the background, so even an unchanged count is written again.
+  useEffect(() => {
+    if (count !== undefined) void push.setBadgeCount(count);
+  }, [push, count, dataUpdatedAt]);
+}
+
 /** Mount it once, after the signed-in navigator, because a launch tap navigates at once. */
 export function usePushNotifications(): void {
   const { push } = useAdapters();
 
+  useIconBadge(push);
   useEffect(() => maintainRegistration(push), [push]);
   useEffect(() => push.onReceive(invalidateInbox), [push]);
   useEffect(() => push.onTap(openPushRoute), [push]);
