@@ -67,6 +67,10 @@ module.exports = defineConfig([
           allowTypeImports: true,
           message: 'Import lucide-react-native/icons/<name>: the barrel adds 2 MB to the bundle.',
         },
+        {
+          name: 'date-fns',
+          message: 'Import date-fns/<function>: the barrel adds 300 modules to the bundle.',
+        },
       ],
     },
   },

@@ -34,16 +34,20 @@ export function ProfileCard({ user, action }: ProfileCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatMonthYear, formatRating } = useFormatters();
   const name = getDisplayName(user, t);
-  const joinedText = t('profile.joined', { date: formatMonthYear(user.createdAt) });
 
   return (
     <Card className="gap-3 p-3.5">
       <View className="flex-row items-center gap-3">
         <Avatar name={name} url={user.avatarUrl} size={64} />
         <View className="flex-1">
-          <AppText variant="heading">{name}</AppText>
+          <AppText variant="heading" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText variant="caption" weight="semibold" numberOfLines={1}>
+            {user.areaName}
+          </AppText>
           <AppText variant="caption" color="muted">
-            {[user.areaName, joinedText].filter(Boolean).join(' · ')}
+            {t('profile.joined', { date: formatMonthYear(user.createdAt) })}
           </AppText>
         </View>
         {action}

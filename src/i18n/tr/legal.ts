@@ -97,7 +97,7 @@ export const legal: typeof english = {
     title: 'Hakkında',
     version: 'Sürüm {{version}}',
     mission: {
-      title: 'Güzel şeyler yan kapıda',
+      title: 'Güzel şeyler yanı başında',
       body: 'Adımız "komşu"dan geliyor. Eşyalar kullanılmaya devam etsin, daha az şey satın alınsın ve daha az şey çöpe gitsin diye buradayız.',
     },
     dataCredits: {

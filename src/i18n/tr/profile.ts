@@ -20,8 +20,8 @@ export const profile: typeof english = {
       other: 'takas',
     },
     reusedItems: {
-      one: 'eşya değerlendi',
-      other: 'eşya değerlendi',
+      one: 'eşya kurtarıldı',
+      other: 'eşya kurtarıldı',
     },
   },
   sections: {

@@ -3,7 +3,7 @@ import type { welcome as english } from '../en/welcome';
 export const welcome: typeof english = {
   appName: 'Komshu',
   headline: 'Güzel şeyler',
-  headlineAccent: 'yan kapıda.',
+  headlineAccent: 'yanı başında.',
   subtitle: 'Kullanmadıklarını takas et ya da hediye et. Paran cebinde kalsın, israf azalsın.',
   continueWithGoogle: 'Google ile devam et',
   consent:

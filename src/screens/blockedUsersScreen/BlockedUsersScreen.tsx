@@ -1,13 +1,14 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { RowsSkeleton } from '@/components/feedback/RowsSkeleton';
 import { Screen } from '@/components/layout/Screen';
-import { ListRow } from '@/components/lists/ListRow';
 import { PagedList } from '@/components/lists/PagedList';
 import { Avatar } from '@/components/media/Avatar';
+import { AppText } from '@/components/text/AppText';
 import { useUserBlocking } from '@/hooks/useUserBlocking';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { UserSummary } from '@/services/apis/schema.generated';
@@ -20,20 +21,20 @@ function BlockedUserRow({ user }: { user: UserSummary }): ReactElement {
   const name = getDisplayName(user, t);
 
   return (
-    <ListRow
-      title={name}
-      leading={<Avatar name={name} url={user.avatarUrl} />}
-      trailing={
-        <Button
-          label={t('profile.unblock.action')}
-          accessibilityLabel={t('settings.blocked.unblockUser', { name })}
-          variant="tonal"
-          size="medium"
-          isLoading={isPending}
-          onPress={() => confirmUnblock(user)}
-        />
-      }
-    />
+    <View className="flex-row items-center gap-3 px-4 py-2.5">
+      <Avatar name={name} url={user.avatarUrl} />
+      <AppText variant="label" numberOfLines={1} className="flex-1">
+        {name}
+      </AppText>
+      <Button
+        label={t('profile.unblock.action')}
+        accessibilityLabel={t('settings.blocked.unblockUser', { name })}
+        variant="tonal"
+        size="medium"
+        isLoading={isPending}
+        onPress={() => confirmUnblock(user)}
+      />
+    </View>
   );
 }
 

@@ -29,7 +29,7 @@ beforeEach(() => {
 test('shows the rating, the swap count and the month of joining', async () => {
   await renderNeighbor();
 
-  for (const text of ['4.9', '23', 'Kadıköy · Joined June 2025']) {
+  for (const text of ['4.9', '23', 'Joined June 2025']) {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
 });
