@@ -8,7 +8,6 @@ from pydantic import BaseModel, Field, ValidationError
 from sqlalchemy.exc import DBAPIError
 
 from komshu.auth.service import authenticate_token
-from komshu.auth.tokens import decode_session_id
 from komshu.chat.sending import mark_messages_read, send_message
 from komshu.core.context import AppContext
 from komshu.core.error_handlers import DATABASE_OUTAGE_ERRORS
@@ -77,8 +76,8 @@ async def run_command(
     context: AppContext, socket: ClientSocket, *, token: str, command: SocketCommand
 ) -> None:
     if isinstance(command, PingCommand):
-        # Checks the token's expiry without a query. The other ways for a session to end are events.
-        decode_session_id(context.settings, token)
+        # Expiry is the one way for a session to end without an event.
+        socket.user.require_unexpired_session()
         socket.send(PONG_FRAME)
         return
     if isinstance(command, MessageSendCommand):
