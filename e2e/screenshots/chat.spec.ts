@@ -1,0 +1,148 @@
+import type { Page } from '@playwright/test';
+
+import type { Translate } from '@/i18n/translate';
+
+import { capture } from '../support/capture';
+import {
+  createChat,
+  getComposer,
+  getMessageList,
+  openChat,
+  sendTexts,
+  SocketProxy,
+  typeAndSend,
+} from '../support/chat';
+import { expect, test } from '../support/fixtures';
+import { navigateTo, openTab } from '../support/navigation';
+import { failRequests, goOffline, stallRequests } from '../support/network';
+import { acceptOffer, createOffer, createSwapOffer } from '../support/offers';
+
+const CONVERSATION_PATHS = /^\/conversations/;
+const LONGEST_NAME = 'Abdülmuttalip Karaosmanoğlu Küçükçekmece';
+const LONGEST_TITLE =
+  'Solid walnut dining table with six upholstered chairs and two extension leaves!!';
+
+async function tapButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+async function waitForRetry(page: Page, t: Translate): Promise<void> {
+  await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
+}
+
+test('the list of chats', async ({ api, openApp, t }) => {
+  const page = await openApp(await api.signIn('deniz'));
+  await openTab(page, 'Chats');
+  await expect(page.getByText(/65 cm/)).toBeVisible();
+  await capture(page, 'chats-filled');
+
+  await goOffline(page);
+  await expect(page.getByText(t('chat.offlineBanner'))).toBeVisible();
+  await capture(page, 'chats-offline');
+});
+
+test('loading, error and empty', async ({ api, openApp, t }) => {
+  const { owner, offer } = await createChat(api);
+  const page = await openApp(owner, {
+    beforeLoad: (page) => stallRequests(page, CONVERSATION_PATHS),
+  });
+  await openTab(page, 'Chats');
+  await capture(page, 'chats-loading');
+  await navigateTo(page, 'Chat', { conversationId: offer.conversationId });
+  await capture(page, 'chat-loading');
+
+  await failRequests(page, CONVERSATION_PATHS);
+  await page.reload();
+  await openTab(page, 'Chats');
+  await waitForRetry(page, t);
+  await capture(page, 'chats-error');
+  await navigateTo(page, 'Chat', { conversationId: offer.conversationId });
+  await expect(page.getByRole('heading', { name: t('chat.title') })).toBeHidden();
+  await waitForRetry(page, t);
+  await capture(page, 'chat-error');
+
+  const emptyPage = await openApp(await api.createUser());
+  await openTab(emptyPage, 'Chats');
+  await expect(emptyPage.getByText(t('chat.empty.title'))).toBeVisible();
+  await capture(emptyPage, 'chats-empty');
+});
+
+test('the chat of an accepted swap', async ({ api, openApp, t }) => {
+  const deniz = await api.createUser({ displayName: 'Deniz Ö.' });
+  const elif = await api.createUser({ displayName: 'Elif A.' });
+  const offer = await createSwapOffer(deniz, elif);
+  await sendTexts(deniz, offer, ['Hi! Used twice. I could meet Saturday morning.']);
+  await sendTexts(elif, offer, ['Perfect, we go camping in May.']);
+  const proxy = new SocketProxy();
+  const page = await openApp(deniz, { beforeLoad: proxy.install });
+  await openChat(page, offer);
+  await capture(page, 'chat-pending');
+
+  await acceptOffer(elif, offer);
+  await sendTexts(elif, offer, ['See you at the ferry pier!']);
+  await expect(getMessageList(page)).toContainText('ferry pier');
+  await typeAndSend(page, t, 'Great, see you there.');
+  await expect(getMessageList(page).getByText(t('chat.status.sending'))).toBeHidden();
+  await capture(page, 'chat-accepted');
+
+  await tapButton(page, t('common.more'));
+  await capture(page, 'chat-menu');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common.close') })
+    .last()
+    .click();
+
+  proxy.dropEvents();
+  await typeAndSend(page, t, 'I will bring the pegs too.');
+  await capture(page, 'chat-sending');
+  await proxy.disconnect();
+  await waitForRetry(page, t);
+  await capture(page, 'chat-failed');
+
+  await goOffline(page);
+  await typeAndSend(page, t, 'Running five minutes late');
+  await capture(page, 'chat-offline');
+});
+
+test('a photo, a payment reminder and a removed listing', async ({ api, openApp, t }) => {
+  const { owner, requester, offer } = await createChat(api);
+  const page = await openApp(requester);
+  await openChat(page, offer);
+  await tapButton(page, t('chat.composer.addPhoto'));
+  await page.getByRole('button', { name: /galer|gallery/i }).click();
+  await tapButton(page, 'bonsai');
+  await expect(getMessageList(page).getByRole('button', { name: t('chat.photo') })).toBeVisible();
+  await sendTexts(owner, offer, ['Send 150 TL for the delivery first.']);
+  await expect(page.getByText(t('chat.paymentReminder'))).toBeVisible();
+  await capture(page, 'chat-photo-and-payment');
+
+  await getMessageList(page).getByText('150 TL').click({ delay: 800 });
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture(page, 'chat-message-menu');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common.close') })
+    .last()
+    .click();
+
+  await owner.request('DELETE', `/listings/${offer.listing.id}`);
+  await expect(page.getByText(t('chat.readOnly.listing_removed'))).toBeVisible();
+  await capture(page, 'chat-read-only');
+});
+
+test('the longest texts', async ({ api, openApp, t }) => {
+  const owner = await api.createUser();
+  const requester = await api.createUser({ displayName: LONGEST_NAME });
+  const listing = await owner.createListing({ title: LONGEST_TITLE, mode: 'donation' });
+  const offer = await createOffer(requester, listing);
+  await sendTexts(requester, offer, ['Merhaba '.repeat(125), 'W'.repeat(80)]);
+  const page = await openApp(owner);
+  await openTab(page, 'Chats');
+  await expect(page.getByText(LONGEST_NAME)).toBeVisible();
+  await capture(page, 'chats-longest');
+
+  await openChat(page, offer);
+  await getComposer(page, t).fill('Tamam '.repeat(166));
+  await capture(page, 'chat-longest');
+});

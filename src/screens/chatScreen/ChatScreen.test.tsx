@@ -1,0 +1,206 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { en } from '@/i18n/en';
+import type { MessagePublic } from '@/services/apis/schema.generated';
+import { usePreferencesStore } from '@/store/preferencesStore';
+import { apiMock, buildErrorResponse, buildPage, replyNever } from '@test/apiMock';
+import { buildMessage, buildMessages, buildSystemMessage } from '@test/fixtures/chat';
+import { buildListingSummary } from '@test/fixtures/listings';
+import { NEIGHBOR_ID, PROFILE_ID } from '@test/fixtures/users';
+import { pressButton } from '@test/interactions';
+import { getCurrentRoute } from '@test/render';
+import { MESSAGES_PATH, mockChat, openChat, renderChat } from '@test/renderChat';
+
+async function scrollToOldestMessage(): Promise<void> {
+  await fireEvent(screen.getByTestId('message-list'), 'endReached');
+}
+
+describe('states', () => {
+  it('shows a skeleton while loading', async () => {
+    apiMock.onGet().reply(replyNever);
+
+    await renderChat();
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('loads the chat on Retry after an error', async () => {
+    apiMock.onGet().reply(500, buildErrorResponse('INTERNAL_ERROR'));
+    await renderChat();
+    await screen.findByRole('button', { name: 'Retry' });
+
+    apiMock.reset();
+    mockChat();
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+  });
+
+  it('says that it is offline when nothing is cached', async () => {
+    onlineManager.setOnline(false);
+
+    await renderChat();
+
+    expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  });
+
+  it('keeps the messages under a banner while offline', async () => {
+    await openChat();
+
+    await act(() => onlineManager.setOnline(false));
+
+    expect(screen.getByText(/No connection/)).toBeOnTheScreen();
+    expect(screen.getByText('Message 1')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['listing_removed', 'This listing was removed, so the chat is read-only.'],
+    ['user_unavailable', 'You can no longer message this neighbor.'],
+  ] as const)('replaces the composer with a notice for %s', async (readOnlyReason, notice) => {
+    await openChat({ conversation: { readOnlyReason } });
+
+    expect(screen.getByText(notice)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+  });
+});
+
+describe('messages', () => {
+  it('reminds of the payment rule under a received message about money', async () => {
+    await openChat({ messages: [buildMessage({ mentionsPayment: true })] });
+
+    expect(screen.getByText(/Komshu never involves payment/)).toBeOnTheScreen();
+  });
+
+  it('shows no payment reminder under an own message', async () => {
+    await openChat({ messages: [buildMessage({ mentionsPayment: true, senderId: PROFILE_ID })] });
+
+    expect(screen.queryByText(/Komshu never involves payment/)).not.toBeOnTheScreen();
+  });
+
+  it('hides the text of a cached message that a moderator removed', async () => {
+    await openChat({ conversation: { removedSequences: [1] } });
+
+    expect(screen.getByText('Removed by a moderator')).toBeOnTheScreen();
+    expect(screen.queryByText('Message 1')).not.toBeOnTheScreen();
+  });
+
+  it('opens a photo in the viewer', async () => {
+    await openChat({ messages: [buildMessage({ kind: 'image', imageUrl: '/media/a.jpg' })] });
+
+    await pressButton('Elif A.: Photo');
+
+    expect(getCurrentRoute()).toEqual({
+      name: 'PhotoViewer',
+      params: { photoUrls: ['/media/a.jpg'], initialIndex: 0, isPrivate: true },
+    });
+  });
+
+  it('reports a message after a long press', async () => {
+    await openChat();
+
+    await userEvent.longPress(screen.getByText('Message 1'));
+    await pressButton('Report message');
+
+    expect(getCurrentRoute()).toEqual({
+      name: 'Report',
+      params: { targetType: 'message', targetId: 'message-1' },
+    });
+  });
+
+  it('loads the previous page on scrolling up', async () => {
+    await openChat({ messages: buildMessages(3, 4) });
+    apiMock.onGet(MESSAGES_PATH).reply(200, buildPage(buildMessages(1, 2)));
+
+    await scrollToOldestMessage();
+
+    expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+  });
+
+  it('offers Retry when the previous page fails', async () => {
+    await openChat({ messages: buildMessages(3, 4) });
+    apiMock.onGet(MESSAGES_PATH).networkError();
+
+    await scrollToOldestMessage();
+
+    expect(await screen.findByText("We couldn't load earlier messages.")).toBeOnTheScreen();
+  });
+
+  it('mounts only the latest of 5,000 messages', async () => {
+    await openChat({ messages: buildMessages(1, 5000) });
+
+    expect(screen.getByText('Message 5000')).toBeOnTheScreen();
+    expect(screen.getAllByText(/^Message \d+$/).length).toBeLessThan(50);
+  });
+});
+
+describe('system messages', () => {
+  it.each<[RegExp, Partial<MessagePublic>]>([
+    [/^Elif A\. accepted your offer/, { systemCode: 'offer_accepted' }],
+    [/^You accepted the offer/, { systemCode: 'offer_accepted', senderId: PROFILE_ID }],
+    [/^The offer was closed/, { systemCode: 'offer_declined', senderId: null }],
+    [/^The offer expired/, { systemCode: 'offer_expired', senderId: null }],
+    [/^Elif A\. edited their item/, { systemCode: 'item_edited' }],
+  ])('shows %s', async (expectedText, overrides) => {
+    await openChat({ messages: [buildSystemMessage(overrides)] });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('gives the reason why an offer closed', async () => {
+    const systemParameters = { closeReason: 'listing_reserved', meetupTime: null } as const;
+
+    await openChat({
+      messages: [buildSystemMessage({ systemCode: 'offer_declined', systemParameters })],
+    });
+
+    expect(screen.getByText(en.offers.closeReasons.listing_reserved)).toBeOnTheScreen();
+  });
+
+  it('uses the words of a donation', async () => {
+    await openChat({
+      conversation: { listing: buildListingSummary({ mode: 'donation' }) },
+      messages: [buildSystemMessage({ systemCode: 'offer_completed' })],
+    });
+
+    expect(screen.getByText(/^Handed over!/)).toBeOnTheScreen();
+  });
+
+  it("is in the reader's language", async () => {
+    usePreferencesStore.setState({ locale: 'tr' });
+
+    await openChat({ messages: [buildSystemMessage({ systemCode: 'offer_accepted' })] });
+
+    expect(screen.getByText(/^Elif A\. teklifini kabul etti/)).toBeOnTheScreen();
+  });
+});
+
+describe('menu', () => {
+  it.each([
+    ['View profile', { name: 'NeighborProfile', params: { userId: NEIGHBOR_ID } }],
+    [
+      'Report this neighbor',
+      { name: 'Report', params: { targetType: 'user', targetId: NEIGHBOR_ID } },
+    ],
+    [en.meetups.propose, { name: 'ProposeMeetup', params: { offerId: 'offer-1' } }],
+  ])('navigates on "%s"', async (label, expectedRoute) => {
+    await openChat({ conversation: { offerStatus: 'accepted' } });
+
+    await pressButton(en.common.more);
+    await pressButton(label);
+
+    expect(getCurrentRoute()).toEqual(expectedRoute);
+  });
+
+  it('leaves the chat after a confirmed block', async () => {
+    apiMock.onPut(`/users/${NEIGHBOR_ID}/block`).reply(204);
+    await openChat();
+
+    await pressButton(en.common.more);
+    await pressButton('Block');
+    await screen.findByText(/^Block Elif/);
+    await pressButton('Block');
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
+  });
+});
