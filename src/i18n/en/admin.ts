@@ -42,6 +42,7 @@ export const admin = {
     automaticRejection: 'Auto-rejected',
     notChecked: 'Needs a look',
     changedSnapshot: 'Changed and reported again',
+    reportedBy: 'Reported by {{name}}',
     moreReports: { one: 'and 1 more report', other: 'and {{count}} more reports' },
     noRemovals: 'no earlier removals',
     removalCount: { one: '1 earlier removal', other: '{{count}} earlier removals' },

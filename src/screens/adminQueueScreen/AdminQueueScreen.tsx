@@ -15,9 +15,14 @@ import { ReportQueue } from './ReportQueue';
 export function AdminQueueScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { data: counts } = useQueueCountsQuery();
+  const { data: counts, refetch: refetchCounts } = useQueueCountsQuery();
   const hasOnlyFlaggedListings = counts?.reportCount === 0 && counts.flaggedCount > 0;
   const [tab, setTab] = useState<QueueTab>(hasOnlyFlaggedListings ? 'flagged' : 'reports');
+
+  function selectTab(selectedTab: QueueTab): void {
+    setTab(selectedTab);
+    void refetchCounts();
+  }
 
   return (
     <Screen
@@ -38,7 +43,7 @@ export function AdminQueueScreen(): ReactElement {
           { value: 'rejected', label: t('admin.tabs.rejected') },
         ]}
         value={tab}
-        onChange={setTab}
+        onChange={selectTab}
         className="mx-4 mb-3"
       />
       {tab === 'reports' ? <ReportQueue /> : <ListingQueue key={tab} queueName={tab} />}

@@ -61,7 +61,7 @@ export function ReasonSheet({
         <View
           role="radiogroup"
           accessibilityLabel={t('admin.sanction.reasonLabel')}
-          className="flex-row flex-wrap gap-x-2"
+          className="flex-row flex-wrap gap-2"
         >
           {listedReasons.map((reason) => (
             <Chip

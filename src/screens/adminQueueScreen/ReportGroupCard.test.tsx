@@ -15,7 +15,7 @@ async function renderCard(overrides: Partial<ReportGroup> = {}): Promise<void> {
 it('shows the reporter with their reason and note', async () => {
   await renderCard();
 
-  expect(screen.getByText('Elif A. · Scam')).toBeOnTheScreen();
+  expect(screen.getByText('Reported by Elif A. · Scam')).toBeOnTheScreen();
   expect(screen.getByText('Asked for a deposit.')).toBeOnTheScreen();
 });
 

@@ -22,7 +22,8 @@ function ReportList({ group }: { group: ReportGroup }): ReactElement {
       {group.reports.map(({ id, reporter, reason, note }) => (
         <View key={id}>
           <AppText variant="captionStrong">
-            {getDisplayName(reporter, t)} · {t(`reports.reasons.${reason}`)}
+            {t('admin.card.reportedBy', { name: getDisplayName(reporter, t) })} ·{' '}
+            {t(`reports.reasons.${reason}`)}
           </AppText>
           {note ? (
             <AppText variant="caption" color="muted">

@@ -20,7 +20,7 @@ import { usePagedQuery, type PagedQueryResult } from './usePagedQuery';
 /** Other moderators change this data at any time, and reported content must stay off the disk. */
 const ADMIN_QUERY_OPTIONS = { staleTime: 0, meta: { isPersisted: false } };
 
-const COUNTS_REFETCH_INTERVAL_MS = 60_000;
+const COUNTS_REFETCH_INTERVAL_MS = 30_000;
 
 export function useQueueCountsQuery(): UseQueryResult<QueueCounts> {
   return useQuery({

@@ -3,11 +3,12 @@ from datetime import timedelta
 from komshu.core.context import AppContext
 from komshu.core.jobs import JobRegistry
 from komshu.listings.service import MODERATE_LISTING_JOB, ListingVersionPayload
-from komshu.moderation import automatic_review, reports
+from komshu.moderation import automatic_review, queue_summary, reports
 
 RETRY_INTERVAL = timedelta(minutes=10)
 
 jobs = JobRegistry()
+jobs.include(queue_summary.jobs)
 
 
 @jobs.handle(MODERATE_LISTING_JOB)

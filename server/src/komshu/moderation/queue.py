@@ -27,6 +27,8 @@ from komshu.moderation.schemas import (
 from komshu.users.schemas import UserSummary
 from komshu.users.service import get_user_summaries
 
+PhotosById = defaultdict[UUID, list[QueuePhoto]]
+
 MAX_REPORTS_PER_GROUP = 10
 
 # A banned owner's listings are hidden anyway. They return to the queue if the ban is lifted.
@@ -96,30 +98,39 @@ async def list_report_groups(db_session: AsyncSession, *, page: int) -> Page[Rep
         .order_by(ReportPhoto.position),
     )
 
-    groups: dict[UUID, ReportGroup] = {}
+    reports_by_target = defaultdict(list)
     for report in reports:
-        if report.target_id not in groups:
-            groups[report.target_id] = ReportGroup(
-                target_type=report.target_type,
-                target_id=report.target_id,
-                target_user=target_users[report.target_user_id],
-                report_count=report_counts[report.target_id],
-                reports=[],
-                last_report_id=report.id,
-                snapshots=[],
-                queued_at=report.created_at,
+        reports_by_target[report.target_id].append(report)
+    return Page[ReportGroup].from_items(
+        [
+            ReportGroup(
+                target_type=group[0].target_type,
+                target_id=target_id,
+                target_user=target_users[group[0].target_user_id],
+                report_count=report_counts[target_id],
+                reports=[build_queue_report(report, reporters[report.reporter_id]) for report in group],
+                last_report_id=group[-1].id,
+                snapshots=list_distinct_snapshots(group, photos),
+                queued_at=group[0].created_at,
             )
-        group = groups[report.target_id]
-        group.reports.append(
-            QueueReport(**dict(ReportPublic.model_validate(report)), reporter=reporters[report.reporter_id])
-        )
-        group.last_report_id = report.id
+            for target_id, group in reports_by_target.items()
+        ]
+    )
+
+
+def build_queue_report(report: Report, reporter: UserSummary) -> QueueReport:
+    return QueueReport(**dict(ReportPublic.model_validate(report)), reporter=reporter)
+
+
+def list_distinct_snapshots(reports: list[Report], photos: PhotosById) -> list[QueueContent]:
+    snapshots: list[QueueContent] = []
+    for report in reports:
         snapshot = QueueContent(
             title=report.snapshot_title, text=report.snapshot_text, photos=photos[report.id]
         )
-        if snapshot not in group.snapshots:
-            group.snapshots.append(snapshot)
-    return Page[ReportGroup].from_items(list(groups.values()))
+        if snapshot not in snapshots:
+            snapshots.append(snapshot)
+    return snapshots
 
 
 def select_grouped_reports(page: int) -> Select[Report, int]:
@@ -166,11 +177,9 @@ async def get_queue_users(db_session: AsyncSession, user_ids: Collection[UUID]) 
     }
 
 
-async def group_photos(
-    db_session: AsyncSession, statement: Select[UUID, UUID]
-) -> defaultdict[UUID, list[QueuePhoto]]:
+async def group_photos(db_session: AsyncSession, statement: Select[UUID, UUID]) -> PhotosById:
     """Run a statement that selects (parent id, media id) pairs, and return the photos by parent id."""
-    photos = defaultdict(list)
+    photos: PhotosById = defaultdict(list)
     for parent_id, media_id in await db_session.execute(statement):
         photos[parent_id].append(
             QueuePhoto(url=build_media_url(media_id), thumbnail_url=build_thumbnail_url(media_id))
