@@ -5,6 +5,7 @@ from random import Random
 import pytest
 
 from komshu.core.geo import Point, calculate_destination, calculate_distance_m
+from komshu.discovery import list_search
 from komshu.discovery.map_search import MAX_PIN_COUNT
 from tests.support.discovery import insert_listings_at, search_all_pages, search_map
 from tests.support.factory import KADIKOY
@@ -50,6 +51,17 @@ async def expected_ids(context, neighbor, origin, radius):
 
 async def test_list_matches_haversine_order(client, user, origin, radius, expected_ids):
     items = await search_all_pages(client, user, origin, radius=radius)
+
+    assert [item["id"] for item in items] == expected_ids
+
+
+@pytest.mark.parametrize("scan_row_limit", [0, 30, 1000], ids=["text_index", "both", "nearest_scan"])
+async def test_text_search_matches_haversine_order(
+    client, user, origin, radius, expected_ids, monkeypatch, scan_row_limit
+):
+    monkeypatch.setattr(list_search, "TEXT_SCAN_ROW_LIMIT", scan_row_limit)
+
+    items = await search_all_pages(client, user, origin, radius=radius, q="chair")
 
     assert [item["id"] for item in items] == expected_ids
 

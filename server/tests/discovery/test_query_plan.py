@@ -7,8 +7,9 @@ from sqlalchemy import text
 
 from komshu.core.geo import Point
 from komshu.core.pagination import PAGE_SIZE
-from komshu.discovery.list_search import prepare_list_query
+from komshu.discovery.list_search import bind_list_search
 from komshu.discovery.schemas import ListSearch
+from komshu.discovery.statements import select_nearest_cards
 from tests.support.discovery import insert_listings_at
 from tests.support.factory import KADIKOY
 from tests.support.query_plans import analyze_tables, explain_statement, list_plan_nodes
@@ -25,8 +26,8 @@ async def explain_search(context, factory, user, neighbor):
     await analyze_tables(context)
 
     async def explain(origin):
-        query = prepare_list_query(ListSearch(**origin._asdict(), radius=50), viewer_id=user.id)
-        return list_plan_nodes(await explain_statement(context, *query))
+        shape, parameters = bind_list_search(ListSearch(**origin._asdict(), radius=50), viewer_id=user.id)
+        return list_plan_nodes(await explain_statement(context, select_nearest_cards(shape), parameters))
 
     return explain
 

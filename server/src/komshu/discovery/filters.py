@@ -47,6 +47,8 @@ VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 ORIGIN_ECEF = bindparam("origin_ecef", type_=ARRAY(Float))
 RADIUS_CHORD_M = bindparam("radius_chord_m", type_=Float)
 
+# A literal, which matches the partial indexes under any plan.
+IS_ACTIVE = Listing.status == literal_column("'active'")
 CHORD_DISTANCE_M = measure_chord_distance_m(ORIGIN_ECEF)
 IS_WITHIN_RADIUS = CHORD_DISTANCE_M <= RADIUS_CHORD_M
 # Without this box, a search with few results reads the whole index.
@@ -84,11 +86,7 @@ def bind_filters(filters: SearchFilters, *, viewer_id: UUID) -> tuple[FilterShap
 
 def build_filter_conditions(shape: FilterShape) -> list[ColumnElement[bool]]:
     """Return every condition but the radius."""
-    conditions = [
-        # A literal, which matches the partial indexes under any plan.
-        Listing.status == literal_column("'active'"),
-        is_not_blocked(Listing.owner_id, viewer_id=VIEWER_ID),
-    ]
+    conditions = [IS_ACTIVE, is_not_blocked(Listing.owner_id, viewer_id=VIEWER_ID)]
     if shape.has_categories:
         conditions.append(has_category(bindparam("categories", type_=ARRAY(Text))))
     if shape.has_mode:

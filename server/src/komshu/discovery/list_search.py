@@ -1,62 +1,65 @@
-from functools import cache
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Integer, Select, bindparam, select
+from sqlalchemy import Row
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from komshu.core.pagination import PAGE_SIZE, Page, get_page_offset
-from komshu.discovery.filters import (
-    CHORD_DISTANCE_M,
-    IS_WITHIN_BOUNDING_BOX,
-    IS_WITHIN_RADIUS,
-    VIEWER_ID,
-    FilterShape,
-    bind_filters,
-    build_filter_conditions,
-)
+from komshu.core.pagination import PAGE_SIZE, Page, get_page_offset, paginate
+from komshu.discovery.area_conditions import is_in_circle
+from komshu.discovery.filters import FilterShape, bind_filters, build_filter_conditions
 from komshu.discovery.schemas import ListSearch
-from komshu.listings.cards import CARD_COLUMNS, build_card, is_favorite
+from komshu.discovery.statements import SELECT_NTH_NEAREST_DISTANCE, select_nearest_cards, select_sorted_cards
+from komshu.listings.cards import build_card
 from komshu.listings.schemas import ListingCard
+
+# Words that cannot fill a page from this many nearest listings are rare enough for the text index.
+TEXT_SCAN_ROW_LIMIT = 4000
+
+CardRows = Sequence[Row[*tuple[Any, ...]]]
 
 
 async def search_listings(
     connection: AsyncConnection, *, search: ListSearch, viewer_id: UUID
 ) -> Page[ListingCard]:
-    rows = await connection.execute(*prepare_list_query(search, viewer_id=viewer_id))
+    shape, parameters = bind_list_search(search, viewer_id=viewer_id)
+    if shape.word_count == 0:
+        rows = await fetch_nearest_rows(connection, shape, parameters)
+    else:
+        rows = await fetch_text_matches(connection, search, shape, parameters)
     origin = search.origin
     return Page[ListingCard].from_items([build_card(row, origin=origin) for row in rows])
 
 
-def prepare_list_query(
-    search: ListSearch, *, viewer_id: UUID
-) -> tuple[Select[*tuple[Any, ...]], dict[str, Any]]:
+def bind_list_search(search: ListSearch, *, viewer_id: UUID) -> tuple[FilterShape, dict[str, Any]]:
     shape, parameters = bind_filters(search, viewer_id=viewer_id)
     offset = get_page_offset(search.page)
-    return build_list_statement(shape), {
-        **parameters,
-        "offset": offset,
-        "fetch_count": offset + PAGE_SIZE + 1,
-    }
+    return shape, parameters | {"offset": offset, "fetch_count": offset + PAGE_SIZE + 1}
 
 
-@cache
-def build_list_statement(shape: FilterShape) -> Select[*tuple[Any, ...]]:
-    # The index can order by distance alone, yet one owner's listings share a point. So the inner query
-    # takes the nearest rows with all their ties, and the outer one breaks the ties by id.
-    nearest = (
-        select(*CARD_COLUMNS, CHORD_DISTANCE_M.label("chord_distance_m"))
-        .where(IS_WITHIN_BOUNDING_BOX, IS_WITHIN_RADIUS, *build_filter_conditions(shape))
-        .order_by("chord_distance_m")
-        .fetch(bindparam("fetch_count", type_=Integer), with_ties=True)
-        .subquery("nearest")
+async def fetch_nearest_rows(
+    connection: AsyncConnection, shape: FilterShape, parameters: dict[str, Any]
+) -> CardRows:
+    return (await connection.execute(select_nearest_cards(shape), parameters)).all()
+
+
+async def fetch_text_matches(
+    connection: AsyncConnection, search: ListSearch, shape: FilterShape, parameters: dict[str, Any]
+) -> CardRows:
+    """Look among the nearest listings first, then in the text index.
+
+    The planner cannot make this choice: it underestimates the rows within a cube, and so walks a whole city
+    for a rare word.
+    """
+    scan_radius_m = await connection.scalar(
+        SELECT_NTH_NEAREST_DISTANCE, parameters | {"skipped_count": TEXT_SCAN_ROW_LIMIT}
     )
-    return (
-        select(
-            *(nearest.c[column.key] for column in CARD_COLUMNS),
-            is_favorite(nearest.c.id, viewer_id=VIEWER_ID),
-        )
-        .order_by(nearest.c.chord_distance_m, nearest.c.id)
-        .offset(bindparam("offset", type_=Integer))
-        .limit(PAGE_SIZE + 1)
-    )
+    if scan_radius_m is None:
+        return await fetch_nearest_rows(connection, shape, parameters)
+
+    rows = await fetch_nearest_rows(connection, shape, parameters | {"radius_chord_m": scan_radius_m})
+    if len(rows) > PAGE_SIZE:
+        return rows
+
+    statement = select_sorted_cards([is_in_circle(search), *build_filter_conditions(shape)])
+    return (await connection.execute(paginate(statement, search.page), parameters)).all()

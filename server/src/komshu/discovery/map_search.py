@@ -1,15 +1,15 @@
 """Map results, read from the (lat, lng) index so that counting a dense city visits no table rows."""
 
-from math import asin, cos, degrees, radians, sin
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, or_, select, true
+from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from komshu.core.geo import EARTH_RADIUS_M, normalize_longitude
-from komshu.discovery.filters import CHORD_DISTANCE_M, VIEWER_ID, bind_filters, build_filter_conditions
+from komshu.discovery.area_conditions import is_between_meridians, is_in_circle
+from komshu.discovery.filters import bind_filters, build_filter_conditions
 from komshu.discovery.schemas import MapCluster, MapResults, MapSearch
-from komshu.listings.cards import CARD_COLUMNS, build_card, is_favorite
+from komshu.discovery.statements import select_sorted_cards
+from komshu.listings.cards import build_card
 from komshu.models.listings import Listing
 
 MAX_PIN_COUNT = 300
@@ -33,12 +33,7 @@ async def search_map(connection: AsyncConnection, *, search: MapSearch, viewer_i
     if not 0 < sum(cluster.count for cluster in clusters) <= MAX_PIN_COUNT:
         return MapResults(pins=[], clusters=clusters)
 
-    rows = await connection.execute(
-        select(*CARD_COLUMNS, is_favorite(Listing.id, viewer_id=VIEWER_ID))
-        .where(*conditions)
-        .order_by(CHORD_DISTANCE_M, Listing.id),
-        parameters,
-    )
+    rows = await connection.execute(select_sorted_cards(conditions), parameters)
     return MapResults(pins=[build_card(row, origin=search.origin) for row in rows], clusters=[])
 
 
@@ -49,31 +44,4 @@ def get_viewport_width(search: MapSearch) -> float:
 def is_in_viewport(search: MapSearch) -> ColumnElement[bool]:
     return and_(
         Listing.lat.between(search.south, search.north), is_between_meridians(search.west, search.east)
-    )
-
-
-def is_between_meridians(west: float, east: float) -> ColumnElement[bool]:
-    return Listing.lng.between(west, east) if west <= east else or_(Listing.lng >= west, Listing.lng <= east)
-
-
-def is_in_circle(search: MapSearch) -> ColumnElement[bool]:
-    """Apply the radius by the spherical law of cosines, after a bounding box that the index can scan."""
-    angle = search.radius_m / EARTH_RADIUS_M
-    origin_lat = radians(search.lat)
-    if abs(search.lat) + degrees(angle) < 90:
-        half_width = degrees(asin(sin(angle) / cos(origin_lat)))
-        is_in_longitude_range = is_between_meridians(
-            normalize_longitude(search.lng - half_width), normalize_longitude(search.lng + half_width)
-        )
-    else:
-        # The circle contains a pole, and with it every longitude.
-        is_in_longitude_range = true()
-    lat = func.radians(Listing.lat)
-    cosine_of_distance = sin(origin_lat) * func.sin(lat) + cos(origin_lat) * func.cos(lat) * func.cos(
-        func.radians(Listing.lng - search.lng)
-    )
-    return and_(
-        Listing.lat.between(search.lat - degrees(angle), search.lat + degrees(angle)),
-        is_in_longitude_range,
-        cosine_of_distance >= cos(angle),
     )
