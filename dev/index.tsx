@@ -1,3 +1,6 @@
+// First, because the stores read AsyncStorage as they are imported.
+import './preview/isolateTabStorage';
+
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';

@@ -9,8 +9,9 @@ const BACKDROP_STYLE: CSSProperties = {
 };
 
 const FRAME_STYLE: CSSProperties = {
+  boxSizing: 'content-box',
   width: 390,
-  height: 'min(844px, 100vh - 40px)',
+  height: 'min(844px, 100vh - 48px)',
   border: '8px solid #10140F',
   borderRadius: 48,
 };

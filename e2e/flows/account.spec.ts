@@ -77,3 +77,15 @@ test("blocking a neighbor removes the neighbor's listings from Discover", async 
 
   await expect(page.getByText('No items within 10 km')).toBeVisible();
 });
+
+test('two tabs of the preview keep separate data', async ({ api, openApp }) => {
+  const firstTab = await openApp(await api.createUser());
+  await navigateTo(firstTab, 'Settings');
+  await firstTab.getByRole('radio', { name: 'Türkçe' }).click();
+
+  const secondTab = await firstTab.context().newPage();
+  await secondTab.goto('/');
+  await navigateTo(secondTab, 'Settings');
+
+  await expect(secondTab.getByRole('radio', { name: 'English' })).toBeChecked();
+});

@@ -17,3 +17,6 @@ jest.mock(
   () => ({ installUIRuntimeBindings: jest.fn() }),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+// Makes React Native's Animated jump to the final value instead of updating on timers.
+Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', { value: true });
