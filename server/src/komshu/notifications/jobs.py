@@ -9,7 +9,7 @@ from komshu.models.listings import Listing
 from komshu.models.notifications import MailThrottle
 from komshu.models.offers import Offer
 from komshu.models.users import User
-from komshu.notifications import job_types, queue_summary, texts
+from komshu.notifications import job_types, texts
 from komshu.notifications.kinds import OfferNotificationKind
 from komshu.notifications.mail_delivery import acquire_mail_throttle, deliver_mail
 from komshu.notifications.push_content import build_listing_push, build_message_push, build_offer_push
@@ -23,7 +23,6 @@ MAILED_OFFER_KINDS = {
 OFFER_MAIL_INTERVAL = timedelta(hours=1)
 
 jobs = JobRegistry()
-jobs.include(queue_summary.jobs)
 jobs.repeat(RECEIPT_DELAY)(check_receipts)
 
 
