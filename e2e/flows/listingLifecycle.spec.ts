@@ -19,7 +19,7 @@ test('"List another" reopens the camera and keeps the mode', async ({ api, openA
   await page.getByRole('button', { name: 'Publish' }).click();
 
   await page.getByRole('button', { name: 'List another' }).click();
-  await choosePhotoOption(page, 'stool');
+  await choosePhotoOption(page, 'book');
 
   await expect(page.getByRole('radio', { name: 'Give away' })).toBeChecked();
 });
@@ -47,7 +47,7 @@ test('a new cover photo is saved first in an edited listing', async ({ api, open
   const page = await openApp(user);
   await navigateTo(page, 'EditListing', { listingId: listing.id });
 
-  await addPhoto(page, t, 'stool');
+  await addPhoto(page, t, 'book');
   await page.getByRole('button', { name: 'Make photo 2 the cover' }).click();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
 
@@ -79,4 +79,20 @@ test('the owner of a rejected listing asks a person to review it', async ({ api,
   await page.getByRole('button', { name: 'Ask a person to review' }).click();
 
   await expect(page.getByText('Waiting for a moderator').first()).toBeVisible();
+});
+
+test('an item listed from Make offer returns to the kept offer', async ({ api, openApp, t }) => {
+  const owner = await api.createUser();
+  const listing = await owner.createListing();
+  await api.request('PUT', '/dev/model/moderation', { availability: 'failing' });
+  const page = await openApp(await api.createUser());
+  const messageField = page.getByRole('textbox', { name: 'Message (optional)' });
+  await navigateTo(page, 'MakeOffer', { listingId: listing.id });
+  await messageField.fill('Would a book do?');
+
+  await photographItem(page, t);
+  await page.getByRole('button', { name: 'Publish' }).click();
+
+  await expect(page.getByText('Under review')).toBeVisible();
+  await expect(messageField).toHaveValue('Would a book do?');
 });

@@ -78,6 +78,7 @@ test('create listing with the AI slow, then skipped', async ({ api, openApp, t }
     .fill('0532 000 00 00');
   await pressButton(page, t('listingForm.create.publish'));
   await expect(page.getByText(t('listingForm.rejectionReasons.phone_number'))).toBeVisible();
+  await expect(page.getByText(t('listingForm.errors.title', { count: 3 }))).not.toBeInViewport();
   await capture(page, 'create-listing-rejected');
 });
 

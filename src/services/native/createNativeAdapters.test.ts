@@ -10,6 +10,7 @@ jest.mock('expo-constants', () => ({
     return { version: '1.2.3', extra: mockSettings };
   },
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-notifications', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-nitro-google-signin', () => ({}));
