@@ -1,3 +1,6 @@
+from contextlib import suppress
+from types import FrameType
+
 import uvicorn
 from starlette.types import ASGIApp
 
@@ -7,10 +10,18 @@ from komshu.realtime.settings import UVICORN_SOCKET_OPTIONS, tune_garbage_collec
 SHUTDOWN_TIMEOUT_SECONDS = 22
 
 
+class GracefulServer(uvicorn.Server):
+    """Does not force the exit on a second SIGINT: a process manager forwards Ctrl-C, so it arrives twice."""
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        super().handle_exit(sig, frame)
+        self.force_exit = False
+
+
 def run_http_server(app: ASGIApp, *, host: str, port: int) -> None:
     """Serve until SIGINT or SIGTERM, then let running requests and jobs finish. Logging is left as it is."""
     tune_garbage_collector()
-    uvicorn.run(
+    config = uvicorn.Config(
         app,
         host=host,
         port=port,
@@ -21,3 +32,6 @@ def run_http_server(app: ASGIApp, *, host: str, port: int) -> None:
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         **UVICORN_SOCKET_OPTIONS,
     )
+    # After shutting down, uvicorn raises the signal again.
+    with suppress(KeyboardInterrupt):
+        GracefulServer(config).run()
