@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { usePreferencesStore } from '@/store/preferencesStore';
+
 import { translate, type Locale, type Translate } from './translate';
 
 type Translation = { t: Translate; locale: Locale };

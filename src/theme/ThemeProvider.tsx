@@ -6,6 +6,7 @@ import { useColorScheme, View } from 'react-native';
 
 import { useAdapters } from '@/services/device';
 import { usePreferencesStore } from '@/store/preferencesStore';
+
 import { COLORS, getColorName, type Colors } from './tokens';
 import { ColorSchemeContext } from './useTheme';
 

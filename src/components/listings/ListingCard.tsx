@@ -45,9 +45,8 @@ export const ListingCard = memo(function ListingCard({
       <Card
         accessibilityLabel={labelParts.filter(Boolean).join(', ')}
         onPress={() => navigation.push('ListingDetail', { listingId: listing.id })}
-        // The text precedes the photo's badges in the tree, as it does in the label.
-        className="flex-col-reverse"
       >
+        <Photo url={listing.thumbnailUrl} className="aspect-[8/7] w-full" />
         <View className="gap-0.5 px-2.5 py-2.5">
           <AppText variant="label" numberOfLines={1}>
             {listing.title}
@@ -61,19 +60,19 @@ export const ListingCard = memo(function ListingCard({
             </AppText>
           </View>
         </View>
-        <View>
-          <Photo url={listing.thumbnailUrl} className="aspect-[8/7] w-full" />
-          {status && (
-            <View className="absolute inset-0 items-center justify-center bg-surface/60">
-              <Badge label={status} tone="overlay" />
-            </View>
-          )}
-          <ModeBadge mode={listing.mode} className="absolute left-2 top-2.5" />
-          {ownership && (
-            <Badge label={ownership} tone="overlay" className="absolute bottom-2 left-2" />
-          )}
-        </View>
       </Card>
+      <View pointerEvents="none" className="absolute inset-x-px top-px aspect-[8/7]">
+        {status && (
+          <View className="absolute inset-0 items-center justify-center rounded-t-card bg-surface/60">
+            <Badge label={status} tone="overlay" />
+          </View>
+        )}
+        {/* The card's label already names the mode and the ownership. */}
+        <View aria-hidden className="absolute inset-0 justify-between px-2 pb-2 pt-2.5">
+          <ModeBadge mode={listing.mode} />
+          {ownership && <Badge label={ownership} tone="overlay" />}
+        </View>
+      </View>
       {!isOwn && (
         <FavoriteButton
           listingId={listing.id}

@@ -10,6 +10,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { Icon } from '@/components/media/Icon';
 import { AppText } from '@/components/text/AppText';
 import { FLOATING_SHADOW } from '@/theme/tokens';
+import { cn } from '@/utils/cn';
 
 const TOAST_ICONS = {
   success: { icon: CircleCheck, color: 'primary' },
@@ -27,7 +28,10 @@ function renderToast(type: ToastType, params: ToastConfigParams<unknown>): React
     <View aria-hidden={!params.isVisible} pointerEvents="none" className="w-full px-4">
       <View
         role="alert"
-        className="flex-row items-center gap-3 rounded-input border border-border-strong bg-surface px-4 py-3.5"
+        className={cn(
+          'flex-row items-center gap-3 rounded-input border-[1.5px] bg-surface px-4 py-3.5',
+          type === 'error' ? 'border-danger' : 'border-primary',
+        )}
         style={{ boxShadow: FLOATING_SHADOW }}
       >
         <Icon {...TOAST_ICONS[type]} size={22} />

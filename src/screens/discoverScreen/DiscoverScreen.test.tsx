@@ -62,7 +62,7 @@ describe('the list', () => {
   test("marks the user's own listing", async () => {
     await renderDiscover([buildListingCard({ ownerId: PROFILE_ID })]);
 
-    expect(screen.getByText('Yours')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /, Yours$/ })).toBeOnTheScreen();
   });
 
   test('opens the detail of a card', async () => {
