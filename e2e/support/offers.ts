@@ -24,13 +24,13 @@ export function createOffer(
   });
 }
 
-/** Lists a chair for `owner` and a tent for `sender`, who offers the tent for the chair. */
+/** Lists a toolbox for `owner` and records for `sender`, who offers the records for the toolbox. */
 export async function createSwapOffer(sender: TestUser, owner: TestUser): Promise<OfferPublic> {
-  const [chair, tent] = await Promise.all([
-    owner.createListing({ title: 'Blue armchair', photoName: 'armchair' }),
-    sender.createListing({ title: 'Two-person tent', photoName: 'tent' }),
+  const [toolbox, records] = await Promise.all([
+    owner.createListing({ title: 'Metal toolbox', photoName: 'toolbox' }),
+    sender.createListing({ title: 'Jazz records', photoName: 'vinyl-records' }),
   ]);
-  return createOffer(sender, chair, { offeredListings: [tent] });
+  return createOffer(sender, toolbox, { offeredListings: [records] });
 }
 
 export function getOffer(user: TestUser, offer: Identified): Promise<OfferPublic> {

@@ -8,9 +8,8 @@ import type { Translate } from '@/i18n/translate';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { OfferPublic } from '@/services/apis/schema.generated';
 import { useOfferReloadMutation } from '@/services/mutations/offerMutations';
-import { getDisplayName } from '@/utils/users';
 
-import { areAllItemsActive, getAllItems } from './offerDetails';
+import { areAllItemsActive, getAllItems, getFirstName } from './offerDetails';
 import { useConfirmedOfferAction } from './useConfirmedOfferAction';
 
 type AcceptButtonProps = { offerId: string; onAccepted?: () => void };
@@ -24,7 +23,7 @@ function buildDialog(offer: OfferPublic, t: Translate): ConfirmOptions {
   const othersDeclined = t(`offers.accept.othersDeclined.${mode}`, { count: competingOfferCount });
 
   return {
-    title: t(`offers.accept.title.${mode}`, { name: getDisplayName(offer.counterpart, t) }),
+    title: t(`offers.accept.title.${mode}`, { name: getFirstName(offer.counterpart, t) }),
     message: competingOfferCount > 0 ? `${terms} ${othersDeclined}` : terms,
     confirmLabel: t(`offers.accept.action.${mode}`),
     cancelLabel: t('common.notNow'),

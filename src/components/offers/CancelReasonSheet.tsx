@@ -9,9 +9,8 @@ import type { ReactElement } from 'react';
 import { ActionSheet } from '@/components/overlays/ActionSheet';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { CancelReason, OfferPublic } from '@/services/apis/schema.generated';
-import { getDisplayName } from '@/utils/users';
 
-import { getGivenItems, hasCounterpartConfirmed } from './offerDetails';
+import { getFirstName, getGivenItems, hasCounterpartConfirmed } from './offerDetails';
 import { useConfirmedOfferAction } from './useConfirmedOfferAction';
 
 type ReasonOption = { reason: CancelReason; icon: LucideIcon; pausesOwnItems: boolean };
@@ -26,7 +25,7 @@ const REASON_OPTIONS: ReasonOption[] = [
 
 type CancelReasonSheetProps = { offer: OfferPublic; isVisible: boolean; onClose: () => void };
 
-/** Asks why an accepted offer is being cancelled, then confirms the consequence and cancels it. */
+/** Asks why an accepted offer is being canceled, then confirms the consequence and cancels it. */
 export function CancelReasonSheet({ offer, ...sheetProps }: CancelReasonSheetProps): ReactElement {
   const { t } = useTranslation();
   const { confirmAndSend } = useConfirmedOfferAction(offer.id);
@@ -41,7 +40,7 @@ export function CancelReasonSheet({ offer, ...sheetProps }: CancelReasonSheetPro
       {
         title: t(`offers.cancel.title.${offer.mode}`),
         message: t(willPause ? 'offers.cancel.pauseMessage' : 'offers.cancel.releaseMessage', {
-          name: getDisplayName(offer.counterpart, t),
+          name: getFirstName(offer.counterpart, t),
         }),
         confirmLabel: t(`offers.actions.cancel.${offer.mode}`),
         cancelLabel: t('offers.cancel.keep'),

@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/buttons/Button';
 import { PressableSurface } from '@/components/buttons/PressableSurface';
@@ -53,7 +52,6 @@ export function OfferBanner({ offerId }: { offerId: string }): ReactElement | nu
 function LoadedBanner({ offer }: { offer: OfferPublic }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [openSheet, setOpenSheet] = useState<'items' | 'cancel' | null>(null);
   const isAccepted = offer.status === 'accepted';
   const mayHaveStalled = offer.isHandoverOverdue || offer.completedByFrom || offer.completedByTo;
@@ -100,9 +98,8 @@ function LoadedBanner({ offer }: { offer: OfferPublic }): ReactElement {
           </View>
           <Icon icon={ChevronRight} color="muted" size={18} />
         </PressableSurface>
-        {/* While the user types, the messages need the room. */}
-        {!isKeyboardVisible && <OfferActions offer={offer} />}
-        {!isKeyboardVisible && mayHaveStalled && cancelAndReportButtons}
+        <OfferActions offer={offer} />
+        {mayHaveStalled && cancelAndReportButtons}
       </Card>
       <OfferItemsSheet
         offer={offer}

@@ -1,8 +1,13 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Translate } from '@/i18n/translate';
-import type { ListingSummary, OfferPublic } from '@/services/apis/schema.generated';
+import type { ListingSummary, OfferPublic, UserSummary } from '@/services/apis/schema.generated';
 import { getDisplayName } from '@/utils/users';
+
+/** For text that has little room, or that ends in punctuation after the name. */
+export function getFirstName(user: UserSummary, t: Translate): string {
+  return user.displayName?.split(' ')[0] ?? getDisplayName(user, t);
+}
 
 export function getAllItems(offer: OfferPublic): ListingSummary[] {
   return [offer.listing, ...offer.offeredListings];
@@ -43,7 +48,7 @@ function describePendingOffer(offer: OfferPublic, t: Translate): string {
 }
 
 function describeAcceptedOffer(offer: OfferPublic, t: Translate): string {
-  const name = getDisplayName(offer.counterpart, t);
+  const name = getFirstName(offer.counterpart, t);
   if (hasViewerConfirmed(offer)) return t('offers.progress.waitingForCounterpart', { name });
   if (hasCounterpartConfirmed(offer)) return t('offers.progress.waitingForYou', { name });
   if (offer.isHandoverOverdue) return t('offers.progress.overdue');

@@ -11,7 +11,7 @@ export const offers = {
     withdrawn: 'Withdrawn',
     expired: 'Expired',
     completed: 'Completed',
-    cancelled: 'Cancelled',
+    cancelled: 'Canceled',
   },
   closeReasons: {
     declined: 'Not this time.',
@@ -42,7 +42,7 @@ export const offers = {
   summary: {
     moreItems: '{{title}} + {{count}} more',
     forYour: 'for your {{title}}',
-    receivedRequest: 'Requests your {{title}}',
+    receivedRequest: 'Asked for your {{title}}',
     sentRequest: 'You asked for {{title}}',
     quotedMessage: '“{{message}}”',
     openChatHint: 'Opens the chat',
@@ -64,11 +64,11 @@ export const offers = {
       action: 'Look around',
     },
   },
-  drafts: { label: 'Not sent yet', discard: 'Discard the draft for {{title}}' },
-  discardDraft: {
-    title: 'Discard this draft?',
-    message: 'Your message and the items you chose will be forgotten.',
-    action: 'Discard',
+  drafts: {
+    label: 'Not sent yet',
+    discard: 'Discard',
+    discardTitle: 'Discard this draft?',
+    discardMessage: 'Your message and the items you chose will be lost.',
   },
   details: {
     title: { swap: 'This swap', donation: 'This request' },
@@ -120,7 +120,7 @@ export const offers = {
     action: "Yes, it's done",
   },
   cancel: {
-    reasonTitle: 'Why are you cancelling?',
+    reasonTitle: 'Why are you canceling?',
     reasons: {
       changed_mind: 'I changed my mind',
       no_show: "They didn't show up",

@@ -69,11 +69,11 @@ export const offers: typeof english = {
       action: 'İlanlara göz at',
     },
   },
-  drafts: { label: 'Henüz gönderilmedi', discard: 'Taslağı sil: {{title}}' },
-  discardDraft: {
-    title: 'Taslak silinsin mi?',
-    message: 'Yazdığın mesaj ve yaptığın seçim kaybolacak.',
-    action: 'Taslağı sil',
+  drafts: {
+    label: 'Henüz gönderilmedi',
+    discard: 'Sil',
+    discardTitle: 'Taslak silinsin mi?',
+    discardMessage: 'Yazdığın mesaj ve yaptığın seçim kaybolacak.',
   },
   details: {
     title: { swap: 'Takasın ayrıntıları', donation: 'İsteğin ayrıntıları' },

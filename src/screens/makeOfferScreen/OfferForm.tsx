@@ -11,6 +11,7 @@ import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
 import { ListingRow } from '@/components/listings/ListingRow';
 import { CandidateGrid, getCandidates } from '@/components/offers/CandidateGrid';
+import { getFirstName } from '@/components/offers/offerDetails';
 import { OfferMessageField } from '@/components/offers/OfferMessageField';
 import { SectionLabel } from '@/components/text/SectionLabel';
 import { MAX_OFFERED_LISTING_COUNT } from '@/constants/offers';
@@ -43,15 +44,17 @@ export function OfferForm({ listing, preselectedIds }: OfferFormProps): ReactEle
       navigationIcon="close"
       isScrollable
       footer={
-        <Button
-          label={t(`offers.make.send.${mode}`)}
-          isLoading={form.isSubmitting}
-          isDisabled={!isAvailable}
-          onPress={form.submit}
-        />
+        <>
+          <OfflineBanner message={t('offers.make.offline')} />
+          <Button
+            label={t(`offers.make.send.${mode}`)}
+            isLoading={form.isSubmitting}
+            isDisabled={!isAvailable}
+            onPress={form.submit}
+          />
+        </>
       }
     >
-      <OfflineBanner message={t('offers.make.offline')} />
       {!isAvailable && <Notice tone="warning" icon={Info} message={t('offers.make.unavailable')} />}
       <Card>
         <ListingRow
@@ -77,7 +80,7 @@ export function OfferForm({ listing, preselectedIds }: OfferFormProps): ReactEle
           <CandidateGrid
             query={candidatesQuery}
             role="checkbox"
-            favoriteLabel={t('offers.candidates.savedBy', { name: ownerName })}
+            favoriteLabel={t('offers.candidates.savedBy', { name: getFirstName(listing.owner, t) })}
             selectedIds={form.selectedIds}
             onSelect={form.toggleItem}
             lastCell={<ListItemTile />}

@@ -1,9 +1,8 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/badges/Badge';
-import { IconButton } from '@/components/buttons/IconButton';
+import { Button } from '@/components/buttons/Button';
 import { Card } from '@/components/layout/Card';
 import { ListingRow } from '@/components/listings/ListingRow';
 import { useConfirm } from '@/components/overlays/useConfirm';
@@ -19,31 +18,34 @@ export function OfferDraftCard({ draft: { listing } }: { draft: OfferDraft }): R
 
   async function discardDraft(): Promise<void> {
     const isConfirmed = await confirm({
-      title: t('offers.discardDraft.title'),
-      message: t('offers.discardDraft.message'),
-      confirmLabel: t('offers.discardDraft.action'),
+      title: t('offers.drafts.discardTitle'),
+      message: t('offers.drafts.discardMessage'),
+      confirmLabel: t('offers.drafts.discard'),
       isDestructive: true,
     });
     if (isConfirmed) deleteDraft(listing.id);
   }
 
   return (
-    <Card className="flex-row items-center pr-2">
-      <View className="flex-1">
-        <ListingRow
-          listing={listing}
+    <Card>
+      <ListingRow listing={listing}>
+        <Badge tone="neutral" label={t('offers.drafts.label')} />
+      </ListingRow>
+      <View className="flex-row gap-2 px-3 pb-3">
+        <Button
+          label={t('offers.drafts.discard')}
+          variant="secondary"
+          size="medium"
+          onPress={discardDraft}
+          className="flex-1"
+        />
+        <Button
+          label={t('common.continue')}
+          size="medium"
           onPress={() => navigation.navigate('MakeOffer', { listingId: listing.id })}
-        >
-          <Badge tone="neutral" label={t('offers.drafts.label')} />
-        </ListingRow>
+          className="flex-1"
+        />
       </View>
-      <IconButton
-        icon={Trash2}
-        variant="plain"
-        color="danger"
-        accessibilityLabel={t('offers.drafts.discard', { title: listing.title })}
-        onPress={discardDraft}
-      />
     </Card>
   );
 }

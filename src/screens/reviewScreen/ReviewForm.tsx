@@ -8,6 +8,7 @@ import { FieldError } from '@/components/inputs/FieldError';
 import { StarInput } from '@/components/inputs/StarInput';
 import { TextField } from '@/components/inputs/TextField';
 import { Screen } from '@/components/layout/Screen';
+import { getFirstName } from '@/components/offers/offerDetails';
 import { useToast } from '@/components/overlays/useToast';
 import { AppText } from '@/components/text/AppText';
 import { MAX_REVIEW_COMMENT_LENGTH } from '@/constants/offers';
@@ -16,7 +17,6 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { OfferPublic } from '@/services/apis/schema.generated';
 import { useCreateReviewMutation } from '@/services/mutations/reviewMutations';
-import { getDisplayName } from '@/utils/users';
 
 import { CompletionSummary } from './CompletionSummary';
 
@@ -56,7 +56,7 @@ export function ReviewForm({ offer }: { offer: OfferPublic }): ReactElement {
       <CompletionSummary offer={offer} />
       <View className="mt-2 items-center gap-1">
         <AppText variant="heading" className="text-center">
-          {t('reviews.question', { name: getDisplayName(offer.counterpart, t) })}
+          {t('reviews.question', { name: getFirstName(offer.counterpart, t) })}
         </AppText>
         <StarInput value={stars} onChange={(value) => form.setFieldValue('stars', value)} />
         {starsError ? (
