@@ -15,8 +15,6 @@ export type Formatters = {
   formatShortRelativeTime: (date: DateInput) => string;
   /** "09:38" */
   formatTime: (date: DateInput) => string;
-  /** "16 January 2027" */
-  formatDate: (date: DateInput) => string;
   /** "March 2026" */
   formatMonthYear: (date: DateInput) => string;
   /** "Sat 16 Jan, 11:00" */
@@ -115,7 +113,6 @@ export function createFormatters(locale: Locale): Formatters {
     formatRelativeTime: createRelativeTimeFormatter(locale, 'relativeTime'),
     formatShortRelativeTime: createRelativeTimeFormatter(locale, 'shortRelativeTime'),
     formatTime,
-    formatDate,
     formatMonthYear: createDateFormatter(locale, { month: 'long', year: 'numeric' }),
     formatDateTime: (date) => `${formatWeekdayDayMonth(date)}, ${formatTime(date)}`,
     formatDay,
