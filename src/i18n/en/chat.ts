@@ -18,7 +18,7 @@ export const chat = {
   paymentReminder: "Komshu never involves payment. Don't send money or open links you don't trust.",
   readOnly: {
     user_unavailable: 'You can no longer message this neighbor.',
-    listing_removed: 'This listing was removed, so the chat is read-only.',
+    listing_removed: 'This listing was removed, so the chat is closed.',
   },
   menu: { viewProfile: 'View profile', reportUser: 'Report this neighbor', block: 'Block' },
   messageMenu: { title: 'Message', report: 'Report message' },

@@ -14,7 +14,7 @@ export function ChatBanners({ offerId, messagesQuery }: ChatBannersProps): React
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   return (
-    <View className="gap-2 px-4">
+    <View className="gap-2 px-4 pb-1">
       {/* On a small phone, the offer and the keyboard together would leave no room for messages. */}
       <View style={{ display: isKeyboardVisible ? 'none' : 'flex' }}>
         <OfferBanner offerId={offerId} />

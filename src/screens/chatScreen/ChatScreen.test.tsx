@@ -55,7 +55,7 @@ describe('states', () => {
   });
 
   it.each([
-    ['listing_removed', 'This listing was removed, so the chat is read-only.'],
+    ['listing_removed', 'This listing was removed, so the chat is closed.'],
     ['user_unavailable', 'You can no longer message this neighbor.'],
   ] as const)('replaces the composer with a notice for %s', async (readOnlyReason, notice) => {
     await openChat({ conversation: { readOnlyReason } });
