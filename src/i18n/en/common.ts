@@ -3,6 +3,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  continue: 'Continue',
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',

@@ -5,6 +5,7 @@ export const common: typeof english = {
   back: 'Geri',
   cancel: 'Vazgeç',
   close: 'Kapat',
+  continue: 'Devam et',
   delete: 'Sil',
   done: 'Tamam',
   edit: 'Düzenle',
