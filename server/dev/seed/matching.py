@@ -11,7 +11,7 @@ ISTANBUL_TIME_ZONE = timezone(timedelta(hours=3))
 
 # The listings' desired categories turn the keyboard and Can's favorite into matches too.
 FAVORITE_ITEMS_BY_ACCOUNT = {
-    "deniz": ["retro-camera", "teddy-bear", "film-camera", "toolbox", "cactus", "keyboard", "armchair"],
+    "deniz": ["retro-camera", "teddy-bear", "bellows-camera", "toolbox", "cactus", "keyboard", "armchair"],
     "elif": ["tent"],
     "can": ["tent"],
 }

@@ -1,3 +1,4 @@
+from functools import partial
 from uuid import uuid4
 
 import pytest
@@ -7,7 +8,9 @@ from komshu.models.enums import Category
 from komshu.models.listings import Listing
 from tests.support.factory import get_point_north_of_kadikoy
 from tests.support.matching import create_favorite, create_mutual_match
+from tests.support.moderation import ban_user
 from tests.support.offers import create_offer
+from tests.support.query_counts import count_queries
 from tests.support.responses import get_refusal
 
 
@@ -123,6 +126,12 @@ async def test_block_hides_the_match_from_both(client, factory, user, neighbor, 
     assert await get_matches(client, user) == await get_matches(client, neighbor) == []
 
 
+async def test_ban_of_the_neighbor_hides_the_match(client, moderator, user, neighbor, match):
+    await ban_user(client, moderator, neighbor)
+
+    assert await get_matches(client, user) == []
+
+
 async def test_pending_offer_hides_the_match_from_both(client, factory, user, neighbor, match):
     await create_offer(
         factory,
@@ -150,6 +159,15 @@ async def test_total_count_covers_every_page(client, factory, user, neighbor, ca
     page = (await client.get("/matches", headers=user.headers)).json()
 
     assert (len(page["items"]), page["hasMore"], page["totalCount"]) == (PAGE_SIZE, True, PAGE_SIZE + 1)
+
+
+async def test_query_count_does_not_grow_with_the_page(client, context, factory, user, match):
+    send_request = partial(client.get, "/matches", headers=user.headers)
+    single_match_query_count = await count_queries(context, send_request)
+    for _ in range(3):
+        await create_mutual_match(factory, user, await factory.create_user())
+
+    assert await count_queries(context, send_request) == single_match_query_count
 
 
 async def test_dismissed_match_is_not_listed(client, user, match):

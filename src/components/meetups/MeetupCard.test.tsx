@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 
 import type { MeetupPublic, OfferStatus } from '@/services/apis/schema.generated';
 import { queryClient } from '@/services/queries/queryClient';

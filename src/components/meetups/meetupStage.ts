@@ -1,4 +1,4 @@
-import { isPast } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
 
 import type { MeetupPublic } from '@/services/apis/schema.generated';
 

@@ -7,7 +7,7 @@ export const matches = {
   bannerEmpty: 'Matches: see who wants something of yours',
   kinds: {
     mutual_favorites: "You saved each other's items",
-    viewer_favorite: 'They would swap for: {{category}}',
+    viewer_favorite: 'They want: {{category}}',
     neighbor_favorite: 'They saved your item',
   },
   youGive: 'You give',

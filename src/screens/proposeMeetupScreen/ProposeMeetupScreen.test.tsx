@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addDays, subMinutes } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import type { MeetupPublic } from '@/services/apis/schema.generated';
 import { apiMock, getRequestBodies, replyNever } from '@test/apiMock';

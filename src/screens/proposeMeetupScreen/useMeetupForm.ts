@@ -1,4 +1,7 @@
-import { addDays, isBefore, isFuture, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { isBefore } from 'date-fns/isBefore';
+import { isFuture } from 'date-fns/isFuture';
+import { set } from 'date-fns/set';
 import { useFormik, type FormikContextType } from 'formik';
 import { useState } from 'react';
 import * as yup from 'yup';

@@ -16,13 +16,14 @@ import type { SavedSearchPublic } from '@/services/apis/schema.generated';
 import { useDeleteSavedSearchMutation } from '@/services/mutations/savedSearchMutations';
 import { useDiscoverStore } from '@/store/discoverStore';
 
-function describeFilters(search: SavedSearchPublic, t: Translate): string {
-  const parts = [
+/** Returns a label for each filter that is set, the most specific first. */
+function getFilterLabels(search: SavedSearchPublic, t: Translate): string[] {
+  const labels = [
     search.q && t('savedSearches.quotedQuery', { query: search.q }),
-    search.mode && t(`listing.modes.${search.mode}`),
     search.category.map((category) => t(`listing.categories.${category}`)).join(', '),
+    search.mode ? t(`listing.modes.${search.mode}`) : '',
   ];
-  return parts.filter(Boolean).join(' · ') || t('savedSearches.everything');
+  return labels.filter(Boolean);
 }
 
 export function SavedSearchRow({ search }: { search: SavedSearchPublic }): ReactElement {
@@ -32,7 +33,8 @@ export function SavedSearchRow({ search }: { search: SavedSearchPublic }): React
   const { showApiError } = useToast();
   const homeArea = useHomeArea();
   const deleteMutation = useDeleteSavedSearchMutation();
-  const title = describeFilters(search, t);
+  const [title = t('savedSearches.everything'), ...otherLabels] = getFilterLabels(search, t);
+  const areaLabel = t('savedSearches.area', { radius: search.radius, areaName: search.areaName });
 
   function openInDiscover(): void {
     const { updateFilters, setAreaOverride } = useDiscoverStore.getState();
@@ -59,7 +61,7 @@ export function SavedSearchRow({ search }: { search: SavedSearchPublic }): React
         <ListRow
           icon={Search}
           title={title}
-          subtitle={t('savedSearches.area', { radius: search.radius, areaName: search.areaName })}
+          subtitle={[...otherLabels, areaLabel].join(' · ')}
           showsChevron={false}
           onPress={openInDiscover}
         />

@@ -45,10 +45,10 @@ test('says so when offline', async () => {
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
 });
 
-test('names a search by its text, mode and categories', async () => {
+test('shows the categories, mode and area under the text', async () => {
   await renderSearches([buildSavedSearch({ mode: 'donation', category: ['sports', 'toys'] })]);
 
-  expect(await screen.findByText('“tent” · Free · Sports, Toys')).toBeOnTheScreen();
+  expect(await screen.findByText('Sports, Toys · Free · Within 5 km of Üsküdar')).toBeOnTheScreen();
 });
 
 test('names a search without filters', async () => {
