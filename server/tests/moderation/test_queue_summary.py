@@ -66,3 +66,11 @@ async def test_summary_is_sent_once_a_day(
         await send_summaries()
 
     assert len(get_mails(adapters, moderator)) == expected_mail_count
+
+
+async def test_moderators_own_listing_sends_them_no_summary(send_summaries, factory, adapters, moderator):
+    await create_flagged_listing(factory, moderator)
+
+    await send_summaries()
+
+    assert get_mails(adapters, moderator) == []

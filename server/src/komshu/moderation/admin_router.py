@@ -21,29 +21,29 @@ router = APIRouter(prefix="/admin")
 
 
 @router.get("/counts")
-async def count_queue_items(_: CurrentModerator, db_session: DatabaseSession) -> QueueCounts:
-    return await queue.count_queue_items(db_session)
+async def count_queue_items(moderator: CurrentModerator, db_session: DatabaseSession) -> QueueCounts:
+    return await queue.count_queue_items(db_session, moderator_id=moderator.id)
 
 
 @router.get("/reports")
 async def list_report_groups(
-    _: CurrentModerator, db_session: DatabaseSession, page: PageNumber = 1
+    moderator: CurrentModerator, db_session: DatabaseSession, page: PageNumber = 1
 ) -> Page[ReportGroup]:
-    return await queue.list_report_groups(db_session, page=page)
+    return await queue.list_report_groups(db_session, moderator_id=moderator.id, page=page)
 
 
 @router.get("/flagged-listings")
 async def list_flagged_listings(
-    _: CurrentModerator, db_session: DatabaseSession, page: PageNumber = 1
+    moderator: CurrentModerator, db_session: DatabaseSession, page: PageNumber = 1
 ) -> Page[QueueListing]:
-    return await queue.list_flagged_listings(db_session, page=page)
+    return await queue.list_flagged_listings(db_session, moderator_id=moderator.id, page=page)
 
 
 @router.get("/rejected-listings")
 async def list_rejected_listings(
-    _: CurrentModerator, db_session: DatabaseSession, page: PageNumber = 1
+    moderator: CurrentModerator, db_session: DatabaseSession, page: PageNumber = 1
 ) -> Page[QueueListing]:
-    return await queue.list_rejected_listings(db_session, page=page)
+    return await queue.list_rejected_listings(db_session, moderator_id=moderator.id, page=page)
 
 
 @router.get("/history")

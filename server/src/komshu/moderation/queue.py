@@ -1,10 +1,10 @@
-"""Reads the three tabs of the admin queue."""
+"""Reads the three tabs of the admin queue. Moderators never see the items about their own content."""
 
 from collections import defaultdict
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import ColumnElement, Select, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.pagination import Page, paginate
@@ -13,6 +13,7 @@ from komshu.models.enums import ListingStatus, UserStatus
 from komshu.models.listings import Listing, ListingPhoto
 from komshu.models.moderation import ModerationAction, ModerationActionKind, Report, ReportPhoto
 from komshu.models.users import User
+from komshu.moderation.linked_accounts import select_linked_account_ids
 from komshu.moderation.reports import IS_OPEN
 from komshu.moderation.schemas import (
     QueueContent,
@@ -31,30 +32,48 @@ PhotosById = defaultdict[UUID, list[QueuePhoto]]
 
 MAX_REPORTS_PER_GROUP = 10
 
-# A banned owner's listings are hidden anyway. They return to the queue if the ban is lifted.
-QUEUEABLE_LISTINGS = select(Listing).join(User).where(User.status == UserStatus.ACTIVE)
-FLAGGED_LISTINGS = QUEUEABLE_LISTINGS.where(Listing.flag_cause.is_not(None))
-AUTOMATICALLY_REJECTED_LISTINGS = QUEUEABLE_LISTINGS.where(
-    Listing.status == ListingStatus.REJECTED, Listing.flag_cause.is_(None), ~Listing.is_rejected_by_moderator
+IS_FLAGGED = Listing.flag_cause.is_not(None)
+IS_AUTOMATICALLY_REJECTED = and_(
+    Listing.status == ListingStatus.REJECTED, ~IS_FLAGGED, ~Listing.is_rejected_by_moderator
 )
 
 
-async def count_queue_items(db_session: AsyncSession) -> QueueCounts:
-    report_count = select(func.count(Report.target_id.distinct())).where(IS_OPEN)
-    flagged_count = FLAGGED_LISTINGS.with_only_columns(func.count(Listing.id))
+def select_queued_listings(condition: ColumnElement[bool], *, moderator_id: UUID) -> Select[Listing]:
+    # A banned owner's listings are hidden anyway. They return to the queue if the ban is lifted.
+    return (
+        select(Listing)
+        .join(User)
+        .where(condition, User.status == UserStatus.ACTIVE, Listing.owner_id != moderator_id)
+    )
+
+
+def is_queued_report(moderator_id: UUID) -> ColumnElement[bool]:
+    return and_(IS_OPEN, Report.target_user_id.not_in(select_linked_account_ids(moderator_id)))
+
+
+async def count_queue_items(db_session: AsyncSession, *, moderator_id: UUID) -> QueueCounts:
+    report_count = select(func.count(Report.target_id.distinct())).where(is_queued_report(moderator_id))
+    flagged_listings = select_queued_listings(IS_FLAGGED, moderator_id=moderator_id)
+    flagged_count = flagged_listings.with_only_columns(func.count(Listing.id))
     result = await db_session.execute(
         select(report_count.label("report_count"), flagged_count.label("flagged_count"))
     )
     return QueueCounts.model_validate(result.one())
 
 
-async def list_flagged_listings(db_session: AsyncSession, *, page: int) -> Page[QueueListing]:
-    oldest_first = FLAGGED_LISTINGS.order_by(Listing.flagged_at, Listing.id)
+async def list_flagged_listings(
+    db_session: AsyncSession, *, moderator_id: UUID, page: int
+) -> Page[QueueListing]:
+    listings = select_queued_listings(IS_FLAGGED, moderator_id=moderator_id)
+    oldest_first = listings.order_by(Listing.flagged_at, Listing.id)
     return await load_listing_page(db_session, paginate(oldest_first, page))
 
 
-async def list_rejected_listings(db_session: AsyncSession, *, page: int) -> Page[QueueListing]:
-    newest_first = AUTOMATICALLY_REJECTED_LISTINGS.order_by(Listing.updated_at.desc(), Listing.id)
+async def list_rejected_listings(
+    db_session: AsyncSession, *, moderator_id: UUID, page: int
+) -> Page[QueueListing]:
+    listings = select_queued_listings(IS_AUTOMATICALLY_REJECTED, moderator_id=moderator_id)
+    newest_first = listings.order_by(Listing.updated_at.desc(), Listing.id)
     return await load_listing_page(db_session, paginate(newest_first, page))
 
 
@@ -85,8 +104,8 @@ async def load_listing_page(db_session: AsyncSession, statement: Select[Listing]
     )
 
 
-async def list_report_groups(db_session: AsyncSession, *, page: int) -> Page[ReportGroup]:
-    rows = (await db_session.execute(select_grouped_reports(page))).all()
+async def list_report_groups(db_session: AsyncSession, *, moderator_id: UUID, page: int) -> Page[ReportGroup]:
+    rows = (await db_session.execute(select_grouped_reports(moderator_id=moderator_id, page=page))).all()
     reports = [report for report, _ in rows]
     report_counts = {report.target_id: report_count for report, report_count in rows}
     target_users = await get_queue_users(db_session, [report.target_user_id for report in reports])
@@ -133,11 +152,11 @@ def list_distinct_snapshots(reports: list[Report], photos: PhotosById) -> list[Q
     return snapshots
 
 
-def select_grouped_reports(page: int) -> Select[Report, int]:
+def select_grouped_reports(*, moderator_id: UUID, page: int) -> Select[Report, int]:
     """Select, oldest first, the first reports of each target on the page, with the target's report count."""
     target_ids = (
         select(Report.target_id)
-        .where(IS_OPEN)
+        .where(is_queued_report(moderator_id))
         .group_by(Report.target_id)
         .order_by(func.min(Report.created_at), Report.target_id)
     )

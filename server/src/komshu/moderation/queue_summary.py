@@ -21,15 +21,15 @@ jobs = JobRegistry()
 @jobs.repeat(timedelta(hours=1))
 async def enqueue_queue_summaries(context: AppContext) -> None:
     async with context.database.begin_transaction() as db_session:
-        counts = await count_queue_items(db_session)
-        if counts.report_count + counts.flagged_count == 0:
-            return
         moderator_ids = await db_session.scalars(
             select(User.id)
             .where(User.role == UserRole.MODERATOR, User.status == UserStatus.ACTIVE)
             .order_by(User.id)
         )
         for moderator_id in moderator_ids:
+            counts = await count_queue_items(db_session, moderator_id=moderator_id)
+            if counts.report_count + counts.flagged_count == 0:
+                continue
             if await acquire_mail_throttle(
                 db_session, user_id=moderator_id, topic="queue_summary", interval=SUMMARY_INTERVAL
             ):
@@ -40,7 +40,7 @@ async def enqueue_queue_summaries(context: AppContext) -> None:
 async def mail_queue_summary(context: AppContext, notification: Notification) -> None:
     async with context.database.open_read_session() as db_session:
         moderator = await db_session.get_one(User, notification.recipient_id)
-        counts = await count_queue_items(db_session)
+        counts = await count_queue_items(db_session, moderator_id=moderator.id)
     await deliver_mail(
         context,
         texts.QUEUE_SUMMARY_MAIL,

@@ -1,12 +1,7 @@
-"""Banning a person and lifting the ban.
-
-A person who deleted their account while reported, and signed up again, has several `users` rows with one
-`auth_id_hash`. A ban applies to all of them; at most one is not deleted.
-"""
+"""Banning a person, which applies to all their linked accounts, and lifting the ban."""
 
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.errors import NotFoundError
@@ -19,9 +14,11 @@ from komshu.models.listings import Listing
 from komshu.models.moderation import ModerationAction, ModerationActionKind, ReportTargetType
 from komshu.models.users import User
 from komshu.moderation.errors import AlreadyModeratedError
+from komshu.moderation.linked_accounts import select_linked_account_ids
 from komshu.moderation.reports import has_open_reports
 from komshu.notifications.kinds import ModerationNotificationKind
 from komshu.notifications.service import notify_about_moderation
+from komshu.offers.availability import enqueue_availability_announcement
 from komshu.offers.closing import close_offers_of_user
 from komshu.users.errors import CannotTargetSelfError
 from komshu.users.service import lock_users, require_active
@@ -32,20 +29,16 @@ async def lock_accounts(db_session: AsyncSession, *, moderator_id: UUID, user_id
 
     Every write to a user's listings or reports locks that user first, so these stay as they are read.
     """
-    auth_id_hash = await db_session.scalar(select(User.auth_id_hash).where(User.id == user_id))
-    is_same_person = User.auth_id_hash == auth_id_hash if auth_id_hash else User.id == user_id
-    account_ids = {user_id, *await db_session.scalars(select(User.id).where(is_same_person))}
+    account_ids = set(await db_session.scalars(select_linked_account_ids(user_id)))
+    if moderator_id in account_ids:
+        raise CannotTargetSelfError(f"user_id={user_id} belongs to the caller; expected another moderator")
     users = await lock_users(db_session, moderator_id, *account_ids)
     require_active(users[moderator_id])
     return [users[account_id] for account_id in account_ids]
 
 
-async def ban_accounts(
-    db_session: AsyncSession, *, accounts: list[User], moderator_id: UUID, reason: ModerationReason
-) -> None:
+async def ban_accounts(db_session: AsyncSession, *, accounts: list[User], reason: ModerationReason) -> None:
     for account in accounts:
-        if account.id == moderator_id:
-            raise CannotTargetSelfError(f"user_id={account.id} is the caller")
         if account.ban_reason:
             raise AlreadyModeratedError(f"user_id={account.id} is already banned")
         account.ban_reason = reason
@@ -102,6 +95,7 @@ async def restore_account(db_session: AsyncSession, *, user: User) -> None:
         listing.is_paused_by_ban = False
         if listing.status is ListingStatus.PAUSED:
             await apply_transition(db_session, listing, ListingTransition.RESUME)
+            await enqueue_availability_announcement(db_session, listing_id=listing.id)
             # A listing that was approved during the ban has not been announced yet.
             await announce_approved_listing(db_session, listing_id=listing.id)
 

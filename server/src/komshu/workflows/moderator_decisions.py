@@ -54,7 +54,7 @@ async def decide_listing(
             reason=decision.reason,
         )
     else:
-        await ban_accounts(db_session, accounts=accounts, moderator_id=moderator_id, reason=decision.reason)
+        await ban_accounts(db_session, accounts=accounts, reason=decision.reason)
 
 
 def require_queued_listing(listing: Listing, decision: ListingDecision) -> None:
@@ -106,7 +106,7 @@ async def decide_report(
             reason=decision.reason,
         )
     else:
-        await ban_accounts(db_session, accounts=accounts, moderator_id=moderator_id, reason=decision.reason)
+        await ban_accounts(db_session, accounts=accounts, reason=decision.reason)
         await resolve_reports(db_session, has_same_target)
     await erase_unneeded_hashes(db_session, accounts=accounts)
 
