@@ -1,3 +1,4 @@
+import asyncio
 from io import BytesIO
 
 import pytest
@@ -5,7 +6,9 @@ from PIL import ExifTags, Image
 
 from komshu.media.router import MAX_UPLOAD_BODY_BYTES, UPLOAD_RATE_LIMIT
 from komshu.models.media import Media
+from komshu.workflows.account_deletion import delete_account
 from tests.support.factory import build_jpeg
+from tests.support.locks import wait_for_lock_waiter
 from tests.support.responses import get_refusal
 
 
@@ -62,4 +65,14 @@ async def test_unwritable_media_directory_gives_a_clear_error(context, upload, f
     context.settings.media_directory.write_text("a file where the directory should be")
 
     assert get_refusal(await upload(build_jpeg())) == (503, "MEDIA_STORAGE_UNAVAILABLE")
+    assert await factory.count_rows(Media) == 0
+
+
+async def test_upload_during_account_deletion_is_not_stored(context, upload, factory, user):
+    async with context.database.begin_transaction() as db_session:
+        await delete_account(db_session, user_id=user.id)
+        upload_task = asyncio.create_task(upload(build_jpeg()))
+        await wait_for_lock_waiter(context)
+
+    assert get_refusal(await upload_task) == (401, "UNAUTHENTICATED")
     assert await factory.count_rows(Media) == 0

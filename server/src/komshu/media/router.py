@@ -3,6 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Form, UploadFile
+from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 from limits import RateLimitItemPerHour
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -10,13 +11,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from komshu.auth.dependencies import BearerCredentials, CurrentUser, limit_rate
 from komshu.auth.service import authenticate_token
 from komshu.core.context import AppContext, Context, DatabaseSession
-from komshu.media import service
+from komshu.media import access, service
 from komshu.media.errors import MediaNotFoundError
+from komshu.media.images import process_image
 from komshu.media.schemas import MediaPublic
 from komshu.media.storage import PhotoSize, get_photo_path
 from komshu.media.urls import build_media_url
-from komshu.models.enums import MediaPurpose, UserRole
+from komshu.models.enums import MediaPurpose
 from komshu.models.media import Media
+from komshu.users.service import lock_acting_user
 
 # The app sends at most 2 MB; the rest is room for the multipart framing and other clients.
 MAX_UPLOAD_BODY_BYTES = 3 * 1024 * 1024
@@ -40,12 +43,15 @@ async def upload_media(
     db_session: DatabaseSession,
     purpose: Annotated[MediaPurpose, Form()] = MediaPurpose.LISTING,
 ) -> MediaPublic:
+    image = await run_in_threadpool(process_image, await file.read())
+    # After the slow step, so that no connection is held during it.
+    await lock_acting_user(db_session, user_id=user.id)
     media = await service.store_upload(
         db_session,
         media_directory=context.settings.media_directory,
         owner_id=user.id,
         purpose=purpose,
-        content=await file.read(),
+        image=image,
     )
     return MediaPublic(url=build_media_url(media.id))
 
@@ -77,8 +83,8 @@ async def serve_photo(
     credentials: BearerCredentials,
 ) -> JpegResponse:
     media = await service.get_media(db_session, media_id=media_id)
-    is_public = media.purpose is not MediaPurpose.MESSAGE and not media.is_hidden
-    if not is_public and not await can_view_private_photo(
+    is_public = access.is_public(media)
+    if not is_public and not await is_authorized_viewer(
         db_session, context, media=media, credentials=credentials
     ):
         raise MediaNotFoundError(f"media_id={media_id} does not exist")
@@ -89,7 +95,7 @@ async def serve_photo(
     )
 
 
-async def can_view_private_photo(
+async def is_authorized_viewer(
     db_session: AsyncSession, context: AppContext, *, media: Media, credentials: BearerCredentials
 ) -> bool:
     if credentials is None:
@@ -98,11 +104,4 @@ async def can_view_private_photo(
         await db_session.connection(), context.settings, token=credentials.credentials
     )
     user.require_not_banned()
-    if user.role is UserRole.MODERATOR and (
-        media.is_hidden or await service.is_report_evidence(db_session, media_id=media.id)
-    ):
-        return True
-    return not media.is_hidden and (
-        media.owner_id == user.id
-        or await service.is_shared_in_chat(db_session, media_id=media.id, user_id=user.id)
-    )
+    return await access.can_view_private_photo(db_session, media=media, user_id=user.id, role=user.role)

@@ -2,20 +2,18 @@ from collections.abc import Sequence
 from pathlib import Path
 from uuid import UUID, uuid4
 
-from fastapi.concurrency import run_in_threadpool
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, delete, exists, or_, select, update
+from sqlalchemy import ColumnElement, and_, delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.jobs import JobType, enqueue_job
 from komshu.media import storage
 from komshu.media.errors import MediaNotFoundError
-from komshu.media.images import process_image
+from komshu.media.images import ProcessedImage
 from komshu.media.urls import MediaUrl, parse_media_url
-from komshu.models.chat import Conversation, Message
+from komshu.models.base import Base
 from komshu.models.enums import MediaPurpose
 from komshu.models.media import Media
-from komshu.models.moderation import ReportPhoto
 
 
 class DeleteFilesPayload(BaseModel):
@@ -26,9 +24,13 @@ DELETE_FILES_JOB = JobType("delete_media_files", DeleteFilesPayload)
 
 
 async def store_upload(
-    db_session: AsyncSession, *, media_directory: Path, owner_id: UUID, purpose: MediaPurpose, content: bytes
+    db_session: AsyncSession,
+    *,
+    media_directory: Path,
+    owner_id: UUID,
+    purpose: MediaPurpose,
+    image: ProcessedImage,
 ) -> Media:
-    image = await run_in_threadpool(process_image, content)
     media = Media(id=uuid4(), owner_id=owner_id, purpose=purpose)
     await storage.write_photo_files(media_directory, media.id, image)
     db_session.add(media)
@@ -55,24 +57,20 @@ async def resolve_media_urls(
     return media_ids
 
 
+async def resolve_optional_media_url(
+    db_session: AsyncSession, *, url: MediaUrl | None, owner_id: UUID, purpose: MediaPurpose
+) -> UUID | None:
+    if url is None:
+        return None
+    [media_id] = await resolve_media_urls(db_session, urls=[url], owner_id=owner_id, purpose=purpose)
+    return media_id
+
+
 async def get_media(db_session: AsyncSession, *, media_id: UUID) -> Media:
     media = await db_session.get(Media, media_id)
     if media is None:
         raise MediaNotFoundError(f"media_id={media_id} does not exist")
     return media
-
-
-async def is_shared_in_chat(db_session: AsyncSession, *, media_id: UUID, user_id: UUID) -> bool:
-    is_shared = exists().where(
-        Message.media_id == media_id,
-        Conversation.id == Message.conversation_id,
-        or_(Conversation.from_user_id == user_id, Conversation.to_user_id == user_id),
-    )
-    return bool(await db_session.scalar(select(is_shared)))
-
-
-async def is_report_evidence(db_session: AsyncSession, *, media_id: UUID) -> bool:
-    return bool(await db_session.scalar(select(exists().where(ReportPhoto.media_id == media_id))))
 
 
 async def hide_media(db_session: AsyncSession, condition: ColumnElement[bool]) -> None:
@@ -85,3 +83,20 @@ async def delete_media(db_session: AsyncSession, condition: ColumnElement[bool])
     media_ids = list(await db_session.scalars(delete(Media).where(condition).returning(Media.id)))
     if media_ids:
         await enqueue_job(db_session, DELETE_FILES_JOB, DeleteFilesPayload(media_ids=media_ids))
+
+
+async def delete_unreferenced_media(db_session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    # Lock first, so that the DELETE's own snapshot sees any reference committed in the meantime.
+    await db_session.execute(select(Media.id).where(condition).order_by(Media.id).with_for_update())
+    await delete_media(db_session, and_(condition, is_unreferenced()))
+
+
+def is_unreferenced() -> ColumnElement[bool]:
+    """Check each foreign key to `media`, so that a new table is covered without a change here."""
+    references = [
+        exists().where(foreign_key.parent == Media.id)
+        for table in Base.metadata.tables.values()
+        for foreign_key in table.foreign_keys
+        if foreign_key.references(Base.metadata.tables[Media.__tablename__])
+    ]
+    return and_(*(~reference for reference in references))

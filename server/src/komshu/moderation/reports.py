@@ -4,12 +4,11 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, exists, select, update
+from sqlalchemy import ColumnElement, delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.clock import get_current_time
-from komshu.media.jobs import list_media_references
-from komshu.media.service import delete_media
+from komshu.media.service import delete_unreferenced_media
 from komshu.models.media import Media
 from komshu.models.moderation import Report, ReportPhoto, ReportStatus
 from komshu.moderation.schemas import ReportCreate
@@ -75,15 +74,6 @@ async def resolve_reports(db_session: AsyncSession, *conditions: ColumnElement[b
 
 async def delete_expired_reports(db_session: AsyncSession) -> None:
     is_expired = Report.resolved_at <= get_current_time() - RESOLVED_REPORT_RETENTION
-    # Locked first, so that the reference check below sees any reference committed in the meantime.
-    photo_ids = await db_session.scalars(
-        select(Media.id)
-        .where(Media.id.in_(select(ReportPhoto.media_id).join(Report).where(is_expired)))
-        .order_by(Media.id)
-        .with_for_update()
-    )
-    is_snapshot_photo = Media.id.in_(list(photo_ids))
+    photo_ids = list(await db_session.scalars(select(ReportPhoto.media_id).join(Report).where(is_expired)))
     await db_session.execute(delete(Report).where(is_expired))
-    await delete_media(
-        db_session, and_(is_snapshot_photo, *(~reference for reference in list_media_references()))
-    )
+    await delete_unreferenced_media(db_session, Media.id.in_(photo_ids))

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.contact_detection import find_contact_detail
 from komshu.core.locks import lock_rows
-from komshu.media.service import resolve_media_urls
+from komshu.media.service import resolve_optional_media_url
 from komshu.models.enums import MediaPurpose, UserStatus
 from komshu.models.users import Block, User
 from komshu.users.blocks import has_block_between
@@ -100,17 +100,10 @@ async def apply_profile_update(db_session: AsyncSession, *, user: User, update: 
         raise ProfileIncompleteError("displayName is required with the first homeLat and homeLng")
 
     if "avatar_url" in update.model_fields_set:
-        user.avatar_media_id = await resolve_avatar_url(db_session, url=update.avatar_url, user_id=user.id)
+        user.avatar_media_id = await resolve_optional_media_url(
+            db_session, url=update.avatar_url, owner_id=user.id, purpose=MediaPurpose.AVATAR
+        )
     if update.home:
         user.public_lat, user.public_lng = choose_public_point(update.home, current_point=user.public_point)
     for name, value in update.model_dump(by_alias=False, exclude_none=True, exclude={"avatar_url"}).items():
         setattr(user, name, value)
-
-
-async def resolve_avatar_url(db_session: AsyncSession, *, url: str | None, user_id: UUID) -> UUID | None:
-    if url is None:
-        return None
-    [media_id] = await resolve_media_urls(
-        db_session, urls=[url], owner_id=user_id, purpose=MediaPurpose.AVATAR
-    )
-    return media_id
