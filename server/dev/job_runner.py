@@ -7,18 +7,18 @@ from komshu.core.context import AppContext
 
 TAKE_NEXT_JOB = text("""
     DELETE FROM pgqueuer
-    WHERE id = (SELECT min(id) FROM pgqueuer WHERE status = 'queued' AND (:include_delayed OR execute_after <= now()))
+    WHERE id = (SELECT min(id) FROM pgqueuer WHERE status = 'queued')
     RETURNING entrypoint, payload
 """)
 
 
-async def run_queued_jobs(context: AppContext, *, include_delayed: bool = False) -> None:
-    """Run until no job is due, including the jobs that these enqueue. A handler's error propagates."""
+async def run_queued_jobs(context: AppContext) -> None:
+    """Run until the queue is empty, including the jobs that these enqueue. A handler's error propagates."""
     handlers = build_job_registry().handlers
     job_types = {job_type.name: job_type for job_type in handlers}
     while True:
         async with context.database.begin_transaction() as db_session:
-            job = (await db_session.execute(TAKE_NEXT_JOB, {"include_delayed": include_delayed})).first()
+            job = (await db_session.execute(TAKE_NEXT_JOB)).first()
         if job is None:
             return
         job_type = job_types[job.entrypoint]

@@ -64,7 +64,6 @@ async def enqueue_job(
     job_type: JobType[PayloadT],
     payload: PayloadT,
     *,
-    delay: timedelta | None = None,
     dedupe_key: str | None = None,
 ) -> None:
     """Enqueue in the session's transaction, unless a queued or running job has the same `dedupe_key`."""
@@ -72,7 +71,6 @@ async def enqueue_job(
     await queries.enqueue(
         job_type.name,
         payload.model_dump_json().encode(),
-        execute_after=delay,
         dedupe_key=dedupe_key,
         on_conflict="skip",
     )
