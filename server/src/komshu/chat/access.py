@@ -1,8 +1,6 @@
-"""Who may read and write a conversation, for use inside queries."""
+"""Who may read and write a conversation, as parts of statements that take the parameter `user_id`."""
 
-from uuid import UUID
-
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, or_, select
+from sqlalchemy import bindparam, case, or_, select
 
 from komshu.chat.schemas import ReadOnlyReason
 from komshu.models.chat import Conversation
@@ -12,31 +10,23 @@ from komshu.models.offers import Offer
 from komshu.models.users import User
 from komshu.users.blocks import is_not_blocked
 
-UserIdExpression = UUID | SQLColumnExpression[UUID]
+USER_ID = bindparam("user_id", type_=User.id.type)
 
-
-def is_participant(user_id: UserIdExpression) -> ColumnElement[bool]:
-    return or_(Conversation.from_user_id == user_id, Conversation.to_user_id == user_id)
-
-
-def select_conversations(user_id: UserIdExpression) -> Select[Conversation]:
-    """Select the user's conversations, joined to `Offer`, its `Listing`, and the counterpart as `User`."""
-    counterpart_id = case(
-        (Conversation.from_user_id == user_id, Conversation.to_user_id), else_=Conversation.from_user_id
-    )
-    return (
-        select(Conversation)
-        .join(Offer, Offer.id == Conversation.offer_id)
-        .join(Listing, Listing.id == Offer.listing_id)
-        .join(User, User.id == counterpart_id)
-        .where(is_participant(user_id))
-    )
-
-
-def build_read_only_reason(user_id: UserIdExpression) -> ColumnElement[str | None]:
-    """Return a column for `select_conversations`: why the user cannot write, or NULL."""
-    is_unavailable = or_(User.status != UserStatus.ACTIVE, ~is_not_blocked(User.id, viewer_id=user_id))
-    return case(
-        (is_unavailable, ReadOnlyReason.USER_UNAVAILABLE.value),
-        (Listing.status == ListingStatus.REMOVED, ReadOnlyReason.LISTING_REMOVED.value),
-    )
+IS_PARTICIPANT = or_(Conversation.from_user_id == USER_ID, Conversation.to_user_id == USER_ID)
+COUNTERPART_ID = case(
+    (Conversation.from_user_id == USER_ID, Conversation.to_user_id), else_=Conversation.from_user_id
+)
+# In this statement and in the two expressions below, `User` is the counterpart.
+OWN_CONVERSATIONS = (
+    select(Conversation)
+    .join(Offer, Offer.id == Conversation.offer_id)
+    .join(Listing, Listing.id == Offer.listing_id)
+    .join(User, User.id == COUNTERPART_ID)
+    .where(IS_PARTICIPANT)
+)
+IS_NOT_BLOCKED = is_not_blocked(User.id, viewer_id=USER_ID)
+# NULL while the user can write.
+READ_ONLY_REASON = case(
+    (or_(User.status != UserStatus.ACTIVE, ~IS_NOT_BLOCKED), ReadOnlyReason.USER_UNAVAILABLE.value),
+    (Listing.status == ListingStatus.REMOVED, ReadOnlyReason.LISTING_REMOVED.value),
+)

@@ -1,11 +1,11 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, and_, exists, func, select
+from sqlalchemy import Row, and_, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from komshu.chat.access import build_read_only_reason, is_participant, select_conversations
+from komshu.chat.access import IS_NOT_BLOCKED, IS_PARTICIPANT, OWN_CONVERSATIONS, READ_ONLY_REASON, USER_ID
 from komshu.chat.errors import ConversationNotFoundError
 from komshu.chat.schemas import ConversationPublic, MessagePublic
 from komshu.core.pagination import Page, paginate
@@ -14,68 +14,60 @@ from komshu.models.chat import Conversation, Message
 from komshu.models.listings import Listing
 from komshu.models.offers import Offer
 from komshu.models.users import User
-from komshu.users.blocks import is_not_blocked
 from komshu.users.schemas import UserSummary
 
 MESSAGE_PAGE_SIZE = 50
 
 LastMessage = aliased(Message)
+IS_IN_CONVERSATION = Message.conversation_id == Conversation.id
+IS_LAST_MESSAGE = and_(
+    LastMessage.conversation_id == Conversation.id, LastMessage.sequence == Conversation.last_sequence
+)
+UNREAD_COUNT = (
+    select(func.count())
+    .where(IS_IN_CONVERSATION, Message.read_at.is_(None), Message.recipient_id == USER_ID)
+    .scalar_subquery()
+)
+COUNTERPART_READ_SEQUENCE = func.coalesce(
+    select(func.min(Message.sequence) - 1)
+    .where(IS_IN_CONVERSATION, Message.read_at.is_(None), Message.recipient_id == User.id)
+    .scalar_subquery(),
+    Conversation.last_sequence,
+)
+REMOVED_SEQUENCES = func.array(
+    select(Message.sequence).where(IS_IN_CONVERSATION, Message.is_removed).scalar_subquery()
+)
+# Built once, because the app fetches its list again after every message.
+DETAILS_STATEMENT = OWN_CONVERSATIONS.join(LastMessage, IS_LAST_MESSAGE).add_columns(
+    Listing,
+    User,
+    LastMessage,
+    Offer.status.label("offer_status"),
+    UNREAD_COUNT.label("unread_count"),
+    READ_ONLY_REASON.label("read_only_reason"),
+    COUNTERPART_READ_SEQUENCE.label("counterpart_read_sequence"),
+    REMOVED_SEQUENCES.label("removed_sequences"),
+)
+LIST_STATEMENT = DETAILS_STATEMENT.where(IS_NOT_BLOCKED).order_by(
+    Conversation.last_message_at.desc(), Conversation.id
+)
 
 
 async def list_conversations(
     db_session: AsyncSession, *, user_id: UUID, page: int
 ) -> Page[ConversationPublic]:
-    statement = (
-        select_conversation_details(user_id)
-        .where(is_not_blocked(User.id, viewer_id=user_id))
-        .order_by(Conversation.last_message_at.desc(), Conversation.id)
-    )
-    rows = await db_session.execute(paginate(statement, page))
+    rows = await db_session.execute(paginate(LIST_STATEMENT, page), {"user_id": user_id})
     return Page[ConversationPublic].from_items([build_conversation(row) for row in rows])
 
 
 async def get_conversation(
     db_session: AsyncSession, *, conversation_id: UUID, user_id: UUID
 ) -> ConversationPublic:
-    result = await db_session.execute(
-        select_conversation_details(user_id).where(Conversation.id == conversation_id)
-    )
-    row = result.first()
+    statement = DETAILS_STATEMENT.where(Conversation.id == conversation_id)
+    row = (await db_session.execute(statement, {"user_id": user_id})).first()
     if row is None:
         raise ConversationNotFoundError(conversation_id)
     return build_conversation(row)
-
-
-def select_conversation_details(user_id: UUID) -> Select[*tuple[Any, ...]]:
-    in_conversation = Message.conversation_id == Conversation.id
-    is_unread = and_(in_conversation, Message.read_at.is_(None))
-    unread_count = select(func.count()).where(is_unread, Message.recipient_id == user_id)
-    counterpart_read_sequence = select(func.min(Message.sequence) - 1).where(
-        is_unread, Message.recipient_id == User.id
-    )
-    removed_sequences = select(Message.sequence).where(in_conversation, Message.is_removed)
-    return (
-        select_conversations(user_id)
-        .join(
-            LastMessage,
-            and_(
-                LastMessage.conversation_id == Conversation.id,
-                LastMessage.sequence == Conversation.last_sequence,
-            ),
-        )
-        .add_columns(
-            Listing,
-            User,
-            LastMessage,
-            Offer.status.label("offer_status"),
-            unread_count.scalar_subquery().label("unread_count"),
-            build_read_only_reason(user_id).label("read_only_reason"),
-            func.coalesce(counterpart_read_sequence.scalar_subquery(), Conversation.last_sequence).label(
-                "counterpart_read_sequence"
-            ),
-            func.array(removed_sequences.scalar_subquery()).label("removed_sequences"),
-        )
-    )
 
 
 def build_conversation(row: Row[*tuple[Any, ...]]) -> ConversationPublic:
@@ -105,8 +97,8 @@ async def list_messages(
     before_sequence: int | None,
     after_sequence: int | None,
 ) -> Page[MessagePublic]:
-    is_readable = exists().where(Conversation.id == conversation_id, is_participant(user_id))
-    if not await db_session.scalar(select(is_readable)):
+    is_readable = exists().where(Conversation.id == conversation_id, IS_PARTICIPANT)
+    if not await db_session.scalar(select(is_readable), {"user_id": user_id}):
         raise ConversationNotFoundError(conversation_id)
 
     statement = select(Message).where(Message.conversation_id == conversation_id)

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from komshu.chat.access import build_read_only_reason, is_participant, select_conversations
+from komshu.chat.access import IS_PARTICIPANT, OWN_CONVERSATIONS, READ_ONLY_REASON, USER_ID
 from komshu.chat.errors import ConversationNotFoundError, ConversationReadOnlyError
 from komshu.chat.messages import NewMessage, append_message
 from komshu.chat.schemas import MessageCreate, ReadOnlyReason
@@ -20,29 +20,24 @@ from komshu.users.errors import UserUnavailableError
 from komshu.users.service import require_active
 
 # The statements are built once, because they run for every message.
-USER_ID = bindparam("user_id", type_=User.id.type)
 IS_REQUESTED_CONVERSATION = Conversation.id == bindparam("conversation_id")
 
 LOCK_PARTICIPANTS_STATEMENT = (
     select(User)
     .join(Conversation, User.id.in_([Conversation.from_user_id, Conversation.to_user_id]))
-    .where(IS_REQUESTED_CONVERSATION, is_participant(USER_ID))
+    .where(IS_REQUESTED_CONVERSATION, IS_PARTICIPANT)
     .order_by(User.id)
     .with_for_update(key_share=True, of=User)
 )
-SEND_STATE_STATEMENT = (
-    select_conversations(USER_ID)
-    .where(IS_REQUESTED_CONVERSATION)
-    .with_only_columns(
-        build_read_only_reason(USER_ID),
-        select(Message.id)
-        .where(Message.sender_id == USER_ID, Message.client_id == bindparam("client_id"))
-        .scalar_subquery(),
-    )
+SEND_STATE_STATEMENT = OWN_CONVERSATIONS.where(IS_REQUESTED_CONVERSATION).with_only_columns(
+    READ_ONLY_REASON,
+    select(Message.id)
+    .where(Message.sender_id == USER_ID, Message.client_id == bindparam("client_id"))
+    .scalar_subquery(),
 )
 LOCK_CONVERSATION_STATEMENT = (
     select(Conversation.from_user_id, Conversation.to_user_id)
-    .where(IS_REQUESTED_CONVERSATION, is_participant(USER_ID))
+    .where(IS_REQUESTED_CONVERSATION, IS_PARTICIPANT)
     .with_for_update(key_share=True)
 )
 MARK_READ_STATEMENT = (

@@ -9,6 +9,8 @@ from komshu.realtime.schemas import CloseCode
 
 MAX_QUEUED_FRAMES = 256
 CLOSE_TIMEOUT_S = 5
+# Writing to a closed connection raises either error, depending on which side closed it.
+CLOSED_SOCKET_ERRORS = (WebSocketDisconnect, RuntimeError)
 
 
 class ClientSocket:
@@ -54,8 +56,7 @@ class ClientSocket:
             self._close_timeout.reschedule(asyncio.get_running_loop().time() + CLOSE_TIMEOUT_S)
 
     async def _write_frames(self) -> None:
-        # Writing to a closed connection raises either error, depending on which side closed it.
-        with suppress(WebSocketDisconnect, RuntimeError):
+        with suppress(*CLOSED_SOCKET_ERRORS):
             while isinstance(item := await self._queue.get(), str):
                 await self._websocket.send_text(item)
             await self._websocket.close(item)

@@ -2,14 +2,14 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
-from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect
+from fastapi import APIRouter, FastAPI, WebSocket
 from sqlalchemy.exc import DBAPIError
 
 from komshu.auth.dependencies import BearerCredentials, get_current_user
 from komshu.core.context import AppContext, Context
 from komshu.core.error_handlers import DATABASE_OUTAGE_ERRORS
 from komshu.core.errors import ApiError
-from komshu.realtime.client_socket import ClientSocket
+from komshu.realtime.client_socket import CLOSED_SOCKET_ERRORS, ClientSocket
 from komshu.realtime.commands import CLOSE_CODES, handle_frame
 from komshu.realtime.hub import SocketHub
 from komshu.realtime.schemas import CloseCode, ReadyEvent
@@ -34,23 +34,27 @@ router = APIRouter(lifespan=run_socket_hub)
 async def open_socket(websocket: WebSocket, credentials: BearerCredentials, context: Context) -> None:
     # Accept before refusing: a close code sent during the handshake never reaches the client.
     await websocket.accept()
-    with suppress(WebSocketDisconnect):
-        try:
-            await serve_socket(websocket, credentials, context)
-        except ApiError as error:
-            await websocket.close(CLOSE_CODES[error.code])
-        except (DBAPIError, *DATABASE_OUTAGE_ERRORS):
-            await websocket.close(CloseCode.TRY_AGAIN_LATER)
+    try:
+        await serve_socket(websocket, credentials, context)
+    except ApiError as error:
+        await refuse_socket(websocket, CLOSE_CODES[error.code])
+    except (DBAPIError, *DATABASE_OUTAGE_ERRORS):
+        await refuse_socket(websocket, CloseCode.TRY_AGAIN_LATER)
+
+
+async def refuse_socket(websocket: WebSocket, code: CloseCode) -> None:
+    with suppress(*CLOSED_SOCKET_ERRORS):
+        await websocket.close(code)
 
 
 async def serve_socket(websocket: WebSocket, credentials: BearerCredentials, context: AppContext) -> None:
     if credentials is None:
-        await websocket.close(CloseCode.UNAUTHENTICATED)
+        await refuse_socket(websocket, CloseCode.UNAUTHENTICATED)
         return
     hub: SocketHub = websocket.app.state.socket_hub
     user = await get_current_user(credentials, context)
     if not hub.can_subscribe(user.id):
-        await websocket.close(CloseCode.TRY_AGAIN_LATER)
+        await refuse_socket(websocket, CloseCode.TRY_AGAIN_LATER)
         return
 
     socket = ClientSocket(websocket, user)

@@ -1,10 +1,12 @@
+from unittest.mock import Mock
+
 import pytest
 from sqlalchemy import text
 
 from komshu.realtime.hub import LISTENER_APPLICATION_NAME
 from komshu.realtime.schemas import CloseCode
 from tests.support.chat import send_text
-from tests.support.sockets import wait_until
+from tests.support.sockets import build_send_command, wait_until
 
 TERMINATE_LISTENER = text("""
     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
@@ -52,3 +54,14 @@ async def test_delivery_resumes_after_the_listener_reconnects(
     await send_text(factory, offer, neighbor, "Back again")
 
     assert (await socket.receive_event())["message"]["body"] == "Back again"
+
+
+async def test_message_during_a_database_outage_is_refused_as_unavailable(
+    context, monkeypatch, offer, connect, user
+):
+    socket = await connect(user)
+    monkeypatch.setattr(context.database, "begin_transaction", Mock(side_effect=ConnectionRefusedError))
+
+    event = await socket.run_command(build_send_command(offer))
+
+    assert event["code"] == "SERVICE_UNAVAILABLE"
