@@ -1,6 +1,7 @@
 """The production app with stand-ins, control routes and what a browser needs."""
 
 import os
+import sys
 from dataclasses import replace
 from pathlib import Path
 
@@ -19,7 +20,7 @@ from komshu.integrations.adapters import Adapters
 from komshu.integrations.chat_completions_vision import ChatCompletionsVisionModel
 
 MEDIA_ROOT = Path(__file__).parents[1] / ".media"
-FAKE_MODEL_DELAY_S = 1.0
+FAKE_MODEL_DELAY_SECONDS = 1.0
 
 
 def build_dev_settings(database_url: str) -> Settings:
@@ -31,7 +32,7 @@ def build_dev_settings(database_url: str) -> Settings:
 
 
 def create_dev_app(settings: Settings, catalog: DemoCatalog) -> FastAPI:
-    fake_adapters = create_fake_adapters(catalog=catalog, model_delay_seconds=FAKE_MODEL_DELAY_S)
+    fake_adapters = create_fake_adapters(catalog=catalog, model_delay_seconds=FAKE_MODEL_DELAY_SECONDS)
     app = create_app(settings, use_configured_model(fake_adapters))
     app.include_router(create_control_router(adapters=fake_adapters, catalog=catalog))
     app.add_middleware(SocketAuthorizationMiddleware)
@@ -42,6 +43,8 @@ def create_dev_app(settings: Settings, catalog: DemoCatalog) -> FastAPI:
 def use_configured_model(adapters: Adapters) -> Adapters:
     if not os.environ.get("AI_BASE_URL"):
         return adapters
+    if not os.environ.get("AI_MODEL"):
+        sys.exit("AI_BASE_URL is set without AI_MODEL: set AI_MODEL to the name of a vision model there.")
     vision_model = ChatCompletionsVisionModel(
         base_url=os.environ["AI_BASE_URL"],
         model_name=os.environ["AI_MODEL"],

@@ -1,11 +1,13 @@
-"""Tests call the app through HTTP, on a real PostgreSQL database of their own. Only outside services are faked."""
+"""Tests call the app through HTTP, on their own PostgreSQL database. Only outside services are faked."""
 
 import asyncio
 import os
+from datetime import timedelta
 from functools import partial
 
 import httpx2
 import pytest
+import time_machine
 from sqlalchemy import text
 
 from dev.app import build_dev_settings
@@ -13,9 +15,11 @@ from dev.database import create_database, drop_database, get_database_url
 from dev.fakes.adapters import create_fake_adapters
 from dev.job_runner import run_queued_jobs
 from komshu.app import create_app
+from komshu.core.clock import get_current_time
 from komshu.core.rate_limits import RateLimiter
 from komshu.migrations.runner import upgrade_database
 from komshu.models.base import Base
+from tests.support.active_account import create_active_account
 from tests.support.factory import Factory
 
 # One statement, so that foreign keys are checked only after every table is empty. Faster than TRUNCATE.
@@ -79,6 +83,17 @@ def run_jobs(context):
 
 
 @pytest.fixture
+def run_after(context):
+    """Return a function that runs a periodic task as if `elapsed_time` had passed."""
+
+    async def run(task, **elapsed_time):
+        with time_machine.travel(get_current_time() + timedelta(**elapsed_time)):
+            await task(context)
+
+    return run
+
+
+@pytest.fixture
 def factory(context):
     return Factory(context)
 
@@ -96,3 +111,8 @@ async def neighbor(factory):
 @pytest.fixture
 async def moderator(factory):
     return await factory.create_user(display_name="Moderator", role="moderator")
+
+
+@pytest.fixture
+async def account(client, factory, neighbor, moderator):
+    return await create_active_account(client, factory, partner=neighbor, moderator=moderator)

@@ -1,9 +1,5 @@
-from datetime import timedelta
-
 import pytest
-import time_machine
 
-from komshu.core.clock import get_current_time
 from komshu.media.jobs import delete_unreferenced_media
 from komshu.media.urls import build_media_url
 from komshu.models.enums import MediaPurpose
@@ -24,15 +20,6 @@ def fetch_snapshots(client, moderator):
         return group["snapshots"]
 
     return fetch
-
-
-@pytest.fixture
-def run_after(context):
-    async def run(task, **elapsed_time):
-        with time_machine.travel(get_current_time() + timedelta(**elapsed_time)):
-            await task(context)
-
-    return run
 
 
 @pytest.mark.usefixtures("report_id")

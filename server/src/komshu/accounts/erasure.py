@@ -16,6 +16,7 @@ from komshu.models.moderation import Report, ReportPhoto
 from komshu.models.notifications import DeviceToken, MailThrottle
 from komshu.models.offers import Offer, OfferItem
 from komshu.models.users import Block, User, UserSession
+from komshu.offers.conditions import has_participant
 
 DELETE_QUEUED_JOBS = text(
     "DELETE FROM pgqueuer WHERE status = 'queued' AND position(:user_id IN payload) > 0"
@@ -35,7 +36,7 @@ async def erase_personal_data(db_session: AsyncSession, *, user_id: UUID, auth_i
 
 
 def build_erasure_statements(user_id: UUID, *, auth_id_hash: str | None) -> list[Delete | Update]:
-    offer_ids = select(Offer.id).where(or_(Offer.from_user_id == user_id, Offer.to_user_id == user_id))
+    offer_ids = select(Offer.id).where(has_participant(user_id))
     return [
         delete(UserSession).where(UserSession.user_id == user_id),
         delete(DeviceToken).where(DeviceToken.user_id == user_id),

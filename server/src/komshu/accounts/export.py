@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Select, or_, select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.accounts.schemas import AccountExport
@@ -20,6 +20,7 @@ from komshu.models.notifications import DeviceToken, MailThrottle
 from komshu.models.offers import Offer, OfferItem
 from komshu.models.reviews import Review
 from komshu.models.users import Block, User, UserSession
+from komshu.offers.conditions import has_participant
 from komshu.users.service import get_profile
 
 ExportQueries = dict[str, Select[*tuple[Any, ...]]]
@@ -117,8 +118,7 @@ def build_listing_queries(user_id: UUID) -> ExportQueries:
 
 
 def build_offer_queries(user_id: UUID) -> ExportQueries:
-    is_participant = or_(Offer.from_user_id == user_id, Offer.to_user_id == user_id)
-    offer_ids = select(Offer.id).where(is_participant)
+    offer_ids = select(Offer.id).where(has_participant(user_id))
     reviews = select(Review.offer_id, Review.stars, Review.comment, Review.created_at)
     return {
         "offers": select(
@@ -133,7 +133,7 @@ def build_offer_queries(user_id: UUID) -> ExportQueries:
             Offer.responded_at,
             Offer.completed_at,
         )
-        .where(is_participant)
+        .where(has_participant(user_id))
         .order_by(Offer.created_at),
         "offerItems": select(OfferItem.offer_id, OfferItem.listing_id).where(
             OfferItem.offer_id.in_(offer_ids)

@@ -20,9 +20,9 @@ class Page(ApiModel, Generic[ItemT]):
     has_more: bool
 
     @classmethod
-    def from_items(cls, items: Sequence[ItemT]) -> Self:
+    def from_items(cls, items: Sequence[ItemT], **subclass_fields: object) -> Self:
         """Build a page from the result of `paginate`, whose extra row only signals a next page."""
-        return cls(items=list(items[:PAGE_SIZE]), has_more=len(items) > PAGE_SIZE)
+        return cls(items=list(items[:PAGE_SIZE]), has_more=len(items) > PAGE_SIZE, **subclass_fields)
 
 
 def get_page_offset(page: int) -> int:

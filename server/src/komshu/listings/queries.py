@@ -7,7 +7,7 @@ from sqlalchemy import CompoundSelect, ScalarSelect, and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.geo import Point
-from komshu.core.pagination import PAGE_SIZE, Page, paginate
+from komshu.core.pagination import Page, paginate
 from komshu.listings.cards import CARD_COLUMNS, build_card, is_favorite, round_distance_m
 from komshu.listings.errors import ListingHiddenError, ListingNotFoundError
 from komshu.listings.schemas import (
@@ -152,9 +152,8 @@ async def list_own_listings(
     counts = await db_session.execute(
         select(Listing.status, func.count()).where(is_listed).group_by(Listing.status)
     )
-    return OwnListingPage(
-        items=[build_own_listing(listing, pending_offer_count=count) for listing, count in rows[:PAGE_SIZE]],
-        has_more=len(rows) > PAGE_SIZE,
+    return OwnListingPage.from_items(
+        [build_own_listing(listing, pending_offer_count=count) for listing, count in rows],
         status_counts=dict(counts.all()),
     )
 

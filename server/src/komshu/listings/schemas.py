@@ -2,10 +2,10 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, computed_field
+from pydantic import Field, computed_field
 
 from komshu.core.pagination import Page
-from komshu.core.schemas import ApiModel, RequestModel, SingleLineText, Text
+from komshu.core.schemas import ApiModel, RequestModel, SingleLineText, Text, WithoutDuplicates
 from komshu.media.urls import MediaUrl, build_thumbnail_url
 from komshu.models.enums import Category, Condition, ListingMode, ListingStatus, ModerationReason
 from komshu.users.schemas import UserSummary
@@ -13,11 +13,7 @@ from komshu.users.schemas import UserSummary
 Title = Annotated[SingleLineText, Field(min_length=3, max_length=80)]
 Description = Annotated[Text, Field(max_length=1000)]
 PhotoUrls = Annotated[list[MediaUrl], Field(min_length=1, max_length=6)]
-Categories = Annotated[
-    list[Category],
-    Field(max_length=len(Category)),
-    AfterValidator(lambda values: list(dict.fromkeys(values))),
-]
+Categories = Annotated[list[Category], Field(max_length=len(Category)), WithoutDuplicates]
 
 
 class ListingCreate(RequestModel):

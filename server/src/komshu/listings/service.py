@@ -31,7 +31,7 @@ class ListingVersionPayload(BaseModel):
     version: int
 
 
-# The concurrency limit leaves the model free for AI drafts. A periodic task, not the queue, retries this job.
+# The concurrency limit leaves the model free for AI drafts.
 MODERATE_LISTING_JOB = JobType("moderate_listing", ListingVersionPayload, concurrency_limit=2)
 
 
@@ -145,7 +145,7 @@ async def apply_listing_update(db_session: AsyncSession, *, listing: Listing, up
     listing.version += 1
     if changed_fields & {"title", "description", "photos"}:
         await resubmit_listing(db_session, listing=listing)
-    # A verdict that is on its way applies to the previous version only, so any edit needs a new one.
+    # A running moderation job applies to the previous version only, so any edit needs a new job.
     if listing.status is ListingStatus.PENDING_REVIEW and listing.flag_cause in (None, FlagCause.OVERDUE):
         await enqueue_moderation(db_session, listing=listing)
     return True

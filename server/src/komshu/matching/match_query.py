@@ -84,7 +84,7 @@ def build_eligibility_conditions() -> list[ColumnElement[bool]]:
         OtherListing.mode == ListingMode.SWAP,
         CHORD_DISTANCE_M <= MAX_CHORD_DISTANCE_M,
         is_not_blocked(OtherListing.owner_id, viewer_id=VIEWER_ID),
-        # Once one of the two has made an offer, the suggestion has done its work.
+        # A pending offer between the two, on either listing, replaces the match.
         ~pending_offer.where(Offer.listing_id == OtherListing.id, Offer.from_user_id == VIEWER_ID),
         ~pending_offer.where(Offer.listing_id == OwnListing.id, Offer.from_user_id == OtherListing.owner_id),
     ]

@@ -4,7 +4,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.geo import convert_chord_to_arc_m
-from komshu.core.pagination import PAGE_SIZE, paginate
+from komshu.core.pagination import paginate
 from komshu.listings.errors import ListingNotFoundError
 from komshu.listings.queries import get_listing_summaries
 from komshu.listings.service import get_own_listing
@@ -31,11 +31,9 @@ async def list_matches(db_session: AsyncSession, *, user_id: UUID, page: int) ->
             neighbor=neighbors[row.neighbor_id],
             distance_m=round(convert_chord_to_arc_m(row.chord_distance_m)),
         )
-        for row in rows[:PAGE_SIZE]
+        for row in rows
     ]
-    return MatchPage(
-        items=matches, has_more=len(rows) > PAGE_SIZE, total_count=rows[0].total_count if rows else 0
-    )
+    return MatchPage.from_items(matches, total_count=rows[0].total_count if rows else 0)
 
 
 async def dismiss_match(

@@ -24,7 +24,7 @@ logger = logging.getLogger(__name__)
 
 OVERDUE_AFTER = timedelta(hours=24)
 
-# An overdue listing is in the admin queue too, and goes by whichever verdict comes first.
+# An overdue listing is in the admin queue too, and the first verdict, of model or moderator, applies.
 IS_AWAITING_MODEL = and_(
     Listing.status == ListingStatus.PENDING_REVIEW,
     or_(Listing.flag_cause.is_(None), Listing.flag_cause == FlagCause.OVERDUE),

@@ -1,4 +1,4 @@
-"""A report's life: filed, resolved by a moderator, and erased with its snapshot 30 days later."""
+"""Creates and resolves reports, and deletes them with their snapshots 30 days after resolution."""
 
 from datetime import timedelta
 from functools import partial

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import BaseModel
 
-from komshu.core.jobs import JobType
+from komshu.core.jobs import JobType, PayloadT
 from komshu.models.enums import Locale, ModerationReason
 from komshu.notifications.kinds import (
     ListingNotificationKind,
@@ -15,6 +15,8 @@ from komshu.notifications.kinds import (
 # Backoff is capped at 5 minutes, so a mail outlasts an outage of about a day.
 MAX_MAIL_RETRIES = 300
 MAIL_CONCURRENCY_LIMIT = 2
+# Without a limit, a push service that hangs would occupy the workers and keep every other job waiting.
+PUSH_CONCURRENCY_LIMIT = 100
 
 
 class Notification(BaseModel):
@@ -48,10 +50,14 @@ class DeletionConfirmation(BaseModel):
     locale: Locale
 
 
-PUSH_MESSAGE = JobType("push_message", MessageNotification)
-PUSH_OFFER = JobType("push_offer", OfferNotification)
-PUSH_LISTING = JobType("push_listing", ListingNotification)
-MAIL_OFFER = JobType("mail_offer", OfferNotification, MAIL_CONCURRENCY_LIMIT, MAX_MAIL_RETRIES)
-MAIL_MODERATION = JobType("mail_moderation", ModerationNotification, MAIL_CONCURRENCY_LIMIT, MAX_MAIL_RETRIES)
-MAIL_QUEUE_SUMMARY = JobType("mail_queue_summary", Notification, MAIL_CONCURRENCY_LIMIT, MAX_MAIL_RETRIES)
-MAIL_DELETION = JobType("mail_deletion", DeletionConfirmation, MAIL_CONCURRENCY_LIMIT, MAX_MAIL_RETRIES)
+def define_mail_job(name: str, payload_type: type[PayloadT]) -> JobType[PayloadT]:
+    return JobType(name, payload_type, concurrency_limit=MAIL_CONCURRENCY_LIMIT, max_retries=MAX_MAIL_RETRIES)
+
+
+PUSH_MESSAGE = JobType("push_message", MessageNotification, PUSH_CONCURRENCY_LIMIT)
+PUSH_OFFER = JobType("push_offer", OfferNotification, PUSH_CONCURRENCY_LIMIT)
+PUSH_LISTING = JobType("push_listing", ListingNotification, PUSH_CONCURRENCY_LIMIT)
+MAIL_OFFER = define_mail_job("mail_offer", OfferNotification)
+MAIL_MODERATION = define_mail_job("mail_moderation", ModerationNotification)
+MAIL_QUEUE_SUMMARY = define_mail_job("mail_queue_summary", Notification)
+MAIL_DELETION = define_mail_job("mail_deletion", DeletionConfirmation)

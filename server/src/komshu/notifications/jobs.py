@@ -77,7 +77,7 @@ async def mail_offer(context: AppContext, notification: job_types.OfferNotificat
             address=recipient.email,
             locale=recipient.locale,
             title=content.title,
-            news=content.body,
+            body=content.body,
         )
 
 

@@ -2,19 +2,11 @@
 
 from dataclasses import dataclass
 
-from komshu.models.enums import Locale, ModerationReason
+from komshu.core.localization import LocalizedText
+from komshu.models.enums import ModerationReason
 from komshu.notifications.kinds import ListingNotificationKind as ListingKind
 from komshu.notifications.kinds import ModerationNotificationKind as ModerationKind
 from komshu.notifications.kinds import OfferNotificationKind as OfferKind
-
-
-@dataclass(frozen=True)
-class LocalizedText:
-    en: str
-    tr: str
-
-    def format(self, locale: Locale, **values: object) -> str:
-        return {Locale.EN: self.en, Locale.TR: self.tr}[locale].format(**values)
 
 
 @dataclass(frozen=True)
@@ -116,7 +108,7 @@ RULES_PARAGRAPH = LocalizedText(
 )
 
 OFFER_MAIL = MailText(
-    LocalizedText("{title}: {news}", "{title}: {news}"),
+    LocalizedText("{title}: {body}", "{title}: {body}"),
     (
         LocalizedText("Open Komshu to reply in the chat.", "Sohbetten yanıt vermek için Komshu'yu aç."),
         LocalizedText(

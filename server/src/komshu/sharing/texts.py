@@ -1,5 +1,5 @@
+from komshu.core.localization import LocalizedText
 from komshu.models.enums import ListingMode
-from komshu.notifications.texts import LocalizedText
 
 MODES = {
     ListingMode.SWAP: LocalizedText("Swap", "Takas"),

@@ -27,7 +27,7 @@ class UserNotFoundError(ApiError):
 
 
 class UserUnavailableError(ApiError):
-    """The other user is banned or deleted, or a block stands between the two."""
+    """The other user is banned or deleted, or one of the two has blocked the other."""
 
     status = HTTPStatus.CONFLICT
     code = ErrorCode.USER_UNAVAILABLE

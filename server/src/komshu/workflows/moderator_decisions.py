@@ -95,8 +95,8 @@ async def decide_report(
     has_same_target = Report.target_id == report.target_id
     if decision.action is Kind.DISMISS:
         # A later report may be about different content, so it stays in the queue.
-        was_seen = tuple_(Report.created_at, Report.id) <= (report.created_at, report.id)
-        await resolve_reports(db_session, has_same_target, was_seen)
+        is_seen = tuple_(Report.created_at, Report.id) <= (report.created_at, report.id)
+        await resolve_reports(db_session, has_same_target, is_seen)
     elif decision.action is Kind.REMOVE:
         await remove_content(
             db_session,
