@@ -5,8 +5,9 @@ import pytest
 from pydantic import BaseModel
 from sqlalchemy import select, text
 
+from komshu.app import build_job_registry
 from komshu.core.jobs import JobRegistry, JobType, enqueue_job
-from komshu.core.worker import run_worker
+from komshu.core.worker import MAX_RUNNING_JOB_COUNT, run_worker
 
 TIMEOUT_S = 30
 
@@ -16,6 +17,7 @@ class CounterPayload(BaseModel):
 
 
 COUNTER_JOB = JobType("counter", CounterPayload)
+HANGING_JOB = JobType("hanging", CounterPayload)
 
 
 async def count_jobs(context):
@@ -23,9 +25,19 @@ async def count_jobs(context):
         return await db_session.scalar(text("SELECT count(*) FROM pgqueuer"))
 
 
-async def enqueue_value(context, value, **options):
+async def enqueue_value(context, value, *, job_type=COUNTER_JOB, **options):
     async with context.database.begin_transaction() as db_session:
-        await enqueue_job(db_session, COUNTER_JOB, CounterPayload(value=value), **options)
+        await enqueue_job(db_session, job_type, CounterPayload(value=value), **options)
+
+
+async def terminate_other_connections(context):
+    async with context.database.open_read_session() as db_session:
+        await db_session.execute(
+            text(
+                "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+                " WHERE datname = current_database() AND pid <> pg_backend_pid()"
+            )
+        )
 
 
 @pytest.fixture
@@ -82,17 +94,54 @@ async def test_worker_resumes_after_its_connection_is_terminated(context, regist
     async with run_worker(context, registry), asyncio.timeout(TIMEOUT_S):
         await enqueue_value(context, 1)
         await handled_values.get()
-        async with context.database.open_read_session() as db_session:
-            await db_session.execute(
-                text(
-                    "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
-                    " WHERE datname = current_database() AND pid <> pg_backend_pid()"
-                )
-            )
+        await terminate_other_connections(context)
 
         await enqueue_value(context, 2)
 
         assert await handled_values.get() == 2
+
+
+async def test_worker_resumes_although_a_job_hung_when_its_connection_was_terminated(
+    context, registry, handled_values
+):
+    has_started = asyncio.Event()
+
+    @registry.handle(HANGING_JOB)
+    async def hang_once(_context, _payload):
+        if not has_started.is_set():
+            has_started.set()
+            await asyncio.Event().wait()
+
+    async with run_worker(context, registry), asyncio.timeout(TIMEOUT_S):
+        await enqueue_value(context, 1, job_type=HANGING_JOB)
+        await has_started.wait()
+        await terminate_other_connections(context)
+
+        await enqueue_value(context, 2)
+
+        assert await handled_values.get() == 2
+
+
+def test_limited_jobs_cannot_fill_a_worker():
+    limits = [job_type.concurrency_limit for job_type in build_job_registry().handlers]
+
+    assert sum(limits) < MAX_RUNNING_JOB_COUNT
+
+
+async def test_shutdown_during_a_periodic_task_logs_no_error(context, caplog):
+    registry = JobRegistry()
+    running_tasks = asyncio.Queue()
+
+    @registry.repeat(timedelta(days=1))
+    async def hang(_):
+        running_tasks.put_nowait(asyncio.current_task())
+        await asyncio.Event().wait()
+
+    async with run_worker(context, registry):
+        running_task = await asyncio.wait_for(running_tasks.get(), TIMEOUT_S)
+    await asyncio.wait([running_task], timeout=TIMEOUT_S)
+
+    assert [record for record in caplog.records if record.levelname == "ERROR"] == []
 
 
 async def test_periodic_task_runs_at_start_up(context):

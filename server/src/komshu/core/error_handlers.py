@@ -3,7 +3,12 @@
 import logging
 from http import HTTPStatus
 
-from asyncpg import CannotConnectNowError, InterfaceError, PostgresConnectionError
+from asyncpg import (
+    InterfaceError,
+    OperatorInterventionError,
+    PostgresConnectionError,
+    TooManyConnectionsError,
+)
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -22,9 +27,11 @@ FRAMEWORK_ERROR_CODES = {
 }
 DATABASE_OUTAGE_ERRORS = (
     ConnectionError,
-    CannotConnectNowError,
     InterfaceError,
+    # PostgreSQL is shutting down, has crashed or is starting up.
+    OperatorInterventionError,
     PostgresConnectionError,
+    TooManyConnectionsError,
     sqlalchemy_errors.TimeoutError,
 )
 

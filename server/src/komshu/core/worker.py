@@ -17,15 +17,18 @@ from sqlalchemy import text
 
 from komshu.core.clock import get_current_time
 from komshu.core.context import AppContext
-from komshu.core.jobs import QUEUE_SETTINGS, JobHandler, JobRegistry, JobType
+from komshu.core.jobs import QUEUE_SETTINGS, JobHandler, JobRegistry, JobType, PeriodicTask
 
 logger = logging.getLogger(__name__)
 
-RECONNECT_DELAY_S = 1
-SHUTDOWN_TIMEOUT_S = 5
+RECONNECT_DELAY_SECONDS = 1
+DATABASE_TIMEOUT_SECONDS = 10
+SHUTDOWN_TIMEOUT_SECONDS = 5
 DEQUEUE_TIMEOUT = timedelta(seconds=1)
 # The jobs of a killed process restart after this long.
 HEARTBEAT_TIMEOUT = timedelta(seconds=10)
+# Above the sum of all concurrency limits, so that jobs stuck on an outside service cannot fill a process.
+MAX_RUNNING_JOB_COUNT = 500
 JOB_LOG_RETENTION = timedelta(days=1)
 
 jobs = JobRegistry()
@@ -43,7 +46,12 @@ async def run_worker(context: AppContext, registry: JobRegistry) -> AsyncIterato
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for task, interval in registry.intervals.items():
         scheduler.add_job(
-            task, "interval", [context], seconds=interval.total_seconds(), next_run_time=get_current_time()
+            run_periodic_task,
+            "interval",
+            [task, context],
+            name=task.__name__,
+            seconds=interval.total_seconds(),
+            next_run_time=get_current_time(),
         )
     scheduler.start()
     consumer = QueueConsumer(context, registry)
@@ -54,7 +62,13 @@ async def run_worker(context: AppContext, registry: JobRegistry) -> AsyncIterato
         scheduler.shutdown(wait=False)
         consumer.stop()
         with suppress(TimeoutError):
-            await asyncio.wait_for(consumer_task, SHUTDOWN_TIMEOUT_S)
+            await asyncio.wait_for(consumer_task, SHUTDOWN_TIMEOUT_SECONDS)
+
+
+async def run_periodic_task(task: PeriodicTask, context: AppContext) -> None:
+    # Shutdown cancels a running task, which APScheduler would log as a failure. It runs again at start-up.
+    with suppress(asyncio.CancelledError):
+        await task(context)
 
 
 class QueueConsumer:
@@ -71,8 +85,10 @@ class QueueConsumer:
             try:
                 await self._consume_until_disconnected()
             except Exception as error:
-                logger.warning("Job queue failed with %r; reconnecting in %d s", error, RECONNECT_DELAY_S)
-                await asyncio.sleep(RECONNECT_DELAY_S)
+                logger.warning(
+                    "Job queue failed with %r; reconnecting in %d s", error, RECONNECT_DELAY_SECONDS
+                )
+                await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     def stop(self) -> None:
         """Take no new job; `run` returns when the running ones finish."""
@@ -81,14 +97,22 @@ class QueueConsumer:
             self._manager.shutdown.set()
 
     async def _consume_until_disconnected(self) -> None:
-        connection = await asyncpg.connect(self._context.database.url)
+        connection = await asyncpg.connect(
+            self._context.database.url,
+            timeout=DATABASE_TIMEOUT_SECONDS,
+            command_timeout=DATABASE_TIMEOUT_SECONDS,
+        )
         try:
-            self._manager = QueueManager(Queries(AsyncpgDriver(connection), settings=QUEUE_SETTINGS))
+            manager = self._manager = QueueManager(
+                Queries(AsyncpgDriver(connection), settings=QUEUE_SETTINGS)
+            )
+            connection.add_termination_listener(lambda _: abort_manager(manager))
             for job_type, handler in self._registry.handlers.items():
-                self._add_entrypoint(self._manager, job_type, handler)
+                self._add_entrypoint(manager, job_type, handler)
             if not self._is_stopped:
-                await self._manager.run(
+                await manager.run(
                     dequeue_timeout=DEQUEUE_TIMEOUT,
+                    max_concurrent_tasks=MAX_RUNNING_JOB_COUNT,
                     heartbeat_timeout=HEARTBEAT_TIMEOUT,
                     log_aggregation_interval=timedelta(0),
                     listener_mode=ListenerMode.required,
@@ -105,4 +129,14 @@ class QueueConsumer:
             executor_factory=partial(DatabaseRetryEntrypointExecutor, max_attempts=job_type.max_retries),
         )
         async def run_job(job: Job) -> None:
-            await handler(self._context, job_type.payload_type.model_validate_json(job.payload))
+            with manager.get_context(job.id).cancellation:
+                await handler(self._context, job_type.payload_type.model_validate_json(job.payload))
+
+
+def abort_manager(manager: QueueManager) -> None:
+    """End a disconnected manager, which would wait for its jobs although it cannot record their outcome.
+
+    The jobs stay in the queue, and start again after `HEARTBEAT_TIMEOUT`.
+    """
+    manager.shutdown.set()
+    manager.cancel_jobs(list(manager.job_context))
