@@ -1,5 +1,5 @@
 from http import HTTPStatus
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import APIRouter, Form, UploadFile
@@ -26,11 +26,9 @@ MAX_UPLOAD_BODY_BYTES = 3 * 1024 * 1024
 UPLOAD_RATE_LIMIT = RateLimitItemPerHour(300)
 PUBLIC_CACHE_CONTROL = "public, max-age=31536000, immutable"
 PRIVATE_CACHE_CONTROL = "private, max-age=86400"
-
-
-class JpegResponse(FileResponse):
-    media_type = "image/jpeg"
-
+JPEG_MEDIA_TYPE = "image/jpeg"
+# Not declared through the response class, whose media type FastAPI would document for errors too.
+JPEG_RESPONSES: dict[int | str, dict[str, Any]] = {HTTPStatus.OK: {"content": {JPEG_MEDIA_TYPE: {}}}}
 
 router = APIRouter(tags=["media"], max_body_size=MAX_UPLOAD_BODY_BYTES)
 
@@ -56,19 +54,19 @@ async def upload_media(
     return MediaPublic(url=build_media_url(media.id))
 
 
-@router.get("/media/{media_id}.jpg", response_class=JpegResponse)
+@router.get("/media/{media_id}.jpg", response_class=FileResponse, responses=JPEG_RESPONSES)
 async def get_photo(
     media_id: UUID, credentials: BearerCredentials, context: Context, db_session: DatabaseSession
-) -> JpegResponse:
+) -> FileResponse:
     return await serve_photo(
         context, db_session, media_id=media_id, size=PhotoSize.FULL, credentials=credentials
     )
 
 
-@router.get("/media/thumbnails/{media_id}.jpg", response_class=JpegResponse)
+@router.get("/media/thumbnails/{media_id}.jpg", response_class=FileResponse, responses=JPEG_RESPONSES)
 async def get_thumbnail(
     media_id: UUID, credentials: BearerCredentials, context: Context, db_session: DatabaseSession
-) -> JpegResponse:
+) -> FileResponse:
     return await serve_photo(
         context, db_session, media_id=media_id, size=PhotoSize.THUMBNAIL, credentials=credentials
     )
@@ -81,16 +79,16 @@ async def serve_photo(
     media_id: UUID,
     size: PhotoSize,
     credentials: BearerCredentials,
-) -> JpegResponse:
+) -> FileResponse:
     media = await service.get_media(db_session, media_id=media_id)
     is_public = access.is_public(media)
     if not is_public and not await is_authorized_viewer(
         db_session, context, media=media, credentials=credentials
     ):
         raise MediaNotFoundError(f"media_id={media_id} does not exist")
-    return JpegResponse(
+    return FileResponse(
         get_photo_path(context.settings.media_directory, media_id, size),
-        media_type=JpegResponse.media_type,
+        media_type=JPEG_MEDIA_TYPE,
         headers={"Cache-Control": PUBLIC_CACHE_CONTROL if is_public else PRIVATE_CACHE_CONTROL},
     )
 

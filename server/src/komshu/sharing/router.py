@@ -2,7 +2,7 @@ from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter, Request
-from fastapi.responses import HTMLResponse
+from fastapi.responses import HTMLResponse, Response
 
 from komshu.core.context import DatabaseSession
 from komshu.sharing import service
@@ -18,10 +18,11 @@ router = APIRouter(tags=["sharing"])
 
 @router.get(
     "/share/{listing_id}",
-    response_class=HTMLResponse,
+    # With HTMLResponse here, FastAPI would document the JSON errors as HTML.
+    response_class=Response,
     responses={
+        HTTPStatus.OK: {"content": {"text/html": {}}},
         HTTPStatus.NOT_FOUND: {"description": "The listing is not active", "content": {"text/html": {}}},
-        HTTPStatus.UNPROCESSABLE_ENTITY: {"description": "A refusal", "content": {"application/json": {}}},
     },
 )
 async def get_share_page(listing_id: UUID, request: Request, db_session: DatabaseSession) -> HTMLResponse:
