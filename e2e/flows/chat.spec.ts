@@ -174,3 +174,15 @@ test('scrolling up loads the earlier messages', async ({ api, openApp }) => {
     await expect(getMessageList(page).getByText(FIRST_MESSAGE)).toBeInViewport({ timeout: 500 });
   }).toPass();
 });
+
+test('the app returns to Welcome when its session ends on the server', async ({ api, openApp }) => {
+  const { owner, requester, offer } = await createChat(api);
+  const page = await openApp(owner);
+  await openChat(page, offer);
+  await sendTexts(requester, offer, ['Connected?']);
+  await expect(getMessageList(page)).toContainText('Connected?');
+
+  await owner.request('POST', '/auth/sign-out');
+
+  await expect(page.getByRole('button', { name: 'Continue with Google' })).toBeVisible();
+});
