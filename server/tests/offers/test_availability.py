@@ -1,6 +1,7 @@
 import pytest
 
 from tests.notifications.helpers import get_pushes, register_device
+from tests.support.moderation import ban_user, lift_ban
 from tests.support.offers import create_offer, get_system_codes, post_offer_action
 
 
@@ -50,6 +51,18 @@ async def test_resumed_item_is_announced(client, factory, user, rival_offer, can
     await cancel_winning_offer("item_unavailable")
 
     await client.post(f"/listings/{rival_offer.listing.id}/resume", headers=user.headers)
+    await run_jobs()
+
+    assert await count_announcements(factory, rival_offer) == 1
+
+
+async def test_item_is_announced_when_the_ban_of_its_owner_is_lifted(
+    client, factory, user, moderator, rival_offer, winning_offer, run_jobs
+):
+    ban_id = await ban_user(client, moderator, user)
+    await run_jobs()
+
+    await lift_ban(client, moderator, ban_id)
     await run_jobs()
 
     assert await count_announcements(factory, rival_offer) == 1
