@@ -10,12 +10,21 @@ from dev.seed.matching import seed_matching
 from dev.seed.moderation import seed_moderation
 from dev.seed.neighborhood import Neighborhood
 from dev.seed.offers import seed_offers
+from dev.seed.safety import seed_safety
 from komshu.app import create_app
 from komshu.core.context import AppContext
 from komshu.core.settings import Settings
 from komshu.models.users import User
 
-NEIGHBORHOOD_STEPS = (seed_residents, seed_listings, seed_offers, seed_chat, seed_matching, seed_moderation)
+NEIGHBORHOOD_STEPS = (
+    seed_residents,
+    seed_listings,
+    seed_offers,
+    seed_chat,
+    seed_matching,
+    seed_moderation,
+    seed_safety,
+)
 
 
 async def seed_database(settings: Settings, catalog: DemoCatalog, *, with_neighborhood: bool) -> None:
