@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Delete, Update, and_, case, delete, exists, or_, select, text, update
+from sqlalchemy import Delete, Update, and_, case, delete, exists, func, or_, select, text, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.media.service import delete_media, hide_media
@@ -66,7 +66,8 @@ def build_listing_erasure(user_id: UUID) -> Update:
         update(Listing)
         .where(Listing.owner_id == user_id)
         .values(
-            title=case((is_part_of_offer, Listing.title), else_=""),
+            title=case((is_part_of_offer, func.coalesce(Listing.approved_title, Listing.title)), else_=""),
+            approved_title=None,
             description="",
             search_text="",
             desired_categories=[],

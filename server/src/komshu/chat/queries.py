@@ -9,7 +9,7 @@ from komshu.chat.access import IS_NOT_BLOCKED, IS_PARTICIPANT, OWN_CONVERSATIONS
 from komshu.chat.errors import ConversationNotFoundError
 from komshu.chat.schemas import ConversationPublic, MessagePublic
 from komshu.core.pagination import Page, paginate
-from komshu.listings.schemas import ListingSummary
+from komshu.listings.queries import build_approved_summary
 from komshu.models.chat import Conversation, Message
 from komshu.models.listings import Listing
 from komshu.models.offers import Offer
@@ -76,7 +76,7 @@ def build_conversation(row: Row[*tuple[Any, ...]]) -> ConversationPublic:
         id=conversation.id,
         offer_id=conversation.offer_id,
         offer_status=row.offer_status,
-        listing=ListingSummary.model_validate(listing),
+        listing=build_approved_summary(listing),
         participant_ids=[conversation.from_user_id, conversation.to_user_id],
         counterpart=UserSummary.model_validate(counterpart),
         last_message=MessagePublic.model_validate(last_message),

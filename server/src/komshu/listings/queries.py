@@ -134,7 +134,15 @@ async def get_listing_summaries(
     db_session: AsyncSession, listing_ids: Iterable[UUID]
 ) -> dict[UUID, ListingSummary]:
     listings = await db_session.scalars(select(Listing).where(Listing.id.in_(set(listing_ids))))
-    return {listing.id: ListingSummary.model_validate(listing) for listing in listings}
+    return {listing.id: build_approved_summary(listing) for listing in listings}
+
+
+def build_approved_summary(listing: Listing) -> ListingSummary:
+    """Summarize a listing for other users, without the title and photo of an edit that is not approved."""
+    summary = ListingSummary.model_validate(listing)
+    if listing.approved_title is None:
+        return summary
+    return summary.model_copy(update={"title": listing.approved_title, "cover_media_id": None})
 
 
 async def list_own_listings(

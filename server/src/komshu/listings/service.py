@@ -125,6 +125,7 @@ async def enqueue_moderation(db_session: AsyncSession, *, listing: Listing) -> N
 async def apply_listing_update(db_session: AsyncSession, *, listing: Listing, update: ListingUpdate) -> bool:
     """Edit a locked listing, and return whether the item as neighbors see it has changed."""
     require_transition(listing, ListingTransition.EDIT)
+    previous_title = listing.title
     changed_fields = set()
     for name, value in update.model_dump(by_alias=False, exclude_none=True, exclude={"photo_urls"}).items():
         if getattr(listing, name) != value:
@@ -144,15 +145,16 @@ async def apply_listing_update(db_session: AsyncSession, *, listing: Listing, up
         return False
     listing.version += 1
     if changed_fields & {"title", "description", "photos"}:
-        await resubmit_listing(db_session, listing=listing)
+        await resubmit_listing(db_session, listing=listing, previous_title=previous_title)
     # A running moderation job applies to the previous version only, so any edit needs a new job.
     if listing.status is ListingStatus.PENDING_REVIEW and listing.flag_cause in (None, FlagCause.OVERDUE):
         await enqueue_moderation(db_session, listing=listing)
     return True
 
 
-async def resubmit_listing(db_session: AsyncSession, *, listing: Listing) -> None:
+async def resubmit_listing(db_session: AsyncSession, *, listing: Listing, previous_title: str) -> None:
     if listing.status in (ListingStatus.ACTIVE, ListingStatus.PAUSED):
+        listing.approved_title = previous_title
         listing.is_paused_after_approval = listing.status is ListingStatus.PAUSED
     if not listing.is_waiting_for_moderator:
         listing.moderation_reason = None

@@ -51,6 +51,8 @@ class Listing(Entity):
     owner_id: Mapped[UserId]
     client_id: Mapped[UUID]
     title: Mapped[str]
+    # Set from an edit of a published listing until its approval: the title that other users still see.
+    approved_title: Mapped[str | None]
     description: Mapped[str]
     category: Mapped[Category]
     condition: Mapped[Condition]
@@ -89,6 +91,10 @@ class Listing(Entity):
     @property
     def point(self) -> Point:
         return Point(self.lat, self.lng)
+
+    @property
+    def public_title(self) -> str:
+        return self.approved_title or self.title
 
     @property
     def is_waiting_for_moderator(self) -> bool:

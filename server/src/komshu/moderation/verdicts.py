@@ -19,7 +19,7 @@ from komshu.notifications.service import notify_about_listing
 async def approve_listing(db_session: AsyncSession, *, listing: Listing) -> None:
     """The caller has locked the owner too, so that a ban cannot miss the listing."""
     owner = await db_session.get_one(User, listing.owner_id)
-    listing.flag_cause = listing.flagged_at = listing.moderation_reason = None
+    listing.flag_cause = listing.flagged_at = listing.moderation_reason = listing.approved_title = None
     listing.is_rejected_by_moderator = False
     if listing.is_paused_after_approval:
         await apply_transition(db_session, listing, ListingTransition.APPROVE_AS_PAUSED)

@@ -77,7 +77,7 @@ async def build_offer_push(db_session: AsyncSession, notification: OfferNotifica
     pushes = texts.REQUEST_PUSHES if listing.mode is ListingMode.DONATION else texts.OFFER_PUSHES
     name = counterpart.display_name or texts.UNNAMED_USER.format(recipient.locale)
     return PushContent(
-        title=listing.title,
+        title=listing.public_title,
         body=pushes[notification.kind].format(recipient.locale, name=name),
         data=PushData(ChatPushData(screen="chat", conversation_id=conversation_ids.one())),
     )
