@@ -54,7 +54,7 @@ export default defineConfig<object, ServerOptions>({
   webServer: runningPreviewUrl
     ? undefined
     : {
-        command: `npx expo start --no-dev --port ${PREVIEW_PORT}`,
+        command: `npx expo start --localhost --port ${PREVIEW_PORT}`,
         // NativeWind compiles styles only when Expo runs in its project root.
         cwd: 'dev',
         env: { CI: '1', EXPO_OFFLINE: '1' },
