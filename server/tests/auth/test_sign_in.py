@@ -36,6 +36,12 @@ async def test_sign_in_with_a_saved_profile_is_not_new(client, factory):
     assert (await sign_in(client)).json()["isNew"] is False
 
 
+async def test_sign_in_returns_the_user_id(client, factory):
+    user = await factory.create_user(auth_id="dev:deniz")
+
+    assert (await sign_in(client)).json()["userId"] == str(user.id)
+
+
 async def test_session_token_opens_the_account(client):
     token = (await sign_in(client)).json()["token"]
 

@@ -1,4 +1,5 @@
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import Field
 
@@ -11,4 +12,5 @@ class SignInRequest(RequestModel):
 
 class SignInResponse(ApiModel):
     token: str
+    user_id: UUID
     is_new: bool

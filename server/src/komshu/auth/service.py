@@ -91,7 +91,7 @@ async def sign_in(db_session: AsyncSession, settings: Settings, *, identity: Ide
     session = UserSession(user_id=user.id, expires_at=get_current_time() + SESSION_LIFETIME)
     db_session.add(session)
     await db_session.flush()
-    return SignInResponse(token=encode_session_token(settings, session), is_new=user.is_new)
+    return SignInResponse(token=encode_session_token(settings, session), user_id=user.id, is_new=user.is_new)
 
 
 def suggest_name(identity: Identity) -> str | None:
