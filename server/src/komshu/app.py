@@ -37,6 +37,7 @@ from komshu.realtime.router import router as realtime_router
 from komshu.reviews.router import router as reviews_router
 from komshu.sharing.router import router as sharing_router
 from komshu.users.router import router as users_router
+from komshu.workflows.listing_activation import jobs as listing_activation_jobs
 
 MAX_BODY_BYTES = 64 * 1024
 
@@ -68,6 +69,7 @@ JOB_REGISTRIES = (
     matching_jobs,
     meetups_jobs,
     moderation_jobs,
+    listing_activation_jobs,
 )
 
 

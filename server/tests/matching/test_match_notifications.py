@@ -2,12 +2,13 @@ import asyncio
 
 import pytest
 
+from komshu.listings.job_types import ListingPayload
 from komshu.matching import jobs
-from komshu.matching.service import ListingPayload
 from komshu.models.enums import Category
 from komshu.models.users import User
 from tests.notifications.helpers import get_pushes, register_device
 from tests.support.matching import create_favorite, create_mutual_match
+from tests.support.offers import create_accepted_offer, post_offer_action
 
 
 @pytest.fixture(autouse=True)
@@ -153,3 +154,17 @@ async def test_approving_an_edit_notifies_its_new_match(client, adapters, factor
     await run_jobs()
 
     assert get_push_titles(adapters, user) == ["Lamp"]
+
+
+async def test_releasing_a_listing_notifies_its_new_match(
+    client, adapters, factory, user, neighbor, tent, chair, add_favorite, run_jobs
+):
+    offer = await create_accepted_offer(
+        factory, sender=await factory.create_user(), owner=neighbor, listing=chair
+    )
+    await add_favorite(chair)
+
+    await post_offer_action(client, offer, "cancel", neighbor)
+    await run_jobs()
+
+    assert get_push_titles(adapters, user) == ["Chair"]

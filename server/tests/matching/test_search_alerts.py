@@ -5,10 +5,10 @@ import pytest
 import time_machine
 
 from komshu.core.clock import get_current_time
-from komshu.matching import jobs
+from komshu.listings.job_types import ListingPayload
 from komshu.matching.search_alerts import ALERT_INTERVAL
-from komshu.matching.service import ListingPayload
 from komshu.models.users import User
+from komshu.workflows.listing_activation import announce_active_listing
 from tests.notifications.helpers import get_pushes, register_device
 from tests.support.factory import KADIKOY, get_point_north_of_kadikoy
 from tests.support.matching import create_saved_search
@@ -24,7 +24,7 @@ async def register_user_device(client, user):
 def announce_listing(context, factory, neighbor, run_jobs):
     async def announce(owner=neighbor, **overrides):
         listing = await factory.create_listing(owner, **overrides)
-        await jobs.send_search_alerts(context, ListingPayload(listing_id=listing.id))
+        await announce_active_listing(context, ListingPayload(listing_id=listing.id))
         await run_jobs()
         return listing
 
@@ -151,7 +151,7 @@ async def test_listings_approved_in_parallel_send_one_alert(
     listings = [await factory.create_listing(neighbor) for _ in range(3)]
 
     await asyncio.gather(
-        *(jobs.send_search_alerts(context, ListingPayload(listing_id=listing.id)) for listing in listings)
+        *(announce_active_listing(context, ListingPayload(listing_id=listing.id)) for listing in listings)
     )
     await run_jobs()
 

@@ -116,3 +116,16 @@ async def test_sender_can_ask_again_only_once(
     await create_offer(factory, sender=rival, owner=user, listing=rival_offer.listing)
 
     assert await get_can_ask_again(client, rival_offer) is False
+
+
+async def test_item_edited_right_after_its_release_is_announced_on_approval(
+    client, factory, user, rival_offer, winning_offer, run_jobs
+):
+    await post_offer_action(client, winning_offer, "cancel", user)
+    await client.patch(
+        f"/listings/{rival_offer.listing.id}", json={"title": "Armchair"}, headers=user.headers
+    )
+
+    await run_jobs()
+
+    assert await count_announcements(factory, rival_offer) == 1

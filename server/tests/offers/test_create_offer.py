@@ -164,3 +164,13 @@ async def test_rejected_offer_writes_nothing(post_offer, factory, listing):
     await post_offer(listing)
 
     assert await factory.count_rows(Offer) == 0
+
+
+async def test_retry_after_a_block_returns_the_first_offer(client, user, neighbor, donation):
+    body = build_offer_body(donation)
+    first_response = await client.post("/offers", json=body, headers=neighbor.headers)
+    await client.put(f"/users/{neighbor.id}/block", headers=user.headers)
+
+    response = await client.post("/offers", json=body, headers=neighbor.headers)
+
+    assert (response.status_code, response.json().get("id")) == (201, first_response.json()["id"])

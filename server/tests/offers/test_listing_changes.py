@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.chat import get_conversation
 from tests.support.offers import get_item_statuses, get_offer_outcome, get_system_codes, post_offer_action
 from tests.support.responses import get_refusal
 
@@ -83,3 +84,24 @@ async def test_offer_stays_readable_after_removal(client, user, accepted_offer, 
     response = await client.get(f"/offers/{accepted_offer.id}", headers=getattr(accepted_offer, role).headers)
 
     assert response.json()["listing"]["status"] == "removed"
+
+
+async def test_removal_notifies_only_the_other_side(
+    client, user, neighbor, pending_offer, get_notified_kinds
+):
+    await delete_listing(client, pending_offer.listing, user)
+
+    assert [await get_notified_kinds(user), await get_notified_kinds(neighbor)] == [
+        ["received"],
+        ["cancelled"],
+    ]
+
+
+async def test_removal_of_an_offered_item_is_unread_for_the_other_side(
+    client, user, neighbor, accepted_offer
+):
+    unread_count = (await get_conversation(client, accepted_offer, user))["unreadCount"]
+
+    await delete_listing(client, accepted_offer.offered_listings[0], neighbor)
+
+    assert (await get_conversation(client, accepted_offer, user))["unreadCount"] == unread_count + 1

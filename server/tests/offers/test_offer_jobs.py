@@ -9,15 +9,6 @@ from komshu.offers.jobs import expire_offers, send_offer_reminders
 from tests.support.offers import get_offer_outcome, post_offer_action
 
 
-@pytest.fixture
-def run_after(context):
-    async def run(task, **elapsed_time):
-        with time_machine.travel(get_current_time() + timedelta(**elapsed_time)):
-            await task(context)
-
-    return run
-
-
 async def test_pending_offer_expires_after_14_days(run_after, factory, pending_offer):
     await run_after(expire_offers, days=14)
 

@@ -44,7 +44,7 @@ offer_choices = st.lists(
 )
 
 
-def pick(values, index):
+def pick_value(values, index):
     return values[index % len(values)]
 
 
@@ -100,7 +100,7 @@ class OfferMachine(RuleBasedStateMachine):
         )
 
     def pick_offer(self, index, *statuses):
-        return pick(self.snapshot.get_offers(*statuses), index)
+        return pick_value(self.snapshot.get_offers(*statuses), index)
 
     @initialize(choices=offer_choices)
     def create_neighborhood(self, choices):
@@ -115,8 +115,10 @@ class OfferMachine(RuleBasedStateMachine):
     @rule(choices=offer_choices)
     def make_offers(self, choices):
         for listing_index, sender_index, item_indexes in choices:
-            listing = pick(self.listings, listing_index)
-            sender_id = pick([user_id for user_id in self.users if user_id != listing.owner_id], sender_index)
+            listing = pick_value(self.listings, listing_index)
+            sender_id = pick_value(
+                [user_id for user_id in self.users if user_id != listing.owner_id], sender_index
+            )
             own_listings = [item for item in self.listings if item.owner_id == sender_id]
             items = [own_listings[index] for index in sorted(item_indexes)] if listing.mode == "swap" else []
             self.send(sender_id, "POST", "/offers", build_offer_body(listing, items))
@@ -133,14 +135,17 @@ class OfferMachine(RuleBasedStateMachine):
     @rule(index=indexes, party_index=indexes)
     def confirm_completion(self, index, party_index):
         offer = self.pick_offer(index, "accepted")
-        self.send(pick(offer.participant_ids, party_index), "POST", f"/offers/{offer.id}/complete")
+        self.send(pick_value(offer.participant_ids, party_index), "POST", f"/offers/{offer.id}/complete")
 
     @precondition(lambda self: self.snapshot.get_offers("accepted"))
     @rule(index=indexes, party_index=indexes, reason=st.sampled_from(CancelReason))
     def cancel_offer(self, index, party_index, reason):
         offer = self.pick_offer(index, "accepted")
         self.send(
-            pick(offer.participant_ids, party_index), "POST", f"/offers/{offer.id}/cancel", {"reason": reason}
+            pick_value(offer.participant_ids, party_index),
+            "POST",
+            f"/offers/{offer.id}/cancel",
+            {"reason": reason},
         )
 
     @precondition(lambda self: self.snapshot.offers)
@@ -150,8 +155,8 @@ class OfferMachine(RuleBasedStateMachine):
         action=st.sampled_from(["accept", "decline", "withdraw", "cancel", "complete"]),
     )
     def act_on_any_offer(self, index, party_index, action):
-        offer = pick(self.snapshot.offers, index)
-        self.send(pick(offer.participant_ids, party_index), "POST", f"/offers/{offer.id}/{action}")
+        offer = pick_value(self.snapshot.offers, index)
+        self.send(pick_value(offer.participant_ids, party_index), "POST", f"/offers/{offer.id}/{action}")
 
     @precondition(lambda self: self.snapshot.get_offers("pending"))
     @rule(index=indexes, listing_index=indexes)
@@ -159,7 +164,7 @@ class OfferMachine(RuleBasedStateMachine):
         offer = self.pick_offer(index, "pending")
         offered_ids = self.snapshot.get_item_ids(offer)
         sender_listings = [item for item in self.listings if item.owner_id == offer.from_user_id]
-        listing = pick([item for item in sender_listings if item.id not in offered_ids], listing_index)
+        listing = pick_value([item for item in sender_listings if item.id not in offered_ids], listing_index)
         body = {"clientId": str(uuid4()), "listingId": str(listing.id)}
         self.send(offer.to_user_id, "POST", f"/offers/{offer.id}/counter-offer", body)
 
@@ -176,7 +181,7 @@ class OfferMachine(RuleBasedStateMachine):
         request=st.sampled_from([("POST", "/pause"), ("POST", "/resume"), ("DELETE", ""), ("PATCH", "")]),
     )
     def change_listing(self, index, request):
-        listing, (method, suffix) = pick(self.listings, index), request
+        listing, (method, suffix) = pick_value(self.listings, index), request
         body = {"mode": "donation"} if method == "PATCH" else None
         self.send(listing.owner_id, method, f"/listings/{listing.id}{suffix}", body)
 

@@ -110,6 +110,19 @@ async def test_offer_status_reaches_the_offers_sender(client, offer, connect, us
     assert (event["offerId"], event["status"]) == (str(offer.id), "accepted")
 
 
+async def test_approval_of_an_edited_item_reaches_the_other_side(
+    client, offer, connect, user, neighbor, run_jobs
+):
+    path = f"/listings/{offer.offered_listings[0].id}"
+    owner_socket = await connect(user)
+    await client.patch(path, json={"title": "Floor lamp"}, headers=neighbor.headers)
+    await owner_socket.receive_event_of_type("offer.status")
+
+    await run_jobs()
+
+    assert (await owner_socket.receive_event_of_type("offer.status"))["offerId"] == str(offer.id)
+
+
 async def test_listing_status_reaches_its_owner(client, factory, connect, user):
     listing = await factory.create_listing(user)
     owner_socket = await connect(user)

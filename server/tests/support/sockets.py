@@ -5,7 +5,7 @@ import json
 from uuid import uuid4
 
 # Bounds a failing test. A passing one never waits this long.
-TIMEOUT_S = 30
+TIMEOUT_SECONDS = 30
 
 
 class SocketClient:
@@ -16,7 +16,7 @@ class SocketClient:
         await self.connection.send(json.dumps(command))
 
     async def receive_event(self):
-        return json.loads(await asyncio.wait_for(self.connection.recv(), TIMEOUT_S))
+        return json.loads(await asyncio.wait_for(self.connection.recv(), TIMEOUT_SECONDS))
 
     async def receive_event_of_type(self, event_type):
         """Skip events until one of `event_type` arrives."""
@@ -30,7 +30,7 @@ class SocketClient:
         return await self.receive_event()
 
     async def wait_for_close_code(self):
-        await asyncio.wait_for(self.connection.wait_closed(), TIMEOUT_S)
+        await asyncio.wait_for(self.connection.wait_closed(), TIMEOUT_SECONDS)
         return self.connection.close_code
 
 
@@ -48,6 +48,6 @@ def build_read_command(offer, *, sequence):
 
 
 async def wait_until(condition):
-    async with asyncio.timeout(TIMEOUT_S):
+    async with asyncio.timeout(TIMEOUT_SECONDS):
         while not condition():  # noqa: ASYNC110
             await asyncio.sleep(0.01)

@@ -67,7 +67,7 @@ class MessagePublic(ApiModel):
 
 
 class ReadOnlyReason(StrEnum):
-    # The counterpart is banned or deleted, or a block stands between the two.
+    # The counterpart is banned or deleted, or one of the two has blocked the other.
     USER_UNAVAILABLE = auto()
     LISTING_REMOVED = auto()
 

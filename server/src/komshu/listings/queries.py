@@ -1,6 +1,6 @@
 """Reads listings as a given viewer may see them."""
 
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from uuid import UUID
 
 from sqlalchemy import CompoundSelect, ScalarSelect, and_, func, or_, select
@@ -114,20 +114,18 @@ async def find_viewer_offer(
     result = await db_session.execute(
         select(Offer.id, Conversation.id.label("conversation_id"))
         .join_from(Offer, Conversation)
-        .where(Offer.id.in_(select_involving_offer_ids(listing_id)))
+        .where(Offer.id.in_(select_involving_offer_ids([listing_id])))
         .where(or_(is_pending_from_viewer, is_accepted_with_viewer))
     )
     row = result.first()
     return ViewerOffer.model_validate(row) if row else None
 
 
-def select_involving_offer_ids(listing_id: UUID) -> CompoundSelect[UUID]:
-    """Select the offers that ask for the listing or give it in exchange."""
-    return (
-        select(Offer.id)
-        .where(Offer.listing_id == listing_id)
-        .union_all(select(OfferItem.offer_id).where(OfferItem.listing_id == listing_id))
-    )
+def select_involving_offer_ids(listing_ids: Collection[UUID]) -> CompoundSelect[UUID]:
+    """Select the offers that request one of the listings or give one in exchange."""
+    requesting = select(Offer.id).where(Offer.listing_id.in_(listing_ids)).correlate(None)
+    giving = select(OfferItem.offer_id).where(OfferItem.listing_id.in_(listing_ids))
+    return requesting.union_all(giving)
 
 
 async def get_listing_summaries(

@@ -20,7 +20,6 @@ from komshu.listings.schemas import (
     ListingUpdate,
     OwnListingPage,
 )
-from komshu.matching.service import enqueue_match_check
 from komshu.models.enums import ListingStatus
 from komshu.workflows import listing_changes
 
@@ -80,8 +79,7 @@ async def pause_listing(listing_id: UUID, user: CurrentUser, db_session: Databas
 
 @router.post("/listings/{listing_id}/resume")
 async def resume_listing(listing_id: UUID, user: CurrentUser, db_session: DatabaseSession) -> ListingPublic:
-    await listing_changes.resume_listing(db_session, listing_id=listing_id, owner_id=user.id)
-    await enqueue_match_check(db_session, listing_id=listing_id)
+    await service.resume_listing(db_session, listing_id=listing_id, owner_id=user.id)
     return await queries.get_listing(db_session, listing_id=listing_id, viewer_id=user.id)
 
 

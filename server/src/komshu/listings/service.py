@@ -1,15 +1,15 @@
 from datetime import timedelta
 from uuid import UUID
 
-from pydantic import BaseModel
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.clock import get_current_time
-from komshu.core.jobs import JobType, enqueue_job
+from komshu.core.jobs import enqueue_job
 from komshu.core.locks import lock_rows
 from komshu.core.text_folding import build_search_text
 from komshu.listings.errors import DailyLimitReachedError, ListingNotFoundError
+from komshu.listings.job_types import MODERATE_LISTING_JOB, ListingVersionPayload
 from komshu.listings.queries import get_photo_ids
 from komshu.listings.schemas import ListingCreate, ListingUpdate
 from komshu.listings.states import (
@@ -24,15 +24,6 @@ from komshu.models.users import User
 from komshu.users.service import lock_acting_user, require_profile
 
 DAILY_LISTING_LIMIT = 30
-
-
-class ListingVersionPayload(BaseModel):
-    listing_id: UUID
-    version: int
-
-
-# The concurrency limit leaves the model free for AI drafts.
-MODERATE_LISTING_JOB = JobType("moderate_listing", ListingVersionPayload, concurrency_limit=2)
 
 
 async def lock_listing(db_session: AsyncSession, *, listing_id: UUID) -> Listing:

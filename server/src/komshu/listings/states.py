@@ -5,7 +5,9 @@ from enum import StrEnum, auto
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.events import EventType, publish_event
+from komshu.core.jobs import enqueue_job
 from komshu.listings.errors import InvalidListingStatusError
+from komshu.listings.job_types import ANNOUNCE_LISTING_JOB, ListingPayload
 from komshu.models.enums import ListingStatus as Status
 from komshu.models.listings import Listing
 
@@ -55,6 +57,9 @@ async def apply_transition(db_session: AsyncSession, listing: Listing, transitio
     require_transition(listing, transition)
     _, listing.status = TRANSITIONS[transition]
     await publish_listing_change(db_session, listing)
+    if listing.status is Status.ACTIVE:
+        # A job, because this transaction may go on to pause or remove the listing.
+        await enqueue_job(db_session, ANNOUNCE_LISTING_JOB, ListingPayload(listing_id=listing.id))
 
 
 async def publish_listing_change(db_session: AsyncSession, listing: Listing) -> None:

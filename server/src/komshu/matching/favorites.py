@@ -6,11 +6,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.geo import Point
+from komshu.core.jobs import enqueue_job
 from komshu.core.pagination import Page, paginate
 from komshu.listings.cards import CARD_COLUMNS, build_card
+from komshu.listings.job_types import ListingPayload
 from komshu.listings.queries import PUBLIC_STATUSES, get_visible_listing
+from komshu.matching.matches import NOTIFY_NEW_MATCHES_JOB
 from komshu.matching.schemas import FavoriteAvailability, FavoritePublic
-from komshu.matching.service import enqueue_match_check
 from komshu.models.enums import ListingStatus, UserStatus
 from komshu.models.listings import Listing
 from komshu.models.matching import Favorite
@@ -39,7 +41,8 @@ async def add_favorite(db_session: AsyncSession, *, user_id: UUID, listing_id: U
     await db_session.execute(
         insert(Favorite).values(user_id=user_id, listing_id=listing_id).on_conflict_do_nothing()
     )
-    await enqueue_match_check(db_session, listing_id=listing_id)
+    # A job runs after the commit, so of two concurrent favorites the later one's job sees both.
+    await enqueue_job(db_session, NOTIFY_NEW_MATCHES_JOB, ListingPayload(listing_id=listing_id))
 
 
 async def remove_favorite(db_session: AsyncSession, *, user_id: UUID, listing_id: UUID) -> None:

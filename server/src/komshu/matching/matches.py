@@ -4,8 +4,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.geo import convert_chord_to_arc_m
+from komshu.core.jobs import JobType
 from komshu.core.pagination import paginate
 from komshu.listings.errors import ListingNotFoundError
+from komshu.listings.job_types import ListingPayload
 from komshu.listings.queries import get_listing_summaries
 from komshu.listings.service import get_own_listing
 from komshu.matching.match_query import MUTUAL_MATCHES, RANKED_MATCHES, OwnListing
@@ -15,6 +17,8 @@ from komshu.models.matching import MatchRecord
 from komshu.notifications.kinds import ListingNotificationKind
 from komshu.notifications.service import notify_about_listing
 from komshu.users.service import get_user_summaries, lock_acting_user, lock_users
+
+NOTIFY_NEW_MATCHES_JOB = JobType("notify_new_matches", ListingPayload)
 
 
 async def list_matches(db_session: AsyncSession, *, user_id: UUID, page: int) -> MatchPage:

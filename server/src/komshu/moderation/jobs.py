@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from komshu.core.context import AppContext
 from komshu.core.jobs import JobRegistry
-from komshu.listings.service import MODERATE_LISTING_JOB, ListingVersionPayload
+from komshu.listings.job_types import MODERATE_LISTING_JOB, ListingVersionPayload
 from komshu.moderation import automatic_review, queue_summary, reports
 
 RETRY_INTERVAL = timedelta(minutes=10)

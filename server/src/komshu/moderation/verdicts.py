@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from komshu.core.clock import get_current_time
 from komshu.listings.service import lock_own_listing
 from komshu.listings.states import ListingTransition, apply_transition, publish_listing_change
-from komshu.matching.service import announce_approved_listing
 from komshu.models.enums import FlagCause, ModerationReason, UserStatus
 from komshu.models.listings import Listing
 from komshu.models.users import User
@@ -28,7 +27,6 @@ async def approve_listing(db_session: AsyncSession, *, listing: Listing) -> None
         await apply_transition(db_session, listing, ListingTransition.APPROVE_AS_PAUSED)
     else:
         await apply_transition(db_session, listing, ListingTransition.APPROVE)
-        await announce_approved_listing(db_session, listing_id=listing.id)
 
 
 async def reject_listing(

@@ -10,10 +10,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.locks import lock_rows
 from komshu.listings.errors import ListingNotFoundError
+from komshu.listings.states import ListingTransition, apply_transition
 from komshu.models.enums import ListingStatus
 from komshu.models.listings import Listing
 from komshu.models.offers import Offer, OfferCloseReason, OfferStatus
-from komshu.offers.availability import release_listing
 from komshu.offers.conditions import (
     IS_ACCEPTED,
     IS_OPEN,
@@ -33,9 +33,13 @@ async def lock_listing_for_removal(db_session: AsyncSession, *, listing_id: UUID
     return listings[listing_id]
 
 
-async def close_offers_of_listing(db_session: AsyncSession, *, listing_id: UUID) -> None:
+async def close_offers_of_listing(
+    db_session: AsyncSession, *, listing_id: UUID, actor_id: UUID | None
+) -> None:
     """The listing must come from `lock_listing_for_removal`."""
-    await cancel_open_offers(db_session, involves_any_listing([listing_id]), OfferCloseReason.LISTING_REMOVED)
+    await cancel_open_offers(
+        db_session, involves_any_listing([listing_id]), OfferCloseReason.LISTING_REMOVED, actor_id=actor_id
+    )
 
 
 async def close_offers_between(
@@ -55,13 +59,17 @@ async def close_offers_of_user(db_session: AsyncSession, *, user_id: UUID) -> li
 
 
 async def cancel_open_offers(
-    db_session: AsyncSession, offer_condition: ColumnElement[bool], reason: OfferCloseReason
+    db_session: AsyncSession,
+    offer_condition: ColumnElement[bool],
+    reason: OfferCloseReason,
+    *,
+    actor_id: UUID | None = None,
 ) -> None:
     is_reserved_item = is_item_of(IS_ACCEPTED, offer_condition)
     await lock_rows(db_session, Listing, is_reserved_item)
     offers = await lock_rows(db_session, Offer, IS_OPEN, offer_condition)
     # Read again, because an accepted offer may have closed while the locks were awaited.
     for listing in await db_session.scalars(select(Listing).where(is_reserved_item)):
-        await release_listing(db_session, listing)
+        await apply_transition(db_session, listing, ListingTransition.RELEASE)
     for offer in offers.values():
-        await change_status(db_session, offer, OfferStatus.CANCELLED, actor_id=None, close_reason=reason)
+        await change_status(db_session, offer, OfferStatus.CANCELLED, actor_id=actor_id, close_reason=reason)

@@ -16,6 +16,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import aliased
 
+from komshu.listings.queries import select_involving_offer_ids
 from komshu.models.listings import Listing
 from komshu.models.offers import Offer, OfferCloseReason, OfferItem, OfferStatus
 
@@ -34,10 +35,7 @@ def has_participant(user_id: UUID) -> ColumnElement[bool]:
 
 
 def involves_any_listing(listing_ids: Collection[UUID]) -> ColumnElement[bool]:
-    """Match the offers that request one of the listings or give one in exchange."""
-    requesting = select(Offer.id).where(Offer.listing_id.in_(listing_ids)).correlate(None)
-    giving = select(OfferItem.offer_id).where(OfferItem.listing_id.in_(listing_ids))
-    return is_among(Offer.id, requesting.union_all(giving))
+    return is_among(Offer.id, select_involving_offer_ids(listing_ids))
 
 
 def is_awaiting_availability() -> ColumnElement[bool]:

@@ -21,7 +21,7 @@ from komshu.offers.locking import lock_offer
 from komshu.offers.queries import get_participant_offer
 from komshu.offers.schemas import CounterOfferCreate, OfferCreate
 from komshu.offers.states import change_status, publish_offer_change, require_recipient, require_status
-from komshu.users.service import lock_interacting_users
+from komshu.users.service import lock_users, require_can_interact
 
 
 async def create_offer(db_session: AsyncSession, *, sender_id: UUID, body: OfferCreate) -> Offer:
@@ -29,9 +29,10 @@ async def create_offer(db_session: AsyncSession, *, sender_id: UUID, body: Offer
     owner_id = await get_owner_id(db_session, listing_id=body.listing_id)
     if owner_id == sender_id:
         raise errors.OfferOnOwnListingError(f"listing_id={body.listing_id} belongs to the caller")
-    await lock_interacting_users(db_session, user_id=sender_id, other_user_id=owner_id)
+    users = await lock_users(db_session, sender_id, owner_id)
     if earlier_result := await find_by_client_id(db_session, sender_id=sender_id, client_id=body.client_id):
         return earlier_result
+    await require_can_interact(db_session, user=users[sender_id], other_user=users[owner_id])
 
     listings = await lock_new_offer_items(db_session, body=body)
     return await insert_offer(
@@ -47,9 +48,10 @@ async def create_counter_offer(
     require_recipient(offer, user_id)
     reverse_body = OfferCreate(**dict(body), offered_listing_ids=[offer.listing_id])
     require_within_limits(reverse_body)
-    await lock_interacting_users(db_session, user_id=user_id, other_user_id=offer.from_user_id)
+    users = await lock_users(db_session, *offer.participant_ids)
     if earlier_result := await find_by_client_id(db_session, sender_id=user_id, client_id=body.client_id):
         return earlier_result
+    await require_can_interact(db_session, user=users[user_id], other_user=users[offer.from_user_id])
 
     owner_id = await get_owner_id(db_session, listing_id=body.listing_id)
     offered_item = await db_session.get(OfferItem, (offer_id, body.listing_id))

@@ -10,7 +10,6 @@ from komshu.core.locks import lock_rows
 from komshu.models.offers import Offer, OfferCloseReason, OfferStatus
 from komshu.notifications.kinds import OfferNotificationKind
 from komshu.notifications.service import notify_about_offer
-from komshu.offers.availability import ANNOUNCE_AVAILABILITY_JOB, AvailabilityPayload, announce_availability
 from komshu.offers.conditions import IS_PENDING
 from komshu.offers.limits import OFFER_LIFETIME
 from komshu.offers.states import change_status, publish_offer_change
@@ -19,12 +18,6 @@ from komshu.offers.states import change_status, publish_offer_change
 BATCH_SIZE = 50
 
 jobs = JobRegistry()
-
-
-@jobs.handle(ANNOUNCE_AVAILABILITY_JOB)
-async def run_availability_announcement(context: AppContext, payload: AvailabilityPayload) -> None:
-    async with context.database.begin_transaction() as db_session:
-        await announce_availability(db_session, listing_id=payload.listing_id)
 
 
 @jobs.repeat(timedelta(minutes=5))

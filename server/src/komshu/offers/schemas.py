@@ -3,9 +3,9 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
-from komshu.core.schemas import ApiModel, RequestModel, Text
+from komshu.core.schemas import ApiModel, RequestModel, Text, WithoutDuplicates
 from komshu.listings.schemas import ListingSummary
 from komshu.models.enums import ListingMode
 from komshu.models.offers import OfferCloseReason, OfferStatus
@@ -17,7 +17,7 @@ OfferMessage = Annotated[Text, Field(description=f"At most {MAX_MESSAGE_LENGTH} 
 OfferedListingIds = Annotated[
     list[UUID],
     Field(description=f"1 to {MAX_OFFERED_LISTING_COUNT} for a swap, and none for a donation."),
-    AfterValidator(lambda values: list(dict.fromkeys(values))),
+    WithoutDuplicates,
 ]
 
 

@@ -15,7 +15,6 @@ from komshu.models.listings import Listing
 from komshu.models.offers import Offer, OfferCloseReason, OfferStatus
 from komshu.notifications.kinds import OfferNotificationKind
 from komshu.notifications.service import notify_about_offer
-from komshu.offers.availability import release_listing
 from komshu.offers.conditions import IS_PENDING, involves_any_listing
 from komshu.offers.errors import (
     InvalidOfferStatusError,
@@ -117,7 +116,7 @@ async def cancel_offer(
         db_session, offer, OfferStatus.CANCELLED, actor_id=user_id, close_reason=OfferCloseReason(reason)
     )
     for item in items.values():
-        await release_listing(db_session, item)
+        await apply_transition(db_session, item, ListingTransition.RELEASE)
         if reason in PAUSING_REASONS and item.owner_id == user_id:
             await apply_transition(db_session, item, ListingTransition.PAUSE)
 

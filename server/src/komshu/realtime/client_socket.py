@@ -8,7 +8,7 @@ from komshu.auth.service import AuthenticatedUser
 from komshu.realtime.schemas import CloseCode
 
 MAX_QUEUED_FRAMES = 256
-CLOSE_TIMEOUT_S = 5
+CLOSE_TIMEOUT_SECONDS = 5
 # Writing to a closed connection raises either error, depending on which side closed it.
 CLOSED_SOCKET_ERRORS = (WebSocketDisconnect, RuntimeError)
 
@@ -25,7 +25,7 @@ class ClientSocket:
 
     @asynccontextmanager
     async def run_writer(self) -> AsyncIterator[None]:
-        """Write queued frames while the block runs. After `close`, the block has `CLOSE_TIMEOUT_S` to end."""
+        """Write queued frames while the block runs. The block times out shortly after `close`."""
         writer_task = asyncio.create_task(self._write_frames())
         try:
             with suppress(TimeoutError):
@@ -53,7 +53,7 @@ class ClientSocket:
         if not self.is_closing:
             self.is_closing = True
             self._queue.put_nowait(code)
-            self._close_timeout.reschedule(asyncio.get_running_loop().time() + CLOSE_TIMEOUT_S)
+            self._close_timeout.reschedule(asyncio.get_running_loop().time() + CLOSE_TIMEOUT_SECONDS)
 
     async def _write_frames(self) -> None:
         with suppress(*CLOSED_SOCKET_ERRORS):

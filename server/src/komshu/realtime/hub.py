@@ -18,9 +18,9 @@ from komshu.realtime.schemas import CloseCode
 logger = logging.getLogger(__name__)
 
 LISTENER_APPLICATION_NAME = "komshu_event_listener"
-RECONNECT_DELAY_S = 1
-HEALTH_CHECK_INTERVAL_S = 5
-DATABASE_TIMEOUT_S = 10
+RECONNECT_DELAY_SECONDS = 1
+HEALTH_CHECK_INTERVAL_SECONDS = 5
+DATABASE_TIMEOUT_SECONDS = 10
 MAX_BATCH_SIZE = 100
 MAX_SOCKETS_PER_USER = 20
 
@@ -60,15 +60,15 @@ class SocketHub:
                 logger.warning(
                     "Event delivery failed with %r; reconnecting in %d s",
                     errors.exceptions,
-                    RECONNECT_DELAY_S,
+                    RECONNECT_DELAY_SECONDS,
                 )
-            await asyncio.sleep(RECONNECT_DELAY_S)
+            await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen_until_failure(self) -> None:
         connection = await asyncpg.connect(
             self._database.url,
-            timeout=DATABASE_TIMEOUT_S,
-            command_timeout=DATABASE_TIMEOUT_S,
+            timeout=DATABASE_TIMEOUT_SECONDS,
+            command_timeout=DATABASE_TIMEOUT_SECONDS,
             server_settings={"application_name": LISTENER_APPLICATION_NAME},
         )
         try:
@@ -99,7 +99,7 @@ class SocketHub:
             while not self._events.empty() and len(events) < MAX_BATCH_SIZE:
                 events.append(self._events.get_nowait())
             async with (
-                asyncio.timeout(DATABASE_TIMEOUT_S),
+                asyncio.timeout(DATABASE_TIMEOUT_SECONDS),
                 self._database.read_engine.connect() as connection,
             ):
                 frames = await load_frames(connection, events)
@@ -130,7 +130,7 @@ async def raise_on_disconnect(connection: "asyncpg.Connection[Any]") -> None:
     connection.add_termination_listener(lambda _: is_terminated.set())
     while not connection.is_closed():
         try:
-            await asyncio.wait_for(is_terminated.wait(), HEALTH_CHECK_INTERVAL_S)
+            await asyncio.wait_for(is_terminated.wait(), HEALTH_CHECK_INTERVAL_SECONDS)
         except TimeoutError:
             await connection.execute("SELECT 1")
     raise ConnectionError("PostgreSQL closed the LISTEN connection")

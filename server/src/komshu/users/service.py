@@ -33,19 +33,14 @@ async def lock_acting_user(db_session: AsyncSession, *, user_id: UUID) -> User:
     return user
 
 
-async def lock_interacting_users(
-    db_session: AsyncSession, *, user_id: UUID, other_user_id: UUID
-) -> tuple[User, User]:
-    """Lock the caller and another user, and recheck that the caller may reach them."""
-    users = await lock_users(db_session, user_id, other_user_id)
-    user, other_user = users[user_id], users[other_user_id]
+async def require_can_interact(db_session: AsyncSession, *, user: User, other_user: User) -> None:
+    """Check, with both users locked, that the caller may reach the other user."""
     require_active(user)
     require_profile(user)
     if other_user.status is not UserStatus.ACTIVE or await has_block_between(
-        db_session, user_id, other_user_id
+        db_session, user.id, other_user.id
     ):
-        raise UserUnavailableError(f"user_id={other_user_id} is not available to the caller")
-    return user, other_user
+        raise UserUnavailableError(f"user_id={other_user.id} is not available to the caller")
 
 
 def require_active(user: User) -> None:

@@ -8,7 +8,6 @@ from komshu.core.errors import NotFoundError
 from komshu.core.events import EventType, publish_event
 from komshu.core.locks import lock_rows
 from komshu.listings.states import ListingTransition, apply_transition
-from komshu.matching.service import announce_approved_listing
 from komshu.models.enums import ListingStatus, ModerationReason, UserStatus
 from komshu.models.listings import Listing
 from komshu.models.moderation import ModerationAction, ModerationActionKind, ReportTargetType
@@ -18,7 +17,6 @@ from komshu.moderation.linked_accounts import select_linked_account_ids
 from komshu.moderation.reports import has_open_reports
 from komshu.notifications.kinds import ModerationNotificationKind
 from komshu.notifications.service import notify_about_moderation
-from komshu.offers.availability import enqueue_availability_announcement
 from komshu.offers.closing import close_offers_of_user
 from komshu.users.errors import CannotTargetSelfError
 from komshu.users.service import lock_users, require_active
@@ -95,9 +93,6 @@ async def restore_account(db_session: AsyncSession, *, user: User) -> None:
         listing.is_paused_by_ban = False
         if listing.status is ListingStatus.PAUSED:
             await apply_transition(db_session, listing, ListingTransition.RESUME)
-            await enqueue_availability_announcement(db_session, listing_id=listing.id)
-            # A listing that was approved during the ban has not been announced yet.
-            await announce_approved_listing(db_session, listing_id=listing.id)
 
 
 async def erase_unneeded_hashes(db_session: AsyncSession, *, accounts: list[User]) -> None:

@@ -39,7 +39,7 @@ async def remove_content(
         case ReportTargetType.LISTING:
             listing = await lock_listing_for_removal(db_session, listing_id=target_id)
             photo_ids += await get_photo_ids(db_session, listing_id=target_id)
-            await remove_listing(db_session, listing=listing)
+            await remove_listing(db_session, listing=listing, actor_id=None)
         case ReportTargetType.MESSAGE:
             await remove_message(db_session, message_id=target_id)
         case ReportTargetType.USER:

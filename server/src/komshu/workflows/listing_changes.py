@@ -1,4 +1,4 @@
-"""Editing, resuming and removing a listing, with the consequences for its offers."""
+"""Editing and removing a listing, with the consequences for its offers."""
 
 from uuid import UUID
 
@@ -11,7 +11,6 @@ from komshu.listings.schemas import ListingUpdate
 from komshu.models.chat import SystemMessageCode
 from komshu.models.listings import Listing
 from komshu.models.offers import Offer
-from komshu.offers.availability import enqueue_availability_announcement
 from komshu.offers.closing import close_offers_of_listing, lock_listing_for_removal
 from komshu.offers.conditions import IS_PENDING, involves_any_listing
 from komshu.offers.states import announce_change
@@ -33,19 +32,17 @@ async def edit_listing(
             await announce_change(db_session, offer, SystemMessageCode.ITEM_EDITED, actor_id=owner_id)
 
 
-async def resume_listing(db_session: AsyncSession, *, listing_id: UUID, owner_id: UUID) -> None:
-    await listing_service.resume_listing(db_session, listing_id=listing_id, owner_id=owner_id)
-    await enqueue_availability_announcement(db_session, listing_id=listing_id)
-
-
 async def delete_own_listing(db_session: AsyncSession, *, listing_id: UUID, owner_id: UUID) -> None:
     await lock_acting_user(db_session, user_id=owner_id)
     await listing_service.get_own_listing(db_session, listing_id=listing_id, owner_id=owner_id)
     listing = await lock_listing_for_removal(db_session, listing_id=listing_id)
-    await remove_listing(db_session, listing=listing)
+    await remove_listing(db_session, listing=listing, actor_id=owner_id)
 
 
-async def remove_listing(db_session: AsyncSession, *, listing: Listing) -> None:
-    """Remove a listing from `lock_listing_for_removal`, cancel its offers and release their other items."""
-    await close_offers_of_listing(db_session, listing_id=listing.id)
+async def remove_listing(db_session: AsyncSession, *, listing: Listing, actor_id: UUID | None) -> None:
+    """Remove a listing from `lock_listing_for_removal`, cancel its offers and release their other items.
+
+    `actor_id` is the owner, or None for a moderator.
+    """
+    await close_offers_of_listing(db_session, listing_id=listing.id, actor_id=actor_id)
     await listing_service.mark_removed(db_session, listing=listing)
