@@ -10,7 +10,7 @@ const ATTEMPT_INTERVAL_MS = 250;
 
 async function waitForImages(page: Page): Promise<void> {
   await page.waitForFunction(() => {
-    const images = [...document.images];
+    const images = Array.from(document.images);
     // A lazy image outside the viewport would never complete.
     images.forEach((image) => (image.loading = 'eager'));
     return images.every((image) => image.complete);

@@ -18,8 +18,6 @@ export const queryKeys = {
     all: ['listings'],
     details: ['listings', 'detail'],
     detail: (listingId: string) => ['listings', 'detail', listingId] as const,
-    /** Paged lists of listings. */
-    lists: ['listings', 'list'],
     allDiscover: ['listings', 'list', 'discover'],
     discover: (params: QueryParams) => ['listings', 'list', 'discover', params] as const,
     /** Without `params`, matches every list of the signed-in user's listings. */
@@ -43,7 +41,6 @@ export const queryKeys = {
   conversations: {
     all: ['conversations'],
     list: ['conversations', 'list'],
-    details: ['conversations', 'detail'],
     detail: (conversationId: string) => ['conversations', 'detail', conversationId] as const,
   },
   messages: {
