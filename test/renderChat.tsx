@@ -28,7 +28,8 @@ function ConnectedChatScreen(props: RootScreenProps<'Chat'>): ReactElement {
 }
 
 export function mockChat({ conversation, messages = [buildMessage()] }: ChatData = {}): void {
-  apiMock.onGet('/offers/offer-1').reply(200, buildOffer({ id: 'offer-1' }));
+  const status = conversation?.offerStatus ?? 'pending';
+  apiMock.onGet('/offers/offer-1').reply(200, buildOffer({ id: 'offer-1', status }));
   apiMock.onGet(CONVERSATION_PATH).reply(200, buildConversation(conversation));
   apiMock.onGet(MESSAGES_PATH).reply(200, buildPage(messages));
 }

@@ -18,7 +18,7 @@ test('8. A swap completes only when both confirm, and then both see the Review s
   await tapComplete(ownerPage, t);
 
   await expect(ownerPage.getByText('Waiting for Bora to confirm')).toBeVisible();
-  await expect(senderPage.getByText('Ada has confirmed and is waiting for you')).toBeVisible();
+  await expect(senderPage.getByText('Ada confirmed. Your turn!')).toBeVisible();
   expect(await getOffer(owner, offer)).toMatchObject({ status: 'accepted' });
 
   await tapComplete(senderPage, t);

@@ -13,6 +13,8 @@ import {
   typeAndSend,
 } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { choosePhotoOption } from '../support/listingForm';
+import { getButton } from '../support/locators';
 import { navigateTo, openTab } from '../support/navigation';
 import { failRequests, goOffline, stallRequests } from '../support/network';
 import { acceptOffer, createOffer, createSwapOffer } from '../support/offers';
@@ -22,8 +24,10 @@ const LONGEST_NAME = 'Abdülmuttalip Karaosmanoğlu Küçükçekmece';
 const LONGEST_TITLE =
   'Solid walnut dining table with six upholstered chairs and two extension leaves!!';
 
-async function tapButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
+async function pickFromGallery(page: Page, t: Translate, optionName: string): Promise<void> {
+  await getButton(page, t('chat.composer.addPhoto')).click();
+  await getButton(page, t('device.photos.gallery')).click();
+  await choosePhotoOption(page, optionName);
 }
 
 async function waitForRetry(page: Page, t: Translate): Promise<void> {
@@ -85,7 +89,7 @@ test('the chat of an accepted swap', async ({ api, openApp, t }) => {
   await expect(getMessageList(page).getByText(t('chat.status.sending'))).toBeHidden();
   await capture(page, 'chat-accepted');
 
-  await tapButton(page, t('common.more'));
+  await getButton(page, t('common.more')).click();
   await capture(page, 'chat-menu');
   await page
     .getByRole('dialog')
@@ -109,9 +113,12 @@ test('a photo, a payment reminder and a removed listing', async ({ api, openApp,
   const { owner, requester, offer } = await createChat(api);
   const page = await openApp(requester);
   await openChat(page, offer);
-  await tapButton(page, t('chat.composer.addPhoto'));
-  await page.getByRole('button', { name: /galer|gallery/i }).click();
-  await tapButton(page, 'bonsai');
+  await pickFromGallery(page, t, 'Deny permission');
+  await expect(page.getByRole('button', { name: t('common.openSettings') })).toBeVisible();
+  await capture(page, 'chat-gallery-denied');
+
+  await getButton(page, t('common.notNow')).click();
+  await pickFromGallery(page, t, 'bonsai');
   await expect(getMessageList(page).getByRole('button', { name: t('chat.photo') })).toBeVisible();
   await sendTexts(owner, offer, ['Send 150 TL for the delivery first.']);
   await expect(page.getByText(t('chat.paymentReminder'))).toBeVisible();
@@ -129,6 +136,19 @@ test('a photo, a payment reminder and a removed listing', async ({ api, openApp,
   await owner.request('DELETE', `/listings/${offer.listing.id}`);
   await expect(page.getByText(t('chat.readOnly.listing_removed'))).toBeVisible();
   await capture(page, 'chat-read-only');
+});
+
+test('a read message, then a blocked neighbor', async ({ api, openApp, t }) => {
+  const { owner, requester, offer } = await createChat(api);
+  const page = await openApp(requester);
+  await openChat(page, offer);
+  await openChat(await openApp(owner), offer);
+  await expect(getMessageList(page)).toContainText(t('chat.status.read'));
+  await capture(page, 'chat-read');
+
+  await owner.request('PUT', `/users/${requester.id}/block`);
+  await expect(page.getByText(t('chat.readOnly.user_unavailable'))).toBeVisible();
+  await capture(page, 'chat-unavailable');
 });
 
 test('the longest texts', async ({ api, openApp, t }) => {

@@ -1,43 +1,16 @@
-import type { Locator, Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
-import type { ListingPublic } from '@/services/apis/schema.generated';
-
-import type { TestApi, TestUser } from '../support/api';
 import { capture } from '../support/capture';
+import { createChat, openChat } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { navigateTo, openTab } from '../support/navigation';
 import { failRequests, goOffline, stallRequests } from '../support/network';
-import { acceptOffer, completeOffer, createOffer, createSwapOffer } from '../support/offers';
+import { acceptOffer, completeOffer, createOffer } from '../support/offers';
 
 const LONG_NAME = 'Muhammed Abdurrahman Küçükkaraosmanoğlu';
 const LONG_TITLE =
   'Solid walnut extendable dining table with six hand-carved chairs and one cushion';
-const LONG_MESSAGE = 'I have been looking for exactly this for months. '.repeat(10);
-
-function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** An armchair whose owner has saved the sender's tent and would swap for books. */
-async function createMatchingListings(
-  api: TestApi,
-): Promise<{ owner: TestUser; sender: TestUser; chair: ListingPublic; tent: ListingPublic }> {
-  const owner = await api.createUser({ displayName: 'Elif A.' });
-  const sender = await api.createUser({ displayName: 'Deniz Ö.' });
-  const [chair, tent] = await Promise.all([
-    owner.createListing({
-      title: 'Blue armchair',
-      photoName: 'armchair',
-      desiredCategories: ['books'],
-    }),
-    sender.createListing({ title: 'Two-person tent', photoName: 'tent', category: 'sports' }),
-    sender.createListing({ title: 'Istanbul Stories' }),
-    sender.createListing({ title: 'Bonsai', photoName: 'bonsai', category: 'home_garden' }),
-    sender.createListing({ title: 'Tablet', photoName: 'tablet', category: 'electronics' }),
-  ]);
-  await owner.request('PUT', `/favorites/${tent.id}`);
-  return { owner, sender, chair, tent };
-}
 
 test('Offers with the seeded offers', async ({ api, openApp, t }) => {
   const page = await openApp(await api.signIn('deniz'));
@@ -57,6 +30,14 @@ test('Offers with the seeded offers', async ({ api, openApp, t }) => {
   await getButton(page, t('offers.actions.accept')).first().click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture(page, 'listing-offers-accept');
+
+  await getButton(page, t('common.notNow')).click();
+  await goOffline(page);
+  await expect(page.getByText(t('common.offlineBanner')).last()).toBeVisible();
+  await capture(page, 'listing-offers-offline');
+
+  await openTab(page, 'Offers');
+  await capture(page, 'offers-offline');
 });
 
 test('Offers without data', async ({ api, openApp, t }) => {
@@ -83,79 +64,22 @@ test('Offers without data', async ({ api, openApp, t }) => {
   await capture(page, 'offers-received-empty');
 });
 
-test('Make offer', async ({ api, openApp, t }) => {
-  const { sender, chair } = await createMatchingListings(api);
-  const title = `Camera ${sender.id.slice(0, 4)}`;
-  await api.request('PUT', '/dev/model/moderation', { title, decision: 'needs_review' });
-  await sender.createListing({
-    title,
-    photoName: 'instant-camera',
-    category: 'other',
-    status: 'pending_review',
-  });
-  const page = await openApp(sender);
-  await navigateTo(page, 'MakeOffer', { listingId: chair.id });
-
-  await expect(page.getByRole('checkbox').first()).toBeVisible();
-  await getButton(page, t('offers.make.send.swap')).click();
-  await expect(page.getByText(t('errors.OFFER_ITEMS_REQUIRED'))).toBeVisible();
-  await capture(page, 'make-offer-invalid');
-
-  await page.getByRole('checkbox', { name: 'Two-person tent' }).click();
-  await page
-    .getByLabel(t('offers.messageLabel'))
-    .fill('Hi! Used twice. I could meet Saturday morning.');
-  await page.getByText(t('offers.youGet')).scrollIntoViewIfNeeded();
-  await capture(page, 'make-offer-filled');
-
-  await goOffline(page);
-  await expect(page.getByText(t('offers.make.offline'))).toBeVisible();
-  await capture(page, 'make-offer-offline');
-});
-
-test('Make offer without items, and a request', async ({ api, openApp, t }) => {
-  const owner = await api.createUser({ displayName: 'Elif A.' });
-  const chair = await owner.createListing({ title: 'Blue armchair', photoName: 'armchair' });
-  const stool = await owner.createListing({
-    title: 'Wooden stool',
-    photoName: 'stool',
-    mode: 'donation',
-  });
+test("a listing's requests without data", async ({ api, openApp, t }) => {
   const page = await openApp(await api.createUser());
+  await stallRequests(page, '/offers');
+  await navigateTo(page, 'ListingOffers', { listingId: randomUUID() });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, 'listing-offers-loading');
 
-  await stallRequests(page, '/listings/stalled');
-  await navigateTo(page, 'MakeOffer', { listingId: 'stalled' });
-  await expect(page.getByText(t('offers.make.title.swap'))).toBeVisible();
-  await capture(page, 'make-offer-loading');
+  await failRequests(page, '/offers');
+  await navigateTo(page, 'ListingOffers', { listingId: randomUUID() });
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
+  await capture(page, 'listing-offers-error');
 
-  await navigateTo(page, 'MakeOffer', { listingId: chair.id });
-  await expect(page.getByText(t('offers.make.noItems'))).toBeVisible();
-  await capture(page, 'make-offer-no-items');
-
-  await navigateTo(page, 'MakeOffer', { listingId: stool.id });
-  await expect(page.getByText(t('offers.make.freeHint'))).toBeVisible();
-  await page.getByLabel(t('offers.messageLabel')).fill(LONG_MESSAGE);
-  await capture(page, 'make-offer-request');
-
-  await openTab(page, 'Offers');
-  await page.getByRole('radio', { name: t('offers.directions.sent') }).click();
-  await expect(page.getByText(t('offers.drafts.label'))).toBeVisible();
-  await capture(page, 'offers-draft');
-});
-
-test('Counter-offer', async ({ api, openApp, t }) => {
-  const { owner, sender, chair, tent } = await createMatchingListings(api);
-  const offer = await createOffer(sender, chair, { offeredListings: [tent] });
-  const offerWithoutChoice = await createSwapOffer(await api.createUser(), owner);
-  const page = await openApp(owner);
-
-  await navigateTo(page, 'CounterOffer', { offerId: offer.id });
-  await page.getByRole('radio', { name: 'Bonsai' }).click();
-  await capture(page, 'counter-offer');
-
-  await navigateTo(page, 'CounterOffer', { offerId: offerWithoutChoice.id });
-  await expect(page.getByText(t('offers.counter.emptyTitle'))).toBeVisible();
-  await capture(page, 'counter-offer-empty');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await getButton(page, t('common.retry')).click();
+  await expect(page.getByText(t('offers.listingOffers.emptyTitle'))).toBeVisible();
+  await capture(page, 'listing-offers-empty');
 });
 
 test('the offer banner from pending to reviewed, with the longest text', async ({
@@ -184,7 +108,11 @@ test('the offer banner from pending to reviewed, with the longest text', async (
   await expect(page.getByText('All five for the table?')).toBeVisible();
   await capture(page, 'offer-banner-pending');
 
-  await acceptOffer(owner, offer);
+  await getButton(page, t('offers.actions.accept')).last().click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture(page, 'offer-accept-longest-text');
+
+  await getButton(page, t('offers.accept.action.swap')).click();
   await page
     .getByRole('button', { name: t('offers.progress.reserved', { count: 6 }) })
     .last()
@@ -209,17 +137,16 @@ test('the offer banner from pending to reviewed, with the longest text', async (
   await capture(page, 'review-longest-text');
 });
 
-test('Review', async ({ api, openApp, t }) => {
-  const owner = await api.createUser({ displayName: 'Elif A.' });
-  const sender = await api.createUser();
-  const offer = await acceptOffer(owner, await createSwapOffer(sender, owner));
-  await completeOffer([owner, sender], offer);
-  const page = await openApp(sender);
+test('the offer banner of a request for an item that comes back', async ({ api, openApp, t }) => {
+  const { owner, requester, offer } = await createChat(api);
+  const otherRequest = await createOffer(await api.createUser(), offer.listing);
+  await acceptOffer(owner, otherRequest);
+  const page = await openApp(requester);
+  await openChat(page, offer);
+  await expect(page.getByText(t('offers.statuses.declined'))).toBeVisible();
+  await capture(page, 'offer-banner-declined');
 
-  await page.getByRole('radio', { name: t('common.starCount', { count: 4 }) }).click();
-  await capture(page, 'review-filled');
-
-  await sender.request('POST', '/reviews', { offerId: offer.id, stars: 4 });
-  await expect(getButton(page, t('common.done'))).toBeVisible();
-  await capture(page, 'review-sent');
+  await owner.request('POST', `/offers/${otherRequest.id}/cancel`, { reason: 'no_show' });
+  await expect(getButton(page, t('offers.actions.askAgain'))).toBeVisible();
+  await capture(page, 'offer-banner-available-again');
 });

@@ -8,3 +8,8 @@ export function getDisplayName(
 ): string {
   return user.displayName ?? t(user.isDeleted ? 'common.deletedUser' : 'common.unnamedUser');
 }
+
+/** For a name inside a sentence, where a full name is long or ends in a period. */
+export function getFirstName(user: UserSummary, t: Translate): string {
+  return user.displayName?.split(' ')[0] ?? getDisplayName(user, t);
+}

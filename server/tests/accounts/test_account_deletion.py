@@ -160,7 +160,7 @@ async def test_other_side_is_told_that_the_offer_is_cancelled(
     await delete_account(client, user)
     await run_jobs()
 
-    assert [push.body for push in get_pushes(adapters, neighbor)] == ["The offer was cancelled."]
+    assert [push.body for push in get_pushes(adapters, neighbor)] == ["The offer was canceled."]
 
 
 async def test_mail_confirms_deletion_in_users_language(client, factory, adapters, run_jobs):

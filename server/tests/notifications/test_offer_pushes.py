@@ -79,4 +79,4 @@ async def test_only_cancellation_is_pushed_once_counterpart_is_banned(push_offer
     await push_offer(OfferNotificationKind.RECEIVED)
     pushes = await push_offer(OfferNotificationKind.CANCELLED)
 
-    assert [push.body for push in pushes] == ["The offer was cancelled."]
+    assert [push.body for push in pushes] == ["The offer was canceled."]

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { subHours } from 'date-fns/subHours';
 
-import type { MeetupPublic, OfferStatus } from '@/services/apis/schema.generated';
+import type { MeetupPublic, OfferPublic } from '@/services/apis/schema.generated';
 import { queryClient } from '@/services/queries/queryClient';
 import { apiMock, buildErrorResponse, getRequestBodies } from '@test/apiMock';
 import { buildMeetup } from '@test/fixtures/matching';
@@ -18,9 +18,11 @@ const FORM_ROUTE = { name: 'ProposeMeetup', params: { offerId: 'offer-1' } };
 
 async function renderCard(
   meetup: MeetupPublic | null,
-  status: OfferStatus = 'accepted',
+  offerOverrides?: Partial<OfferPublic>,
 ): Promise<void> {
-  apiMock.onGet('/offers/offer-1').reply(200, buildOffer({ status }));
+  apiMock
+    .onGet('/offers/offer-1')
+    .reply(200, buildOffer({ status: 'accepted', ...offerOverrides }));
   apiMock.onGet(MEETUP_PATH).reply(200, meetup);
   await renderWithProviders(<MeetupCard offerId="offer-1" />);
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
@@ -32,6 +34,12 @@ test('invites to propose the first meetup', async () => {
   await pressButton('Propose a meetup');
 
   expect(getCurrentRoute()).toEqual(FORM_ROUTE);
+});
+
+test('hides the invitation once one side has confirmed the handover', async () => {
+  await renderCard(null, { completedByFrom: true });
+
+  expect(screen.queryByText('When and where?')).not.toBeOnTheScreen();
 });
 
 test("shows the time in the device's time zone", async () => {
@@ -71,7 +79,7 @@ test('lets the other side propose another meetup', async () => {
 test('has no Confirm for the proposer', async () => {
   await renderCard(buildMeetup({ proposerId: PROFILE_ID }));
 
-  await screen.findByText('Waiting for Elif A.');
+  await screen.findByText('Waiting for Elif');
   expect(screen.queryByRole('button', { name: 'Confirm' })).not.toBeOnTheScreen();
 });
 
@@ -91,14 +99,14 @@ test('lets a confirmed meetup be changed', async () => {
 });
 
 test('is read-only after the swap is completed', async () => {
-  await renderCard(buildMeetup({ status: 'confirmed' }), 'completed');
+  await renderCard(buildMeetup({ status: 'confirmed' }), { status: 'completed' });
 
   await screen.findByText('Confirmed');
   expect(screen.queryByRole('button')).not.toBeOnTheScreen();
 });
 
-test('hides the meetup of a cancelled offer', async () => {
-  await renderCard(buildMeetup({ status: 'confirmed' }), 'cancelled');
+test('hides the meetup of a canceled offer', async () => {
+  await renderCard(buildMeetup({ status: 'confirmed' }), { status: 'cancelled' });
 
   expect(screen.queryByText('Kadıköy ferry pier')).not.toBeOnTheScreen();
 });

@@ -12,7 +12,10 @@ import { useOfferQuery } from '@/services/queries/offerQueries';
 import { MeetupDetailsCard } from './MeetupDetailsCard';
 import { MeetupSummary } from './MeetupSummary';
 
-/** An accepted offer's meetup or the invitation to plan one; a completed offer's confirmed one. */
+/**
+ * An accepted offer's meetup, or the invitation to plan one until either side reports the handover.
+ * A completed offer keeps its confirmed meetup.
+ */
 export function MeetupCard({ offerId }: { offerId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -29,6 +32,7 @@ export function MeetupCard({ offerId }: { offerId: string }): ReactElement | nul
   if (meetup) {
     return <MeetupDetailsCard meetup={meetup} offer={offer} onPropose={openProposalForm} />;
   }
+  if (offer.completedByFrom || offer.completedByTo) return null;
   if (meetup === null) {
     return (
       <Card className="gap-3 p-3">

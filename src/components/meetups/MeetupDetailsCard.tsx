@@ -14,7 +14,7 @@ import type { MeetupPublic, OfferPublic } from '@/services/apis/schema.generated
 import { useConfirmMeetupMutation } from '@/services/mutations/meetupMutations';
 import { useProfile } from '@/services/queries/profileQueries';
 import { playSuccessHaptic } from '@/utils/haptics';
-import { getDisplayName } from '@/utils/users';
+import { getFirstName } from '@/utils/users';
 
 import { getMeetupStage } from './meetupStage';
 import { MeetupSummary } from './MeetupSummary';
@@ -45,7 +45,7 @@ export function MeetupDetailsCard({
           icon={stage === 'confirmed' ? CalendarCheck : CalendarClock}
           title={formatDateTime(meetup.scheduledAt)}
           subtitle={meetup.placeName}
-          status={t(`meetups.stages.${stage}`, { name: getDisplayName(offer.counterpart, t) })}
+          status={t(`meetups.stages.${stage}`, { name: getFirstName(offer.counterpart, t) })}
           className="flex-1"
         />
         {canChange && (

@@ -8,8 +8,9 @@ import type { Translate } from '@/i18n/translate';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { OfferPublic } from '@/services/apis/schema.generated';
 import { useOfferReloadMutation } from '@/services/mutations/offerMutations';
+import { getFirstName } from '@/utils/users';
 
-import { areAllItemsActive, getAllItems, getFirstName } from './offerDetails';
+import { areAllItemsActive, getAllItems } from './offerDetails';
 import { useConfirmedOfferAction } from './useConfirmedOfferAction';
 
 type AcceptButtonProps = { offerId: string; onAccepted?: () => void };

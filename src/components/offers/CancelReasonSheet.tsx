@@ -9,8 +9,9 @@ import type { ReactElement } from 'react';
 import { ActionSheet } from '@/components/overlays/ActionSheet';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { CancelReason, OfferPublic } from '@/services/apis/schema.generated';
+import { getFirstName } from '@/utils/users';
 
-import { getFirstName, getGivenItems, hasCounterpartConfirmed } from './offerDetails';
+import { getGivenItems, hasCounterpartConfirmed } from './offerDetails';
 import { useConfirmedOfferAction } from './useConfirmedOfferAction';
 
 type ReasonOption = { reason: CancelReason; icon: LucideIcon; pausesOwnItems: boolean };

@@ -53,10 +53,10 @@ function CandidateMark({
   if (!mark) return null;
 
   return (
-    <View className="absolute inset-x-1.5 bottom-1.5 flex-row">
+    <View className="absolute inset-x-1 bottom-1 flex-row">
       <View
         className={cn(
-          'shrink flex-row items-center gap-1 rounded-xl px-1.5 py-0.5',
+          'shrink flex-row items-center gap-0.5 rounded-xl px-1.5 py-0.5',
           mark.className,
         )}
       >

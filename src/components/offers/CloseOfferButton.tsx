@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { OfferPublic } from '@/services/apis/schema.generated';
-import { getDisplayName } from '@/utils/users';
+import { getFirstName } from '@/utils/users';
 
 import { useConfirmedOfferAction } from './useConfirmedOfferAction';
 
@@ -21,7 +21,7 @@ export function CloseOfferButton({ offer, className }: CloseOfferButtonProps): R
       { name: actionName },
       {
         title: t(`offers.${actionName}.title.${offer.mode}`),
-        message: t(`offers.${actionName}.message`, { name: getDisplayName(offer.counterpart, t) }),
+        message: t(`offers.${actionName}.message`, { name: getFirstName(offer.counterpart, t) }),
         confirmLabel: label,
         cancelLabel: t('common.notNow'),
         isDestructive: true,

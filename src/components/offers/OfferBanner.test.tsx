@@ -69,13 +69,13 @@ describe.each<[string, OfferPublic, string, string[]]>([
   [
     'a swap that the counterpart confirmed',
     buildOffer({ status: 'accepted', completedByFrom: true }),
-    'Elif has confirmed and is waiting for you',
+    'Elif confirmed. Your turn!',
     ['Mark swap complete', 'Cancel swap', 'Report'],
   ],
   [
     'a swap still open after 3 days',
     buildOffer({ status: 'accepted', isHandoverOverdue: true }),
-    'Still on? Set a time, or cancel to free things up',
+    'Still on? Set a time or cancel',
     ['Mark swap complete', 'Cancel swap', 'Report'],
   ],
   [
@@ -107,6 +107,12 @@ describe.each<[string, OfferPublic, string, string[]]>([
     expect(screen.getByText(expectedProgress)).toBeOnTheScreen();
     expect(getActionLabels()).toEqual(expectedActions);
   });
+});
+
+test('a request names its item', async () => {
+  await renderBanner(buildRequest());
+
+  expect(screen.getByText('Wooden stool')).toBeOnTheScreen();
 });
 
 describe('Accept', () => {
@@ -227,7 +233,7 @@ describe('Cancel', () => {
 
     await pressButton('The item is unavailable');
 
-    expect(await screen.findByText(/What you were giving is paused/)).toBeOnTheScreen();
+    expect(await screen.findByText(/pause what you were giving/)).toBeOnTheScreen();
   });
 
   test('omits "never confirmed" once the counterpart has confirmed', async () => {

@@ -62,20 +62,20 @@ function LoadedBanner({ offer }: { offer: OfferPublic }): ReactElement {
   }
 
   const cancelAndReportButtons = isAccepted && (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         label={t(`offers.actions.cancel.${offer.mode}`)}
         variant="dangerOutline"
         size="medium"
         onPress={() => setOpenSheet('cancel')}
-        className="flex-auto"
+        className="grow"
       />
       <Button
         label={t('offers.actions.report')}
         variant="secondary"
         size="medium"
         onPress={reportCounterpart}
-        className="flex-auto"
+        className="grow"
       />
     </View>
   );
@@ -87,11 +87,19 @@ function LoadedBanner({ offer }: { offer: OfferPublic }): ReactElement {
           isLabeledByContent
           accessibilityHint={t('offers.details.hint')}
           onPress={() => setOpenSheet('items')}
-          className="flex-row items-center gap-3"
+          className="flex-row items-center"
         >
           <OfferPhotos offer={offer} size="small" />
-          <View className="flex-1 gap-0.5">
-            <OfferStatusBadge status={offer.status} />
+          <View className="ml-2.5 flex-1 gap-0.5">
+            <View className="flex-row items-center gap-2">
+              <OfferStatusBadge status={offer.status} />
+              {/* The second photo of a swap leaves no room for a title. */}
+              {offer.mode === 'donation' && (
+                <AppText variant="captionStrong" numberOfLines={1} className="flex-1">
+                  {offer.listing.title}
+                </AppText>
+              )}
+            </View>
             <AppText variant="caption" color="muted">
               {describeProgress(offer, t)}
             </AppText>

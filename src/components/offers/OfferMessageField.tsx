@@ -7,7 +7,6 @@ import { useTranslation } from '@/i18n/useTranslation';
 type OfferMessageFieldProps = {
   value: string;
   placeholder: string;
-  hint?: string;
   onChangeText: (text: string) => void;
 };
 

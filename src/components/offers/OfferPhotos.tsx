@@ -15,7 +15,7 @@ const PHOTO_CLASS_NAMES = {
 
 type OfferPhotosProps = { offer: OfferPublic; size: keyof typeof PHOTO_CLASS_NAMES };
 
-/** The first offered item beside the requested one. The text next to it names them. */
+/** The first offered item beside the requested one. Decorative for screen readers. */
 export function OfferPhotos({ offer, size }: OfferPhotosProps): ReactElement {
   const [firstOfferedItem, ...furtherItems] = offer.offeredListings;
 

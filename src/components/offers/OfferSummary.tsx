@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/text/AppText';
 import type { Translate } from '@/i18n/translate';
@@ -8,6 +8,9 @@ import type { OfferPublic } from '@/services/apis/schema.generated';
 
 import { describeProgress, getGivenItems, getReceivedItems, summarizeTitles } from './offerDetails';
 import { OfferPhotos } from './OfferPhotos';
+
+/** Below this width, two medium photos leave too little room for the text beside them. */
+const NARROW_WINDOW_WIDTH = 370;
 
 function describeItems(offer: OfferPublic, t: Translate): { headline: string; detail?: string } {
   if (offer.mode === 'swap') {
@@ -28,11 +31,12 @@ function describeItems(offer: OfferPublic, t: Translate): { headline: string; de
 export function OfferSummary({ offer }: { offer: OfferPublic }): ReactElement {
   const { t } = useTranslation();
   const { headline, detail } = describeItems(offer, t);
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-      <OfferPhotos offer={offer} size="medium" />
-      <View className="min-w-36 flex-1">
+    <View className="flex-row items-center gap-3">
+      <OfferPhotos offer={offer} size={isNarrow ? 'small' : 'medium'} />
+      <View className="flex-1">
         <AppText variant="captionStrong" numberOfLines={2}>
           {headline}
         </AppText>

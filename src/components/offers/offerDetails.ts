@@ -1,13 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Translate } from '@/i18n/translate';
-import type { ListingSummary, OfferPublic, UserSummary } from '@/services/apis/schema.generated';
-import { getDisplayName } from '@/utils/users';
-
-/** For text that has little room, or that ends in punctuation after the name. */
-export function getFirstName(user: UserSummary, t: Translate): string {
-  return user.displayName?.split(' ')[0] ?? getDisplayName(user, t);
-}
+import type { ListingSummary, OfferPublic } from '@/services/apis/schema.generated';
+import { getFirstName } from '@/utils/users';
 
 export function getAllItems(offer: OfferPublic): ListingSummary[] {
   return [offer.listing, ...offer.offeredListings];

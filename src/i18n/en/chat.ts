@@ -78,8 +78,8 @@ export const chat = {
     item_edited: { own: 'You edited your item', counterpart: '{{name}} edited their item' },
     item_available_again: 'This item is available again',
     meetup_proposed: {
-      own: 'You proposed meeting on {{time}}',
-      counterpart: '{{name}} proposed meeting on {{time}}',
+      own: 'You proposed a meetup: {{time}}',
+      counterpart: '{{name}} proposed a meetup: {{time}}',
     },
     meetup_confirmed: {
       own: 'You confirmed the meetup',

@@ -1,22 +1,20 @@
 export const matches = {
   title: 'Matches',
   banner: {
-    one: '1 match: you and a neighbor each have something the other wants',
-    other: '{{count}} matches: neighbors want something of yours, and have something for you',
+    one: "1 match: you and a neighbor like each other's things",
+    other: "{{count}} matches: you and your neighbors like each other's things",
   },
-  bannerEmpty: 'Matches: see who wants something of yours',
+  bannerEmpty: 'Matches: find someone to swap with',
   kinds: {
     mutual_favorites: "You saved each other's items",
-    viewer_favorite: 'They want: {{category}}',
-    neighbor_favorite: 'They saved your item',
+    viewer_favorite: '{{name}} wants: {{category}}',
+    neighbor_favorite: '{{name}} saved your item',
   },
-  youGive: 'You give',
-  youGet: 'You get',
   makeOffer: 'Make offer',
   dismiss: {
     label: 'Dismiss match',
     title: 'Dismiss this match?',
-    message: "We won't suggest this pair to you again. Your neighbor isn't told.",
+    message: "We won't suggest this pair to you again. Your neighbor won't know.",
     confirm: 'Dismiss',
   },
   empty: {

@@ -10,11 +10,11 @@ export const chat: typeof english = {
   ownPreview: 'Sen: {{text}}',
   unreadCount: { one: '1 okunmamış mesaj', other: '{{count}} okunmamış mesaj' },
   photo: 'Fotoğraf',
-  removedMessage: 'Moderatör tarafından kaldırıldı',
+  removedMessage: 'Bu mesajı bir moderatör kaldırdı',
   messageFrom: '{{name}}: {{text}}',
   status: { sending: 'Gönderiliyor…', failed: 'Gönderilemedi', sent: 'Gönderildi', read: 'Okundu' },
   composer: { placeholder: 'Mesaj', send: 'Gönder', addPhoto: 'Fotoğraf gönder' },
-  offlineBanner: 'Bağlantı yok. Yeni mesajlar, bağlandığında gelecek.',
+  offlineBanner: 'Bağlantı yok. Yeni mesajları bağlanınca göreceksin.',
   olderMessagesError: 'Önceki mesajları yükleyemedik.',
   latestMessages: 'Son mesajlara git',
   paymentReminder: "Komshu'da asla ödeme yapılmaz. Para gönderme, güvenmediğin bağlantıları açma.",
@@ -22,7 +22,7 @@ export const chat: typeof english = {
     user_unavailable: 'Bu komşuya artık mesaj gönderemezsin.',
     listing_removed: 'İlan kaldırıldığı için bu sohbet yeni mesajlara kapalı.',
   },
-  menu: { viewProfile: 'Profili gör', reportUser: 'Bu komşuyu şikâyet et', block: 'Engelle' },
+  menu: { viewProfile: 'Profili gör', reportUser: 'Komşuyu şikâyet et', block: 'Engelle' },
   messageMenu: { title: 'Mesaj', report: 'Mesajı şikâyet et' },
   system: {
     swap: {

@@ -2,7 +2,7 @@ import type { reviews as english } from '../en/reviews';
 
 export const reviews: typeof english = {
   title: { swap: 'Takas tamam!', donation: 'Teslim edildi!' },
-  totalKeptInUse: 'Şimdiye kadar {{count}} eşyayı kullanımda tuttun.',
+  totalKeptInUse: 'Sayende bugüne kadar {{count}} eşya yeniden kullanıldı.',
   question: '{{name}} ile nasıl geçti?',
   starLabels: {
     none: 'Bir yıldıza dokun',
@@ -12,12 +12,12 @@ export const reviews: typeof english = {
     good: 'İyi',
     great: 'Harika',
   },
-  starsRequired: '1 ile 5 arasında yıldız seç.',
+  starsRequired: 'Kaç yıldız verdiğini seç.',
   commentLabel: 'Yorum (isteğe bağlı)',
   commentPlaceholder: 'Diğer komşular ne bilmeli?',
   commentHint: 'Değerlendirmeni herkes görebilir, sonradan değiştiremezsin.',
   send: 'Değerlendirmeyi gönder',
   success: 'Değerlendirmen için teşekkürler!',
   alreadyReviewed: '{{name}} için değerlendirmen',
-  closed: 'Artık değerlendirme yapılamıyor.',
+  closed: 'Artık değerlendirme yapamazsın.',
 };

@@ -13,12 +13,10 @@ export function ChatBanners({ offerId, messagesQuery }: ChatBannersProps): React
   const { t } = useTranslation();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
+  // On a small phone, the banners and the keyboard together would leave no room for messages.
   return (
-    <View className="gap-2 px-4 pb-1">
-      {/* On a small phone, the offer and the keyboard together would leave no room for messages. */}
-      <View style={{ display: isKeyboardVisible ? 'none' : 'flex' }}>
-        <OfferBanner offerId={offerId} />
-      </View>
+    <View className="gap-2 px-4 pb-1" style={{ display: isKeyboardVisible ? 'none' : 'flex' }}>
+      <OfferBanner offerId={offerId} />
       <StaleDataNotice query={messagesQuery} offlineMessage={t('chat.offlineBanner')} />
     </View>
   );

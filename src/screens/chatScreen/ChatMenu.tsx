@@ -1,16 +1,19 @@
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/buttons/IconButton';
+import { CancelReasonSheet } from '@/components/offers/CancelReasonSheet';
 import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet';
 import { useUserBlocking } from '@/hooks/useUserBlocking';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ConversationPublic } from '@/services/apis/schema.generated';
+import { useOfferQuery } from '@/services/queries/offerQueries';
 import { getDisplayName } from '@/utils/users';
 
 type ChatMenuProps = { conversation: ConversationPublic };
@@ -19,8 +22,11 @@ export function ChatMenu({ conversation }: ChatMenuProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { confirmBlock } = useUserBlocking();
-  const [isVisible, setIsVisible] = useState(false);
-  const { counterpart, offerId, offerStatus, readOnlyReason } = conversation;
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const [isCancelSheetVisible, setIsCancelSheetVisible] = useState(false);
+  const { counterpart, listing, offerId, readOnlyReason } = conversation;
+  const offer = useOfferQuery(offerId).data;
+  const isAccepted = offer?.status === 'accepted';
 
   if (counterpart.isDeleted) return null;
 
@@ -32,6 +38,11 @@ export function ChatMenu({ conversation }: ChatMenuProps): ReactElement | null {
     label: t('meetups.propose'),
     icon: CalendarPlus,
     onPress: () => navigation.navigate('ProposeMeetup', { offerId }),
+  };
+  const cancelAction: SheetAction = {
+    label: t(`offers.actions.cancel.${listing.mode}`),
+    icon: CircleX,
+    onPress: () => setIsCancelSheetVisible(true),
   };
   const profileAction: SheetAction = {
     label: t('chat.menu.viewProfile'),
@@ -53,7 +64,7 @@ export function ChatMenu({ conversation }: ChatMenuProps): ReactElement | null {
   function listActions(): SheetAction[] {
     if (readOnlyReason === 'user_unavailable') return [reportAction];
     const userActions = [profileAction, reportAction, blockAction];
-    return offerStatus === 'accepted' ? [meetupAction, ...userActions] : userActions;
+    return isAccepted ? [meetupAction, cancelAction, ...userActions] : userActions;
   }
 
   return (
@@ -61,14 +72,21 @@ export function ChatMenu({ conversation }: ChatMenuProps): ReactElement | null {
       <IconButton
         icon={Ellipsis}
         accessibilityLabel={t('common.more')}
-        onPress={() => setIsVisible(true)}
+        onPress={() => setIsMenuVisible(true)}
       />
       <ActionSheet
-        isVisible={isVisible}
-        onClose={() => setIsVisible(false)}
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
         title={getDisplayName(counterpart, t)}
         actions={listActions()}
       />
+      {isAccepted && (
+        <CancelReasonSheet
+          offer={offer}
+          isVisible={isCancelSheetVisible}
+          onClose={() => setIsCancelSheetVisible(false)}
+        />
+      )}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { AppText } from '@/components/text/AppText';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { ConversationPublic } from '@/services/apis/schema.generated';
-import { getDisplayName } from '@/utils/users';
+import { getFirstName } from '@/utils/users';
 
 import type { ChatRow } from './chatRows';
 import { MessageRow } from './MessageRow';
@@ -22,7 +22,7 @@ type ChatRowViewProps = {
 export function ChatRowView({ row, conversation, onOpenMenu }: ChatRowViewProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
-  const counterpartName = getDisplayName(conversation.counterpart, t);
+  const counterpartName = getFirstName(conversation.counterpart, t);
 
   switch (row.kind) {
     case 'day':

@@ -88,7 +88,7 @@ describe('messages', () => {
   it('opens a photo in the viewer', async () => {
     await openChat({ messages: [buildMessage({ kind: 'image', imageUrl: '/media/a.jpg' })] });
 
-    await pressButton('Elif A.: Photo');
+    await pressButton('Elif: Photo');
 
     expect(getCurrentRoute()).toEqual({
       name: 'PhotoViewer',
@@ -136,11 +136,11 @@ describe('messages', () => {
 
 describe('system messages', () => {
   it.each<[RegExp, Partial<MessagePublic>]>([
-    [/^Elif A\. accepted your offer/, { systemCode: 'offer_accepted' }],
+    [/^Elif accepted your offer/, { systemCode: 'offer_accepted' }],
     [/^You accepted the offer/, { systemCode: 'offer_accepted', senderId: PROFILE_ID }],
     [/^The offer was closed/, { systemCode: 'offer_declined', senderId: null }],
     [/^The offer expired/, { systemCode: 'offer_expired', senderId: null }],
-    [/^Elif A\. edited their item/, { systemCode: 'item_edited' }],
+    [/^Elif edited their item/, { systemCode: 'item_edited' }],
   ])('shows %s', async (expectedText, overrides) => {
     await openChat({ messages: [buildSystemMessage(overrides)] });
 
@@ -157,6 +157,17 @@ describe('system messages', () => {
     expect(screen.getByText(en.offers.closeReasons.listing_reserved)).toBeOnTheScreen();
   });
 
+  it('shows only the time of the meetup in a proposal', async () => {
+    const meetupTime = new Date('2026-03-21T11:00').toISOString();
+    const systemParameters = { closeReason: null, meetupTime };
+
+    await openChat({
+      messages: [buildSystemMessage({ systemCode: 'meetup_proposed', systemParameters })],
+    });
+
+    expect(screen.getByText(/^Elif proposed a meetup: .*11:00$/)).toBeOnTheScreen();
+  });
+
   it('uses the words of a donation', async () => {
     await openChat({
       conversation: { listing: buildListingSummary({ mode: 'donation' }) },
@@ -171,7 +182,7 @@ describe('system messages', () => {
 
     await openChat({ messages: [buildSystemMessage({ systemCode: 'offer_accepted' })] });
 
-    expect(screen.getByText(/^Elif A\. teklifini kabul etti/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Elif teklifini kabul etti/)).toBeOnTheScreen();
   });
 });
 
@@ -190,6 +201,15 @@ describe('menu', () => {
     await pressButton(label);
 
     expect(getCurrentRoute()).toEqual(expectedRoute);
+  });
+
+  it('asks for the reason on "Cancel swap"', async () => {
+    await openChat({ conversation: { offerStatus: 'accepted' } });
+
+    await pressButton(en.common.more);
+    await pressButton('Cancel swap');
+
+    expect(await screen.findByText('Why are you canceling?')).toBeOnTheScreen();
   });
 
   it('leaves the chat after a confirmed block', async () => {

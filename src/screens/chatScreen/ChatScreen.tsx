@@ -12,7 +12,7 @@ import { useMessagesQuery } from '@/services/queries/messageQueries';
 
 import { ChatBanners } from './ChatBanners';
 import { ChatMenu } from './ChatMenu';
-import { ChatSkeleton } from './ChatSkeleton';
+import { ChatHeaderSkeleton, ChatSkeleton } from './ChatSkeleton';
 import { Composer } from './Composer';
 import { CounterpartHeader } from './CounterpartHeader';
 import { MessageList } from './MessageList';
@@ -40,10 +40,13 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>): ReactElement {
   }
 
   const error = conversationQuery.error ?? messagesQuery.error;
+  const headerFallback = conversationQuery.isLoading ? <ChatHeaderSkeleton /> : null;
 
   return (
     <Screen
-      headerContent={conversation && <CounterpartHeader conversation={conversation} />}
+      headerContent={
+        conversation ? <CounterpartHeader conversation={conversation} /> : headerFallback
+      }
       headerActions={conversation && <ChatMenu conversation={conversation} />}
       footer={conversation && messages && <ChatFooter conversation={conversation} />}
     >

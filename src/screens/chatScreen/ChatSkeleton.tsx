@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { SkeletonGroup } from '@/components/feedback/SkeletonGroup';
+
+export function ChatHeaderSkeleton(): ReactElement {
+  return (
+    <View aria-hidden className="flex-row items-center gap-3">
+      <Skeleton className="h-10 w-10 rounded-full" />
+      <Skeleton className="h-4 w-28 rounded-full" />
+    </View>
+  );
+}
 
 export function ChatSkeleton(): ReactElement {
   return (

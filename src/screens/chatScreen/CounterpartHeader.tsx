@@ -31,13 +31,7 @@ export function CounterpartHeader({ conversation }: CounterpartHeaderProps): Rea
         <AppText variant="label" numberOfLines={1}>
           {name}
         </AppText>
-        {!counterpart.isDeleted && (
-          <RatingLine
-            ratingAvg={counterpart.ratingAvg}
-            ratingCount={counterpart.ratingCount}
-            swapCount={counterpart.swapCount}
-          />
-        )}
+        {!counterpart.isDeleted && <RatingLine {...counterpart} />}
       </View>
     </PressableSurface>
   );

@@ -20,11 +20,13 @@ export const SystemMessageRow = memo(function SystemMessageRow({
   const { formatTime } = useFormatters();
   const text = useSystemMessageText(message, context);
   const closeReason = message.systemParameters?.closeReason;
+  // A proposal names the time of the meetup, and a second time would be mistaken for it.
+  const showsSentTime = message.systemCode !== 'meetup_proposed';
 
   return (
     <View className="px-2 py-1.5">
       <AppText variant="caption" color="muted" className="text-center">
-        {`${text} · ${formatTime(message.sentAt)}`}
+        {showsSentTime ? `${text} · ${formatTime(message.sentAt)}` : text}
       </AppText>
       {closeReason && !IMPLIED_CLOSE_REASONS.includes(closeReason) && (
         <AppText variant="captionStrong" color="muted" className="text-center">

@@ -57,7 +57,8 @@ export function buildChatRows(
     } else {
       rows.push({
         kind: 'message',
-        key: message.id,
+        // A confirmed message keeps its outgoing row's key, which anchors the scroll position.
+        key: (isOwn(message) && message.clientId) || message.id,
         message,
         isOwn: isOwn(message),
         isRead: message.readAt !== null || message.sequence <= conversation.counterpartReadSequence,

@@ -72,7 +72,7 @@ it.each<[string, MessagePublic]>([
   ['You: Hello', buildMessage({ body: 'Hello', senderId: PROFILE_ID })],
   ['Photo', buildMessage({ kind: 'image', body: '' })],
   ['Removed by a moderator', buildMessage({ isRemoved: true, body: '' })],
-  ['Elif A. accepted your offer', buildSystemMessage({ systemCode: 'offer_accepted' })],
+  ['Elif accepted your offer', buildSystemMessage({ systemCode: 'offer_accepted' })],
 ])('previews the last message as "%s"', async (expectedText, lastMessage) => {
   await renderChats([buildConversation({ lastMessage })]);
 

@@ -11,14 +11,14 @@ import { useFormatters } from '@/i18n/useFormatters';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ConversationPublic } from '@/services/apis/schema.generated';
-import { getDisplayName } from '@/utils/users';
+import { getDisplayName, getFirstName } from '@/utils/users';
 
-function usePreviewText(conversation: ConversationPublic, counterpartName: string): string {
+function usePreviewText(conversation: ConversationPublic): string {
   const { t } = useTranslation();
   const { lastMessage, lastMessagePreview, counterpart, listing } = conversation;
   const systemText = useSystemMessageText(lastMessage, {
     counterpartId: counterpart.id,
-    counterpartName,
+    counterpartName: getFirstName(counterpart, t),
     mode: listing.mode,
   });
 
@@ -38,8 +38,10 @@ export function ConversationRow({
   const navigation = useAppNavigation();
   const { counterpart, listing, unreadCount } = conversation;
   const name = getDisplayName(counterpart, t);
-  const previewText = usePreviewText(conversation, name);
+  const previewText = usePreviewText(conversation);
   const isUnread = unreadCount > 0;
+  const isOfferOpen = ['pending', 'accepted'].includes(conversation.offerStatus);
+  const offerColor = isOfferOpen ? 'primary' : 'muted';
 
   return (
     <PressableSurface
@@ -64,10 +66,10 @@ export function ConversationRow({
           </AppText>
         </View>
         <View className="flex-row">
-          <AppText variant="caption" color="primary" numberOfLines={1} className="shrink">
+          <AppText variant="caption" color={offerColor} numberOfLines={1} className="shrink">
             {listing.title}
           </AppText>
-          <AppText variant="caption" color="primary" className="shrink-0">
+          <AppText variant="caption" color={offerColor} className="shrink-0">
             {` · ${t(`offers.statuses.${conversation.offerStatus}`)}`}
           </AppText>
         </View>

@@ -1,10 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { useFormik } from 'formik';
+import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { object, string } from 'yup';
 
 import { Button } from '@/components/buttons/Button';
+import { Notice } from '@/components/feedback/Notice';
 import { FieldError } from '@/components/inputs/FieldError';
 import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
@@ -19,7 +21,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { OfferCandidate, OfferPublic } from '@/services/apis/schema.generated';
 import { useCounterOfferMutation } from '@/services/mutations/offerMutations';
 import type { PagedQueryResult } from '@/services/queries/usePagedQuery';
-import { getDisplayName } from '@/utils/users';
+import { getFirstName } from '@/utils/users';
 
 type CounterOfferFormProps = {
   offer: OfferPublic;
@@ -55,22 +57,25 @@ export function CounterOfferForm({ offer, candidatesQuery }: CounterOfferFormPro
       navigationIcon="close"
       isScrollable
       footer={
-        <Button
-          label={t('offers.counter.send')}
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <>
+          <FieldError message={form.submitCount > 0 ? form.errors.listingId : undefined} />
+          <Button
+            label={t('offers.counter.send')}
+            isLoading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
       }
     >
       <Card>
         <ListingRow listing={offer.listing} overline={t('offers.youGive')} />
       </Card>
+      <Notice
+        icon={Info}
+        message={t('offers.counter.hint', { name: getFirstName(offer.counterpart, t) })}
+      />
       <View className="gap-2">
-        <SectionLabel
-          label={t('offers.counter.choose')}
-          trailing={getDisplayName(offer.counterpart, t)}
-        />
-        <FieldError message={form.submitCount > 0 ? form.errors.listingId : undefined} />
+        <SectionLabel label={t('offers.counter.choose')} />
         <CandidateGrid
           query={candidatesQuery}
           role="radio"
@@ -82,7 +87,6 @@ export function CounterOfferForm({ offer, candidatesQuery }: CounterOfferFormPro
       <OfferMessageField
         value={form.values.message}
         placeholder={t('offers.counter.placeholder')}
-        hint={t('offers.counter.hint')}
         onChangeText={form.handleChange('message')}
       />
     </Screen>

@@ -57,9 +57,7 @@ test('says so when the sender has nothing else', async () => {
 
   await renderCounterOffer();
 
-  expect(
-    await screen.findByText('Elif A. has no other items to swap right now.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Elif has no other items to swap right now.')).toBeOnTheScreen();
 });
 
 test('sending without a choice shows an error', async () => {

@@ -10,7 +10,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import type { RootScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useCounterOfferCandidatesQuery, useOfferQuery } from '@/services/queries/offerQueries';
-import { getDisplayName } from '@/utils/users';
+import { getFirstName } from '@/utils/users';
 
 import { CounterOfferForm } from './CounterOfferForm';
 
@@ -33,7 +33,7 @@ export function CounterOfferScreen({ route }: RootScreenProps<'CounterOffer'>): 
             icon={PackageSearch}
             title={t('offers.counter.emptyTitle')}
             message={t('offers.counter.emptyMessage', {
-              name: getDisplayName(offer.counterpart, t),
+              name: getFirstName(offer.counterpart, t),
             })}
             action={{ label: t('offers.counter.emptyAction'), onPress: navigation.goBack }}
           />

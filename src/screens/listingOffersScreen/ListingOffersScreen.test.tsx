@@ -36,7 +36,7 @@ test('says so when nobody is waiting', async () => {
 
   await renderListingOffers();
 
-  expect(await screen.findByText('Nobody is waiting')).toBeOnTheScreen();
+  expect(await screen.findByText('All caught up')).toBeOnTheScreen();
 });
 
 test('the title counts the requests of every page', async () => {

@@ -157,6 +157,15 @@ test('no offer can be sent on a reserved listing', async () => {
   expect(await screen.findByRole('button', { name: 'Send offer' })).toBeDisabled();
 });
 
+test('a listing that already has an offer from the user leads to its chat', async () => {
+  const viewerOffer = { id: 'offer-1', conversationId: 'conversation-7' };
+  await renderMakeOffer({ listing: buildListing({ viewerOffer }) });
+
+  await pressButton('Open the chat');
+
+  expect(getCurrentRoute()).toEqual({ name: 'Chat', params: { conversationId: 'conversation-7' } });
+});
+
 test('an offer sent while offline stays as a draft', async () => {
   await renderMakeOffer();
   await toggleItem('Bonsai');

@@ -3,15 +3,11 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/buttons/Button';
 import { Notice } from '@/components/feedback/Notice';
-import { OfflineBanner } from '@/components/feedback/OfflineBanner';
-import { FieldError } from '@/components/inputs/FieldError';
 import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
 import { ListingRow } from '@/components/listings/ListingRow';
 import { CandidateGrid, getCandidates } from '@/components/offers/CandidateGrid';
-import { getFirstName } from '@/components/offers/offerDetails';
 import { OfferMessageField } from '@/components/offers/OfferMessageField';
 import { SectionLabel } from '@/components/text/SectionLabel';
 import { MAX_OFFERED_LISTING_COUNT } from '@/constants/offers';
@@ -19,9 +15,10 @@ import { useFormatters } from '@/i18n/useFormatters';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { ListingPublic } from '@/services/apis/schema.generated';
 import { useOfferCandidatesQuery } from '@/services/queries/offerQueries';
-import { getDisplayName } from '@/utils/users';
+import { getDisplayName, getFirstName } from '@/utils/users';
 
 import { ListItemTile } from './ListItemTile';
+import { OfferFormFooter } from './OfferFormFooter';
 import { useOfferForm } from './useOfferForm';
 
 type OfferFormProps = { listing: ListingPublic; preselectedIds?: string[] };
@@ -35,7 +32,6 @@ export function OfferForm({ listing, preselectedIds }: OfferFormProps): ReactEle
   const form = useOfferForm({ listing, selectableIds, preselectedIds });
 
   const { mode, distanceM } = listing;
-  const isAvailable = listing.status === 'active';
   const ownerName = getDisplayName(listing.owner, t);
 
   return (
@@ -43,19 +39,8 @@ export function OfferForm({ listing, preselectedIds }: OfferFormProps): ReactEle
       title={t(`offers.make.title.${mode}`)}
       navigationIcon="close"
       isScrollable
-      footer={
-        <>
-          <OfflineBanner message={t('offers.make.offline')} />
-          <Button
-            label={t(`offers.make.send.${mode}`)}
-            isLoading={form.isSubmitting}
-            isDisabled={!isAvailable}
-            onPress={form.submit}
-          />
-        </>
-      }
+      footer={<OfferFormFooter listing={listing} form={form} />}
     >
-      {!isAvailable && <Notice tone="warning" icon={Info} message={t('offers.make.unavailable')} />}
       <Card>
         <ListingRow
           listing={listing}
@@ -73,7 +58,6 @@ export function OfferForm({ listing, preselectedIds }: OfferFormProps): ReactEle
               max: MAX_OFFERED_LISTING_COUNT,
             })}
           />
-          <FieldError message={form.selectionError} />
           {candidatesQuery.isSuccess && candidates.length === 0 && (
             <Notice icon={Info} message={t('offers.make.noItems')} />
           )}

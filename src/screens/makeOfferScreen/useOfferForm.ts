@@ -20,7 +20,7 @@ type OfferFormOptions = {
   preselectedIds?: string[];
 };
 
-type OfferForm = {
+export type OfferFormState = {
   selectedIds: string[];
   selectionError?: string;
   message: string;
@@ -35,7 +35,7 @@ export function useOfferForm({
   listing,
   selectableIds,
   preselectedIds,
-}: OfferFormOptions): OfferForm {
+}: OfferFormOptions): OfferFormState {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { showSuccess, showInfo, showApiError } = useToast();

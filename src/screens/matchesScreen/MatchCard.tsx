@@ -12,7 +12,7 @@ import { useFormatters } from '@/i18n/useFormatters';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { MatchPublic } from '@/services/apis/schema.generated';
-import { getDisplayName } from '@/utils/users';
+import { getDisplayName, getFirstName } from '@/utils/users';
 
 import { DismissMatchButton } from './DismissMatchButton';
 import { MatchItem } from './MatchItem';
@@ -36,18 +36,23 @@ export function MatchCard({ match }: { match: MatchPublic }): ReactElement {
         <Badge
           icon={Sparkles}
           label={t(`matches.kinds.${match.kind}`, {
+            name: getFirstName(match.neighbor, t),
             category: t(`listing.categories.${ownListing.category}`),
           })}
           className="flex-1"
         />
         <DismissMatchButton match={match} />
       </View>
-      <View className="flex-row gap-1">
-        <MatchItem listing={ownListing} caption={t('matches.youGive')} />
-        <View className="justify-center pb-12">
+      <View className="flex-row gap-7">
+        <MatchItem listing={ownListing} caption={t('offers.youGive')} />
+        <MatchItem listing={otherListing} caption={t('offers.youGet')} />
+        {/* As tall as the two square photos, however many lines their titles take. */}
+        <View
+          pointerEvents="none"
+          className="absolute aspect-[11/5] w-full items-center justify-center"
+        >
           <Icon icon={ArrowLeftRight} color="primary" size={18} />
         </View>
-        <MatchItem listing={otherListing} caption={t('matches.youGet')} />
       </View>
       <View className="mt-3 flex-row items-center gap-3">
         <View className="flex-1">

@@ -48,8 +48,8 @@ test('explains matches when there are none', async () => {
 
 test.each([
   ['mutual_favorites', "You saved each other's items"],
-  ['viewer_favorite', 'They want: Sports'],
-  ['neighbor_favorite', 'They saved your item'],
+  ['viewer_favorite', 'Elif wants: Sports'],
+  ['neighbor_favorite', 'Elif saved your item'],
 ] as const)('gives the reason for a match of kind %s', async (kind, expectedReason) => {
   await renderMatches([buildMatch({ kind })]);
 

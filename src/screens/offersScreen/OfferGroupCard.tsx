@@ -7,7 +7,7 @@ import { useFormatters } from '@/i18n/useFormatters';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { OfferPublic } from '@/services/apis/schema.generated';
-import { getDisplayName } from '@/utils/users';
+import { getFirstName } from '@/utils/users';
 
 /** Stands for all the pending offers on one listing. */
 export function OfferGroupCard({ newestOffer }: { newestOffer: OfferPublic }): ReactElement {
@@ -21,7 +21,7 @@ export function OfferGroupCard({ newestOffer }: { newestOffer: OfferPublic }): R
       <ListingRow
         listing={listing}
         subtitle={t('offers.summary.latestFrom', {
-          name: getDisplayName(counterpart, t),
+          name: getFirstName(counterpart, t),
           age: formatShortRelativeTime(createdAt),
         })}
         onPress={() => navigation.navigate('ListingOffers', { listingId: listing.id })}

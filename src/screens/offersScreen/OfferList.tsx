@@ -1,15 +1,10 @@
-import Inbox from 'lucide-react-native/icons/inbox';
-import Send from 'lucide-react-native/icons/send';
 import type { ReactElement, ReactNode } from 'react';
 
 import { CardsSkeleton } from '@/components/feedback/CardsSkeleton';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { PagedList } from '@/components/lists/PagedList';
 import { OfferCard } from '@/components/offers/OfferCard';
 import { OfferStatusBadge } from '@/components/offers/OfferStatusBadge';
 import { OfferSummary } from '@/components/offers/OfferSummary';
-import { useTranslation } from '@/i18n/useTranslation';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { OfferDirection, OfferPublic } from '@/services/apis/schema.generated';
 import { useOffersQuery } from '@/services/queries/offerQueries';
 
@@ -29,35 +24,18 @@ function renderOffer(offer: OfferPublic): ReactElement {
   );
 }
 
-type OfferListProps = { direction: OfferDirection; header?: ReactNode };
+type OfferListProps = { direction: OfferDirection; header: ReactNode; emptyState: ReactNode };
 
-export function OfferList({ direction, header }: OfferListProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
+export function OfferList({ direction, ...listProps }: OfferListProps): ReactElement {
   const offersQuery = useOffersQuery({ direction, isGrouped: true });
-  const isReceived = direction === 'received';
 
   return (
     <PagedList
+      {...listProps}
       query={offersQuery}
       renderItem={renderOffer}
       getItemKey={getOfferId}
-      header={header}
       skeleton={<CardsSkeleton />}
-      emptyState={
-        <EmptyState
-          icon={isReceived ? Inbox : Send}
-          title={t(`offers.empty.${direction}.title`)}
-          message={t(`offers.empty.${direction}.message`)}
-          action={{
-            label: t(`offers.empty.${direction}.action`),
-            onPress: () =>
-              isReceived
-                ? navigation.navigate('CreateListing')
-                : navigation.navigate('Tabs', { screen: 'Discover' }, { pop: true }),
-          }}
-        />
-      }
     />
   );
 }

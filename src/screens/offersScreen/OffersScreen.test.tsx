@@ -61,7 +61,7 @@ test('says so when offline without cached offers', async () => {
 test('the empty Received tab leads to a new listing', async () => {
   await renderOffers([]);
 
-  await pressButton('List something');
+  await pressButton('List an item');
 
   expect(getCurrentRoute().name).toBe('CreateListing');
 });
@@ -133,6 +133,16 @@ test('a draft under Sent reopens Make offer', async () => {
     name: 'MakeOffer',
     params: { listingId: 'listing-skateboard' },
   });
+});
+
+test('a draft replaces the empty state of Sent', async () => {
+  saveSkateboardDraft();
+  await renderOffers([]);
+
+  await selectRadio('Sent');
+
+  await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
+  expect(screen.queryByText('Nothing sent yet')).not.toBeOnTheScreen();
 });
 
 test('a draft is discarded after a confirmation', async () => {

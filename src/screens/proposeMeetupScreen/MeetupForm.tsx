@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { Notice } from '@/components/feedback/Notice';
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { FormTextField } from '@/components/inputs/FormTextField';
 import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
@@ -39,6 +40,7 @@ export function MeetupForm({ offer, meetup }: MeetupFormProps): ReactElement {
           />
         }
       >
+        <OfflineBanner message={t('meetups.form.offline')} />
         <Card>
           <ListingRow
             listing={offer.listing}

@@ -89,7 +89,7 @@ test('requires a place', async () => {
 
   await pressButton('Send proposal');
 
-  expect(await screen.findByText('Say where you would like to meet.')).toBeOnTheScreen();
+  expect(await screen.findByText("Say where you'd like to meet.")).toBeOnTheScreen();
 });
 
 test.each([

@@ -8,7 +8,6 @@ import { FieldError } from '@/components/inputs/FieldError';
 import { StarInput } from '@/components/inputs/StarInput';
 import { TextField } from '@/components/inputs/TextField';
 import { Screen } from '@/components/layout/Screen';
-import { getFirstName } from '@/components/offers/offerDetails';
 import { useToast } from '@/components/overlays/useToast';
 import { AppText } from '@/components/text/AppText';
 import { MAX_REVIEW_COMMENT_LENGTH } from '@/constants/offers';
@@ -17,6 +16,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { OfferPublic } from '@/services/apis/schema.generated';
 import { useCreateReviewMutation } from '@/services/mutations/reviewMutations';
+import { getFirstName } from '@/utils/users';
 
 import { CompletionSummary } from './CompletionSummary';
 

@@ -69,7 +69,7 @@ test('sending without stars shows an error', async () => {
 
   await pressButton('Send review');
 
-  expect(await screen.findByText('Choose from 1 to 5 stars.')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose 1 to 5 stars.')).toBeOnTheScreen();
 });
 
 test('sends the stars and the comment, and closes', async () => {
@@ -114,5 +114,5 @@ test('says so when the review period has ended', async () => {
 
   await renderReview();
 
-  expect(await screen.findByText('This can no longer be reviewed.')).toBeOnTheScreen();
+  expect(await screen.findByText('You can no longer leave a review.')).toBeOnTheScreen();
 });

@@ -13,7 +13,7 @@ import type { RootScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { OfferPublic } from '@/services/apis/schema.generated';
 import { useOfferQuery } from '@/services/queries/offerQueries';
-import { getDisplayName } from '@/utils/users';
+import { getFirstName } from '@/utils/users';
 
 import { CompletionSummary } from './CompletionSummary';
 import { ReviewForm } from './ReviewForm';
@@ -43,7 +43,7 @@ function ReviewOutcome({ offer }: { offer: OfferPublic }): ReactElement {
   return (
     <View className="mt-2 items-center gap-3">
       <AppText variant="heading" className="text-center">
-        {t('reviews.alreadyReviewed', { name: getDisplayName(offer.counterpart, t) })}
+        {t('reviews.alreadyReviewed', { name: getFirstName(offer.counterpart, t) })}
       </AppText>
       <Stars value={offer.ownReviewStars} size={32} />
     </View>

@@ -30,26 +30,26 @@ OFFER_PUSHES = {
     ),
     OfferKind.WITHDRAWN: LocalizedText("{name} withdrew their offer.", "{name} teklifini geri çekti."),
     OfferKind.EXPIRED: LocalizedText("The offer has expired.", "Teklifin süresi doldu."),
-    OfferKind.CANCELLED: LocalizedText("The offer was cancelled.", "Teklif iptal edildi."),
+    OfferKind.CANCELLED: LocalizedText("The offer was canceled.", "Teklif iptal edildi."),
     OfferKind.AVAILABLE_AGAIN: LocalizedText(
         "It's available again. Still interested?", "Yeniden yayında. Hâlâ ilgileniyor musun?"
     ),
     OfferKind.COMPLETION_REQUESTED: LocalizedText(
-        "{name} marked this as complete. Can you confirm?",
-        "{name} tamamlandı olarak işaretledi. Sen de onaylar mısın?",
+        "{name} marked the swap complete. Can you confirm?",
+        "{name} takasın tamamlandığını onayladı. Sen de onaylar mısın?",
     ),
     OfferKind.COMPLETED: LocalizedText(
-        "All done! How did it go with {name}?", "Tamamlandı! {name} ile deneyimin nasıldı?"
+        "All done! How did it go with {name}?", "Tamamlandı! {name} ile nasıl geçti?"
     ),
     OfferKind.RESPONSE_REMINDER: LocalizedText(
         "{name} is waiting for your answer.", "{name} yanıtını bekliyor."
     ),
     OfferKind.HANDOVER_REMINDER: LocalizedText(
-        "Have you met {name} yet? Mark it complete, or agree on a time.",
-        "{name} ile buluştun mu? Tamamlandı olarak işaretle ya da bir zaman belirle.",
+        "Have you met {name} yet? Confirm the handover or agree on a time.",
+        "{name} ile buluştun mu? Teslimi onayla ya da bir buluşma ayarla.",
     ),
     OfferKind.MEETUP_PROPOSED: LocalizedText(
-        "{name} suggested a time and place to meet.", "{name} buluşmak için bir yer ve zaman önerdi."
+        "{name} proposed a time and place to meet.", "{name} buluşmak için yer ve saat önerdi."
     ),
     OfferKind.MEETUP_CONFIRMED: LocalizedText("{name} confirmed the meetup.", "{name} buluşmayı onayladı."),
     OfferKind.MEETUP_REMINDER: LocalizedText(
@@ -65,17 +65,21 @@ REQUEST_PUSHES = OFFER_PUSHES | {
     ),
     OfferKind.WITHDRAWN: LocalizedText("{name} withdrew their request.", "{name} isteğini geri çekti."),
     OfferKind.EXPIRED: LocalizedText("The request has expired.", "İsteğin süresi doldu."),
-    OfferKind.CANCELLED: LocalizedText("The request was cancelled.", "İstek iptal edildi."),
+    OfferKind.CANCELLED: LocalizedText("The request was canceled.", "İstek iptal edildi."),
+    OfferKind.COMPLETION_REQUESTED: LocalizedText(
+        "{name} confirmed the handover. Can you confirm it too?",
+        "{name} teslimi onayladı. Sen de onaylar mısın?",
+    ),
 }
 LISTING_PUSHES = {
     ListingKind.REJECTED: LocalizedText(
         "We couldn't publish your listing. Reason: {reason}.", "İlanını yayımlayamadık. Nedeni: {reason}."
     ),
     ListingKind.SEARCH_ALERT: LocalizedText(
-        "New nearby, and it fits a search you saved.", "Yakınında, kayıtlı aramana uyan yeni bir ilan var."
+        "A new listing nearby matches your saved search.", "Yakınında, kayıtlı aramana uyan yeni bir ilan var."
     ),
     ListingKind.MATCH: LocalizedText(
-        "It's a match! You each saved something of the other's.",
+        "It's a match! You saved each other's items.",
         "Eşleştiniz! Birbirinizin eşyasını beğendiniz.",
     ),
 }
@@ -91,13 +95,13 @@ REASONS = {
     ModerationReason.DRUGS: LocalizedText("drugs", "uyuşturucu veya ilaç"),
     ModerationReason.ANIMALS: LocalizedText("live animals", "canlı hayvan"),
     ModerationReason.COUNTERFEITS: LocalizedText("counterfeit goods", "sahte ürün"),
-    ModerationReason.ADULT_CONTENT: LocalizedText("adult content", "yetişkin içeriği"),
+    ModerationReason.ADULT_CONTENT: LocalizedText("adult content", "müstehcen içerik"),
     ModerationReason.SCAM: LocalizedText("a suspected scam", "dolandırıcılık şüphesi"),
-    ModerationReason.OFFENSIVE: LocalizedText("offensive content", "saldırgan içerik"),
+    ModerationReason.OFFENSIVE: LocalizedText("offensive content", "rahatsız edici içerik"),
     ModerationReason.SPAM: LocalizedText("spam", "istenmeyen içerik"),
     ModerationReason.MISLEADING: LocalizedText("misleading information", "yanıltıcı bilgi"),
     ModerationReason.OTHER: LocalizedText(
-        "a breach of the community rules", "topluluk kurallarına aykırılık"
+        "a violation of the community rules", "topluluk kurallarına aykırılık"
     ),
 }
 
@@ -165,7 +169,7 @@ DELETION_MAIL = MailText(
     (
         LocalizedText(
             "We erased your profile, listings, photos and locations. "
-            "Messages and reviews that you wrote now appear as from “Deleted user”.",
+            "Your messages and reviews now appear under the name “Deleted user.”",
             "Profilini, ilanlarını, fotoğraflarını ve konum bilgilerini sildik. "
             "Yazdığın mesajlar ve yorumlar artık “Silinmiş kullanıcı” adıyla görünüyor.",
         ),

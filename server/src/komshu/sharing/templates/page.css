@@ -31,7 +31,7 @@ html {
 
 body {
   color: var(--text);
-  font: 500 15px/1.45 system-ui, sans-serif;
+  font: 500 15px/1.45 -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
   margin: 0 auto;
   max-width: 420px;
   overflow-wrap: anywhere;

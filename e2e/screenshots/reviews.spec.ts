@@ -1,0 +1,48 @@
+import { capture } from '../support/capture';
+import { createChat } from '../support/chat';
+import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
+import { navigateTo } from '../support/navigation';
+import { failRequests, goOffline, stallRequests } from '../support/network';
+import { acceptOffer, completeOffer, createSwapOffer } from '../support/offers';
+
+test('Review of a swap', async ({ api, openApp, t }) => {
+  const owner = await api.createUser({ displayName: 'Elif A.' });
+  const sender = await api.createUser();
+  const offer = await acceptOffer(owner, await createSwapOffer(sender, owner));
+  await completeOffer([owner, sender], offer);
+  const page = await openApp(sender);
+
+  await getButton(page, t('reviews.send')).click();
+  await expect(page.getByText(t('reviews.starsRequired'))).toBeVisible();
+  await capture(page, 'review-invalid');
+
+  await page.getByRole('radio', { name: t('common.starCount', { count: 4 }) }).click();
+  await capture(page, 'review-filled');
+
+  await sender.request('POST', '/reviews', { offerId: offer.id, stars: 4 });
+  await expect(getButton(page, t('common.done'))).toBeVisible();
+  await capture(page, 'review-sent');
+
+  await stallRequests(page, /stalled/);
+  await navigateTo(page, 'Review', { offerId: 'stalled' });
+  await capture(page, 'review-loading');
+
+  await failRequests(page, /failed/);
+  await navigateTo(page, 'Review', { offerId: 'failed' });
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
+  await capture(page, 'review-error');
+});
+
+test('Review of a donation, offline', async ({ api, openApp, t }) => {
+  const { owner, requester, offer } = await createChat(api);
+  await completeOffer([owner, requester], await acceptOffer(owner, offer));
+  const page = await openApp(owner);
+  await page.getByRole('radio', { name: t('common.starCount', { count: 5 }) }).click();
+  await capture(page, 'review-donation');
+
+  await goOffline(page);
+  await getButton(page, t('reviews.send')).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(page, 'review-offline');
+});
