@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { waitForCachedText } from '../support/cache';
 import { expect, test } from '../support/fixtures';
-import { goOffline } from '../support/network';
+import { disconnectApi, goOffline } from '../support/network';
 
 type Point = { x: number; y: number };
 
@@ -51,6 +51,25 @@ test('a listing seen before opens after a restart in airplane mode', async ({ ap
   await page.getByRole('button', { name: title }).click();
 
   await expect(page.getByText(description)).toBeVisible();
+});
+
+test("a card's photo is still shown after a restart in airplane mode", async ({
+  api,
+  openApp,
+  t,
+}) => {
+  const owner = await api.createUser();
+  const { title } = await owner.createListing();
+  const page = await openApp(await api.createUser());
+  const photo = page.getByRole('button', { name: title }).locator('img');
+  await expect(photo).not.toHaveJSProperty('naturalWidth', 0);
+  await waitForCachedText(page, title);
+
+  await disconnectApi(page, api.apiUrl);
+  await page.goto('/');
+
+  await expect(page.getByText(t('discover.offlineBanner'))).toBeVisible();
+  await expect(photo).not.toHaveJSProperty('naturalWidth', 0);
 });
 
 test("a swipe pages through a listing's photos", async ({ api, openApp }) => {

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { KADIKOY } from '../support/api';
 import { capture } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { failRequests, goOffline, stallRequests, stubResponse } from '../support/network';
@@ -10,10 +11,20 @@ async function waitForCards(page: Page): Promise<void> {
   await expect(page.getByRole('button', { name: LISTING_CARD_NAME }).first()).toBeVisible();
 }
 
-test('list, filters and offline', async ({ api, openApp, t }) => {
-  const page = await openApp(await api.signIn('deniz'));
+test('list of a newcomer', async ({ api, openApp, t }) => {
+  const page = await openApp(await api.createUser({ home: KADIKOY }));
   await waitForCards(page);
   await capture(page, 'discover-list');
+
+  await page.getByRole('searchbox').fill('bike');
+  await page.getByText(t('discover.endOfList', { radius: 10 })).scrollIntoViewIfNeeded();
+  await capture(page, 'discover-list-end');
+});
+
+test('own listings, filters and offline', async ({ api, openApp, t }) => {
+  const page = await openApp(await api.signIn('deniz'));
+  await waitForCards(page);
+  await capture(page, 'discover-own-listings');
 
   await page.getByRole('button', { name: t('discover.filters.title') }).click();
   await page.getByRole('checkbox', { name: t('listing.categories.books') }).click();
@@ -47,6 +58,11 @@ test('map', async ({ api, openApp, t }) => {
   }).toPass();
   await capture(page, 'discover-map-cards');
 
+  const goOnline = await goOffline(page);
+  await expect(page.getByText(t('discover.offlineBanner'))).toBeVisible();
+  await capture(page, 'discover-map-offline');
+  await goOnline();
+
   const restore = await stubResponse(page, '/listings/map', {
     pins: [],
     clusters: [
@@ -64,6 +80,11 @@ test('map', async ({ api, openApp, t }) => {
   await page.getByRole('searchbox').fill('zzzz');
   await expect(page.getByText(t('discover.empty.title', { radius: 10 }))).toBeVisible();
   await capture(page, 'discover-map-empty');
+
+  await failRequests(page, '/listings/map');
+  await page.getByRole('searchbox').fill('lamp');
+  await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
+  await capture(page, 'discover-map-error');
 });
 
 test('loading and error', async ({ api, openApp, t }) => {
@@ -98,4 +119,8 @@ test('empty states and the area switcher', async ({ api, openApp, t }) => {
   await page.getByRole('radio', { name: t('discover.area.other') }).click();
   await page.getByRole('searchbox').fill('kadi');
   await capture(page, 'discover-area-other');
+
+  await page.getByRole('radio', { name: t('areas.pickOnMap') }).click();
+  await page.getByLabel(t('areas.map')).click();
+  await capture(page, 'discover-area-map');
 });

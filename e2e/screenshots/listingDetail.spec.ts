@@ -51,7 +51,31 @@ test("a neighbor's listing", async ({ api, openApp, t }) => {
   await expect(page.getByText(t('listing.detail.unavailable.reserved'))).toBeVisible();
   await capture(page, 'listing-detail-reserved');
 
-  await openVariant({ viewerOffer: { id: randomUUID(), conversationId: randomUUID() } });
+  const viewerOffer = { id: randomUUID(), conversationId: randomUUID() };
+  await openVariant({ status: 'reserved', viewerOffer });
+  await expect(page.getByText(t('listing.detail.reservedForViewer'))).toBeVisible();
+  await capture(page, 'listing-detail-reserved-for-viewer');
+
+  await openVariant({ isOwn: true, status: 'reserved', viewerOffer });
+  await expect(page.getByText(t('listing.detail.reservedByOwner'))).toBeVisible();
+  await capture(page, 'listing-detail-own-reserved');
+
+  await openVariant({ isOwn: true, status: 'rejected', moderationReason: 'link', canAppeal: true });
+  await expect(page.getByText(t('listingForm.rejectionReasons.link'))).toBeVisible();
+  await capture(page, 'listing-detail-own-rejected');
+
+  await openVariant({ isOwn: true, status: 'pending_review', isWaitingForModerator: true });
+  await expect(page.getByText(t('listingForm.moderation.waiting.message'))).toBeVisible();
+  await capture(page, 'listing-detail-own-waiting');
+
+  await openVariant({ isOwn: true, status: 'paused', pendingOfferCount: 3 });
+  await expect(page.getByText(t('listingForm.owner.resume.label'))).toBeVisible();
+  await capture(page, 'listing-detail-own-paused');
+  await page.getByRole('button', { name: t('common.delete') }).click();
+  await capture(page, 'listing-detail-own-delete');
+  await page.getByRole('button', { name: t('common.cancel') }).click();
+
+  await openVariant({ viewerOffer });
   await expect(page.getByRole('button', { name: t('listing.detail.viewOffer') })).toBeVisible();
   await goOffline(page);
   await capture(page, 'listing-detail-offer-offline');
@@ -70,6 +94,11 @@ test('an own listing, and the states without a listing', async ({ api, openApp, 
   await expect(page.getByText(t('listing.detail.gone.title'))).toBeVisible();
   await capture(page, 'listing-detail-gone');
 
+  await failRequests(page, /^\/listings\//, 'LISTING_HIDDEN', 404);
+  await navigateTo(page, 'ListingDetail', { listingId: randomUUID() });
+  await expect(page.getByText(t('listing.detail.hidden.title'))).toBeVisible();
+  await capture(page, 'listing-detail-hidden');
+
   await failRequests(page, /^\/listings\//);
   await navigateTo(page, 'ListingDetail', { listingId: randomUUID() });
   await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
@@ -79,4 +108,8 @@ test('an own listing, and the states without a listing', async ({ api, openApp, 
   await navigateTo(page, 'ListingDetail', { listingId: randomUUID() });
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture(page, 'listing-detail-loading');
+
+  await goOffline(page);
+  await expect(page.getByText(t('common.offlineMessage'))).toBeVisible();
+  await capture(page, 'listing-detail-offline-uncached');
 });

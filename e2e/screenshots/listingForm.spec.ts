@@ -42,7 +42,7 @@ test('create listing', async ({ api, openApp, t }) => {
     .click();
   await capture(page, 'create-listing-desired-categories');
   await pressButton(page, t('common.done'));
-  await page.getByText(t('listingForm.privacy')).scrollIntoViewIfNeeded();
+  await page.getByText(t('areas.home.privacy')).scrollIntoViewIfNeeded();
   await capture(page, 'create-listing-options');
 
   await pressButton(page, t('listingForm.create.publish'));

@@ -90,6 +90,10 @@ test('admin queue', async ({ api, openApp, t }) => {
   await page.getByRole('radio', { name: t('admin.tabs.rejected') }).click();
   await expect(page.getByText(t('admin.card.automaticRejection')).first()).toBeVisible();
   await capture(page, 'admin-queue-rejected');
+
+  await goOffline(page);
+  await expect(page.getByText(t('common.offlineBanner')).last()).toBeVisible();
+  await capture(page, 'admin-queue-offline');
 });
 
 test('moderation history', async ({ api, openApp, t }) => {
@@ -99,6 +103,11 @@ test('moderation history', async ({ api, openApp, t }) => {
   await capture(page, 'moderation-history-filled');
 
   await captureSheet(page, t('admin.history.liftBan'), 'moderation-history-lift-ban');
+  await page.getByRole('button', { name: t('common.cancel') }).click();
+
+  await goOffline(page);
+  await expect(page.getByText(t('common.offlineBanner')).last()).toBeVisible();
+  await capture(page, 'moderation-history-offline');
 });
 
 test('longest text', async ({ api, openApp, t }) => {
@@ -161,6 +170,7 @@ for (const { name, route, path, emptyTitleKey } of LIST_SCREENS) {
   test(`${name} without items`, async ({ api, openApp, t }) => {
     const page = await openApp(await api.signIn('moderator'));
     await failRequests(page, path);
+    await stubResponse(page, '/admin/counts', { reportCount: 0, flaggedCount: 0 });
     await navigateTo(page, route);
     const retryButton = page.getByRole('button', { name: t('common.retry') });
     await expect(retryButton).toBeVisible();
@@ -170,9 +180,5 @@ for (const { name, route, path, emptyTitleKey } of LIST_SCREENS) {
     await retryButton.click();
     await expect(page.getByText(t(emptyTitleKey))).toBeVisible();
     await capture(page, `${name}-empty`);
-
-    await goOffline(page);
-    await expect(page.getByText(t('common.offlineBanner')).last()).toBeVisible();
-    await capture(page, `${name}-offline`);
   });
 }

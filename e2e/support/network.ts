@@ -66,3 +66,17 @@ export async function goOffline(page: Page): Promise<Restore> {
     await page.context().setOffline(false);
   };
 }
+
+/**
+ * Turns on airplane mode for everything at `apiUrl`, photos included. Unlike `goOffline` it installs
+ * no route, which would disable the HTTP cache, so a photo appears only if it is cached.
+ */
+export async function disconnectApi(page: Page, apiUrl: string): Promise<void> {
+  const conditions = { offline: true, latency: 0, downloadThroughput: -1, uploadThroughput: -1 };
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditionsByRule', {
+    matchedNetworkConditions: [{ urlPattern: `${apiUrl}/*`, ...conditions }],
+  });
+  await session.send('Network.overrideNetworkState', conditions);
+}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { SelectField } from '@/components/inputs/SelectField';
@@ -21,18 +21,13 @@ export function DesiredCategoriesField({
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
-
   return (
     <>
       <SelectField
         label={t('listingForm.desiredCategories.label')}
         placeholder={t('listingForm.desiredCategories.placeholder')}
         valueLabel={value.map((category) => t(`listing.categories.${category}`)).join(', ')}
-        onPress={openSheet}
+        onPress={() => setIsSheetVisible(true)}
       />
       <BottomSheet
         isVisible={isSheetVisible}

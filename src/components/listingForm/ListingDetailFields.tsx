@@ -1,7 +1,6 @@
 import { useFormikContext } from 'formik';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import { Badge } from '@/components/badges/Badge';
 import { FormTextField } from '@/components/inputs/FormTextField';
@@ -21,11 +20,6 @@ export function ListingDetailFields({ isAiFilled }: { isAiFilled?: boolean }): R
   const { values, errors, touched, setFieldValue } = useFormikContext<ListingFormValues>();
   const [isCategorySheetVisible, setIsCategorySheetVisible] = useState(false);
   const { category } = values;
-
-  function openCategorySheet(): void {
-    Keyboard.dismiss();
-    setIsCategorySheetVisible(true);
-  }
 
   return (
     <>
@@ -53,7 +47,7 @@ export function ListingDetailFields({ isAiFilled }: { isAiFilled?: boolean }): R
         valueLabel={category ? t(`listing.categories.${category}`) : undefined}
         icon={category ? CATEGORY_ICONS[category] : undefined}
         error={touched.category ? errors.category : undefined}
-        onPress={openCategorySheet}
+        onPress={() => setIsCategorySheetVisible(true)}
       />
       <OptionSheet
         isVisible={isCategorySheetVisible}

@@ -6,7 +6,9 @@ import { useToast } from '@/components/overlays/useToast';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useListingTransitionMutation } from '@/services/mutations/listingMutations';
 
-export function AppealButton({ listingId }: { listingId: string }): ReactElement {
+type AppealButtonProps = { listingId: string; size?: 'medium' | 'large' };
+
+export function AppealButton({ listingId, size }: AppealButtonProps): ReactElement {
   const { t } = useTranslation();
   const { showApiError } = useToast();
   const transitionMutation = useListingTransitionMutation(listingId);
@@ -16,7 +18,7 @@ export function AppealButton({ listingId }: { listingId: string }): ReactElement
       label={t('listingForm.moderation.appeal')}
       icon={UserSearch}
       variant="secondary"
-      size="medium"
+      size={size}
       isLoading={transitionMutation.isPending}
       onPress={() => transitionMutation.mutate('appeal', { onError: showApiError })}
     />

@@ -6,6 +6,7 @@ import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { Card } from '@/components/layout/Card';
 import { Photo } from '@/components/media/Photo';
 import { AppText } from '@/components/text/AppText';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { Translate } from '@/i18n/translate';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -32,6 +33,7 @@ export const ListingCard = memo(function ListingCard({
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
 
   const category = t(`listing.categories.${listing.category}`);
   const distance = listing.distanceM === null ? null : formatDistance(listing.distanceM);
@@ -41,18 +43,19 @@ export const ListingCard = memo(function ListingCard({
   const labelParts = [listing.title, category, distance, status, mode, ownership];
 
   return (
-    <View>
+    <View className="grow">
       <Card
         accessibilityLabel={labelParts.filter(Boolean).join(', ')}
         onPress={() => navigation.push('ListingDetail', { listingId: listing.id })}
+        className="grow"
       >
         <Photo url={listing.thumbnailUrl} className="aspect-[8/7] w-full" />
         <View className="gap-0.5 px-2.5 py-2.5">
-          <AppText variant="label" numberOfLines={1}>
+          <AppText variant="label" numberOfLines={hasLargeText ? 2 : 1}>
             {listing.title}
           </AppText>
-          <View className="flex-row gap-1.5">
-            <AppText variant="caption" color="muted" numberOfLines={1} className="flex-1">
+          <View className={hasLargeText ? 'flex-col' : 'flex-row justify-between gap-1.5'}>
+            <AppText variant="caption" color="muted" numberOfLines={1} className="shrink">
               {category}
             </AppText>
             <AppText variant="captionStrong" color="primary">

@@ -47,7 +47,7 @@ export function ListingModerationNotice({
           title={t('listingForm.moderation.rejected.title')}
           message={t(`listingForm.rejectionReasons.${listing.moderationReason ?? 'other'}`)}
         />
-        {listing.canAppeal && <AppealButton listingId={listing.id} />}
+        {listing.canAppeal && <AppealButton listingId={listing.id} size="medium" />}
       </View>
     );
   }

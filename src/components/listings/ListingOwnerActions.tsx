@@ -9,6 +9,7 @@ import { Button } from '@/components/buttons/Button';
 import { IconButton } from '@/components/buttons/IconButton';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useToast } from '@/components/overlays/useToast';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ListingPublic } from '@/services/apis/schema.generated';
@@ -21,16 +22,19 @@ import { isListingEditable } from './isListingEditable';
 
 type ListingOwnerActionsProps = { listing: ListingPublic };
 
+const TRANSITION_ICONS = { pause: Pause, resume: Play };
+
 function VisibilityButton({ listing }: ListingOwnerActionsProps): ReactElement {
   const { t } = useTranslation();
   const { showSuccess, showApiError } = useToast();
   const transitionMutation = useListingTransitionMutation(listing.id);
+  const showsIcon = !useHasLargeText();
   const transition = listing.status === 'paused' ? 'resume' : 'pause';
 
   return (
     <Button
       label={t(`listingForm.owner.${transition}.label`)}
-      icon={transition === 'resume' ? Play : Pause}
+      icon={showsIcon ? TRANSITION_ICONS[transition] : undefined}
       variant="secondary"
       size="medium"
       className="grow"
@@ -52,6 +56,7 @@ export function ListingOwnerActions({ listing }: ListingOwnerActionsProps): Reac
   const confirm = useConfirm();
   const { showSuccess, showApiError } = useToast();
   const deleteMutation = useDeleteListingMutation(listing.id);
+  const showsIcon = !useHasLargeText();
 
   function getDeleteConsequence(): string {
     if (listing.status === 'reserved') {
@@ -75,7 +80,7 @@ export function ListingOwnerActions({ listing }: ListingOwnerActionsProps): Reac
     try {
       await deleteMutation.mutateAsync();
       showSuccess(t('listingForm.owner.delete.success'));
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       showApiError(error);
     }
@@ -100,7 +105,7 @@ export function ListingOwnerActions({ listing }: ListingOwnerActionsProps): Reac
     <View className="flex-row flex-wrap items-center gap-2">
       <Button
         label={t('common.edit')}
-        icon={Pencil}
+        icon={showsIcon ? Pencil : undefined}
         size="medium"
         className="grow"
         onPress={() => navigation.navigate('EditListing', { listingId: listing.id })}

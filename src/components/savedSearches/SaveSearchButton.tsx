@@ -1,5 +1,5 @@
-import BellPlus from 'lucide-react-native/icons/bell-plus';
-import BellRing from 'lucide-react-native/icons/bell-ring';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/buttons/Button';
@@ -32,7 +32,7 @@ export function SaveSearchButton({
     return (
       <Button
         label={t('savedSearches.saved')}
-        icon={BellRing}
+        icon={BookmarkCheck}
         variant="secondary"
         size="medium"
         onPress={() => navigation.navigate('SavedSearches')}
@@ -43,7 +43,7 @@ export function SaveSearchButton({
   return (
     <Button
       label={t('savedSearches.save')}
-      icon={BellPlus}
+      icon={BookmarkPlus}
       variant="tonal"
       size="medium"
       isLoading={isSaving}

@@ -1,3 +1,4 @@
+import type { Translate } from '@/i18n/translate';
 import type { SavedSearchCreate, SavedSearchPublic } from '@/services/apis/schema.generated';
 import type { DiscoverFilters } from '@/store/discoverStore';
 import type { Area } from '@/utils/localities';
@@ -35,4 +36,16 @@ export function hasFilters(search: SavedSearchPublic, filters: DiscoverFilters):
     search.category.length === filters.categories.length &&
     search.category.every((category) => filters.categories.includes(category))
   );
+}
+
+/** Returns a label for each filter that is set, other than the radius, the most specific first. */
+export function getFilterLabels(filters: DiscoverFilters, t: Translate): string[] {
+  const { searchText, categories, mode } = filters;
+  const query = searchText.trim();
+  const labels = [
+    query && t('savedSearches.quotedQuery', { query }),
+    categories.map((category) => t(`listing.categories.${category}`)).join(', '),
+    mode ? t(`listing.modes.${mode}`) : '',
+  ];
+  return labels.filter(Boolean);
 }

@@ -66,14 +66,14 @@ export const admin = {
     reasonLabel: 'Reason',
     banTitle: 'Ban {{name}}?',
     banConsequence:
-      "They lose access at once, their listings are hidden and their offers are cancelled. We'll email them the reason. You can lift the ban from the history.",
+      "They lose access at once, their listings are hidden and their offers are canceled. We'll email them the reason. You can lift the ban from the history.",
     removalTitles: {
       listing: 'Remove this listing?',
       user: 'Remove name and photo?',
       message: 'Remove this message?',
     },
     removalConsequences: {
-      listing: "Its offers are cancelled and the owner is emailed. This can't be undone.",
+      listing: "Its offers are canceled and the owner is emailed. This can't be undone.",
       user: "The account stays open, and they can choose new ones. We'll email them the reason.",
       message: "It disappears from the chat and the sender is emailed. This can't be undone.",
     },

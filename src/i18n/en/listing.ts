@@ -24,6 +24,7 @@ export const listing = {
   yours: 'Yours',
   waitingForModerator: 'Waiting for a moderator',
   detail: {
+    photos: 'Photos',
     photo: 'Photo {{position}} of {{total}}',
     distance: '{{distance}} away',
     desiredCategories: 'Would swap for',
@@ -43,6 +44,7 @@ export const listing = {
     viewOffer: 'View your offer',
     viewRequest: 'View your request',
     reservedForViewer: 'This item is reserved for you. Agree on a time and a place in the chat.',
+    reservedByOwner: 'Reserved for a neighbor. Arrange the handover in the chat.',
     unavailable: {
       pending_review: "This listing is being reviewed, so it's hidden for now.",
       rejected: "This listing isn't published right now.",

@@ -44,7 +44,6 @@ export const listingForm = {
     title: 'Would swap for',
     message: "Pick what you'd like in return, and we'll look for neighbors who match.",
   },
-  privacy: 'Neighbors see your district and a pin within 300 m of your home, never your address.',
   errors: {
     photos: 'Add at least one photo.',
     upload: "A photo didn't upload. Tap it to try again.",

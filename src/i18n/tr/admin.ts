@@ -4,7 +4,7 @@ export const admin: typeof english = {
   title: 'İnceleme sırası',
   waitingCount: { one: '1 kayıt bekliyor', other: '{{count}} kayıt bekliyor' },
   nothingWaiting: 'Bekleyen kayıt yok',
-  tabs: { reports: 'Şikâyet', flagged: 'Şüpheli', rejected: 'Ret' },
+  tabs: { reports: 'Şikâyet', flagged: 'Şüpheli', rejected: 'Reddedilen' },
   empty: {
     reports: {
       title: 'Açık şikâyet yok',
@@ -46,7 +46,7 @@ export const admin: typeof english = {
   },
   card: {
     automaticRejection: 'Otomatik ret',
-    notChecked: 'İnceleme gerek',
+    notChecked: 'İncelenmeli',
     changedSnapshot: 'Değiştirildi ve yeniden şikâyet edildi',
     reportedBy: 'Şikâyet eden: {{name}}',
     moreReports: { one: 've 1 şikâyet daha', other: 've {{count}} şikâyet daha' },
@@ -63,7 +63,7 @@ export const admin: typeof english = {
   },
   results: {
     approve: 'İlan onaylandı',
-    dismiss: 'Şikâyet kapatıldı',
+    dismiss: 'Şikâyet yok sayıldı',
     send_back: 'İlan sahibine geri gönderildi',
     remove: 'Kaldırıldı',
     ban: 'Kullanıcı yasaklandı',
@@ -79,7 +79,7 @@ export const admin: typeof english = {
       message: 'Mesaj kaldırılsın mı?',
     },
     removalConsequences: {
-      listing: 'Teklifleri iptal edilir ve sahibine haber verilir. Geri alınamaz.',
+      listing: 'Teklifleri iptal edilir ve sahibine e-posta gider. Geri alınamaz.',
       user: 'Hesabı açık kalır, yenilerini seçebilir. Nedenini e-postayla bildiririz.',
       message: 'Sohbetten silinir, gönderene e-posta gider. Geri alınamaz.',
     },

@@ -18,9 +18,9 @@ export const common: typeof english = {
   loading: 'Yükleniyor',
   offline: 'Çevrimdışısın',
   offlineBanner: 'Çevrimdışısın. Daha önce yüklenenleri görüyorsun.',
-  offlineMessage: 'İnternete bağlanır bağlanmaz burayı yükleyeceğiz.',
-  loadErrorTitle: 'Yükleyemedik',
-  refreshError: 'Burayı yenileyemedik.',
+  offlineMessage: 'İnternete bağlanır bağlanmaz bu sayfayı yükleyeceğiz.',
+  loadErrorTitle: 'Yüklenemedi',
+  refreshError: 'Sayfayı yenileyemedik.',
   nextPageError: 'Devamını yükleyemedik.',
   unsavedChanges: {
     title: 'Kaydetmeden çıkılsın mı?',

@@ -13,7 +13,7 @@ export const device: typeof english = {
     },
     galleryDenied: {
       title: 'Fotoğraflarına erişim izni ver',
-      message: 'Komshu galerini açamıyor. Ayarlardan izin verebilirsin.',
+      message: "Komshu galerini açamıyor. Ayarlar'dan izin verebilirsin.",
     },
     galleryUnavailable: 'Galerini açamadık. Tekrar dener misin?',
     unreadable: 'Bu fotoğrafı kullanamadık. Başka bir tane dene.',

@@ -5,7 +5,7 @@ export const listingForm: typeof english = {
     title: 'Yeni ilan',
     publish: 'Yayınla',
     offline: 'Çevrimdışısın. Taslağın kayıtlı, daha sonra yayınlayabilirsin.',
-    swapOnly: 'Bu eşyayı teklifin için eklediğinden takas ilanı olacak.',
+    swapOnly: 'Teklifine ekleyeceğin için bu bir takas ilanı olacak.',
     publishedForOffer: 'İlanını aldık! Kısa bir incelemeden sonra teklifine ekleyebilirsin.',
   },
   firstPhoto: {
@@ -16,7 +16,7 @@ export const listingForm: typeof english = {
     disclosure:
       'Yapay zekâ, ayrıntıları önermek ve eşyanın kurallara uygunluğunu denetlemek için fotoğraflarını inceler.',
     filling: 'Yapay zekâ dolduruyor…',
-    skip: 'Ben yazarım',
+    skip: 'Ben yazayım',
     badge: 'Yapay zekâ önerisi',
   },
   photos: {
@@ -31,7 +31,7 @@ export const listingForm: typeof english = {
   },
   fields: {
     title: 'Başlık',
-    titlePlaceholder: 'Bu eşya nedir?',
+    titlePlaceholder: 'Eşyanın adı',
     description: 'Açıklama',
     descriptionPlaceholder: 'Ölçüsü, yaşı, varsa çizik ya da eksikleri',
     category: 'Kategori',
@@ -41,13 +41,11 @@ export const listingForm: typeof english = {
   },
   modes: { swap: 'Takas', donation: 'Ücretsiz ver' },
   desiredCategories: {
-    label: 'Karşılığında (isteğe bağlı)',
+    label: 'Takas tercihi (isteğe bağlı)',
     placeholder: 'Her teklife açığım',
     title: 'Karşılığında ne istersin?',
     message: 'İlgini çeken kategorileri seç, sana uyan komşuları bulalım.',
   },
-  privacy:
-    'Komşuların yalnızca ilçeni ve evine en çok 300 m uzakta bir nokta görür, adresini asla.',
   errors: {
     photos: 'En az bir fotoğraf ekle.',
     upload: 'Bir fotoğraf yüklenemedi. Tekrar denemek için üstüne dokun.',
@@ -63,14 +61,14 @@ export const listingForm: typeof english = {
     discard: {
       label: 'Taslağı sil',
       title: 'Taslak silinsin mi?',
-      message: 'Fotoğraflar ve yazdıkların silinecek. Bunu geri alamazsın.',
+      message: 'Fotoğraflar ve yazdıkların silinecek. Bu işlem geri alınamaz.',
     },
   },
   edit: {
     title: 'İlanı düzenle',
     offline: 'Çevrimdışısın. Değişiklikleri kaydetmek için internete bağlan.',
     reviewHint: 'Başlık, açıklama ya da fotoğraflar değişirse ilanın yeniden incelenir.',
-    fixedMode: 'Bekleyen teklif varken takas ile ücretsiz arasında geçiş yapamazsın.',
+    fixedMode: 'Bekleyen teklif varken ilanın türünü değiştiremezsin.',
     saved: 'Değişiklikler kaydedildi.',
     submitted: 'Değişiklikler kaydedildi. İlanını yeniden inceliyoruz.',
     locked: {
@@ -84,14 +82,14 @@ export const listingForm: typeof english = {
     resume: { label: 'Yayına al', success: 'İlanın yeniden yayında.' },
     delete: {
       title: 'İlan silinsin mi?',
-      message: 'İlanın herkes için kaldırılacak. Bunu geri alamazsın.',
+      message: 'İlanın kalıcı olarak kaldırılacak. Bu işlem geri alınamaz.',
       offersMessage: {
-        one: 'İlanın kaldırılacak ve bekleyen teklif iptal edilecek. Bunu geri alamazsın.',
+        one: 'İlanın kaldırılacak ve bekleyen teklif iptal edilecek. Bu işlem geri alınamaz.',
         other:
-          'İlanın kaldırılacak ve bekleyen {{count}} teklif iptal edilecek. Bunu geri alamazsın.',
+          'İlanın kaldırılacak ve bekleyen {{count}} teklif iptal edilecek. Bu işlem geri alınamaz.',
       },
       reservedMessage:
-        'İlanın kaldırılacak ve kabul edilen teklif iptal edilecek. Bunu geri alamazsın.',
+        'İlanın kaldırılacak ve kabul edilen teklif iptal edilecek. Bu işlem geri alınamaz.',
       confirm: 'İlanı sil',
       success: 'İlan silindi.',
     },
@@ -108,7 +106,7 @@ export const listingForm: typeof english = {
     rejected: { title: 'İlanını yayınlayamadık' },
     passed: {
       title: 'İlanın yayında',
-      message: 'Komşuların artık ilanını görebilir. Bir eşya daha kullanımda kalacak!',
+      message: 'Komşuların artık ilanını görebilir. Bir eşya daha çöpe gitmeyecek!',
     },
     appeal: 'Bir moderatör incelesin',
   },
@@ -116,7 +114,7 @@ export const listingForm: typeof english = {
     phone_number: 'İlanda telefon numarası var. Numarayı sil; komşuların sana sohbetten ulaşır.',
     link: 'İlanda bağlantı var. Bağlantıyı sil ve eşyayı kendi sözlerinle anlat.',
     email: 'İlanda e-posta adresi var. Adresi sil; komşuların sana sohbetten ulaşır.',
-    iban: 'İlanda IBAN var. Burada hiçbir şey için ödeme yapılmaz, lütfen sil.',
+    iban: "İlanda IBAN var. IBAN'ı sil; burada hiçbir şey için ödeme yapılmaz.",
     contact_details: 'Yazıda ya da bir fotoğrafta iletişim bilgisi var. Kaldır ve sohbeti kullan.',
     asking_for_money: 'İlanda para isteniyor. Fiyatı sil; burada her şey takas ya da ücretsiz.',
     weapons: 'Bu eşya silaha benziyor. Silah ilanlarına izin vermiyoruz.',

@@ -8,14 +8,14 @@ export const savedSearches: typeof english = {
   everything: 'Çevredeki her şey',
   quotedQuery: '“{{query}}”',
   area: '{{areaName}} ve {{radius}} km çevresi',
-  hint: 'En fazla 10 arama kaydedebilirsin. Her biri için en sık 4 saatte bir bildirim gelir.',
+  hint: 'En fazla 10 arama kaydedebilirsin. Her arama için 4 saatte en çok bir bildirim göndeririz.',
   alertsOff: {
     title: 'Kaydedildi ama bildirimler kapalı',
     noticeTitle: 'Bildirimler kapalı',
     permission: 'Uygun ilanlardan haberdar olmak için bildirimlere izin ver.',
     toggle: 'Uygun ilanlardan haberdar olmak için “Eşleşmeler ve kayıtlı aramalar” ayarını aç.',
   },
-  limit: { title: 'Listen doldu', manage: 'Kayıtlı aramaları gör' },
+  limit: { title: 'Arama listen doldu', manage: 'Kayıtlı aramaları gör' },
   delete: {
     label: 'Aramayı sil: {{title}}',
     title: 'Bu arama silinsin mi?',

@@ -151,7 +151,7 @@ export function DraftEditor({
         <ListingOptionFields
           fixedModeMessage={isForOffer ? t('listingForm.create.swapOnly') : undefined}
         />
-        <Hint icon={ShieldCheck} text={t('listingForm.privacy')} />
+        <Hint icon={ShieldCheck} text={t('areas.home.privacy')} />
       </Screen>
     </FormikProvider>
   );

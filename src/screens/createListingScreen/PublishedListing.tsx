@@ -5,7 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { Button } from '@/components/buttons/Button';
@@ -61,11 +61,16 @@ export function PublishedListing({
   const navigation = useAppNavigation();
   const { data: listing = initialListing } = useListingQuery(initialListing.id);
   const stage = getModerationStage(listing);
+  const stageTitle = t(`listingForm.moderation.${stage}.title`);
   const routeParams = { listingId: listing.id };
 
   useEffect(() => {
     playSuccessHaptic();
   }, []);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(stageTitle);
+  }, [stageTitle]);
 
   const rejectedActions = (
     <>
@@ -109,9 +114,9 @@ export function PublishedListing({
           </Card>
           <StageIcon key={stage} stage={stage} />
         </Animated.View>
-        <View aria-live="polite" className="gap-2 px-2">
+        <View className="gap-2 px-2">
           <AppText variant="title" className="text-center">
-            {t(`listingForm.moderation.${stage}.title`)}
+            {stageTitle}
           </AppText>
           <AppText color="muted" className="text-center">
             {stage === 'rejected'

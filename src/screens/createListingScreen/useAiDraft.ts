@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useToast } from '@/components/overlays/useToast';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTranslation } from '@/i18n/useTranslation';
-import { fetchAiDraft } from '@/services/apis/listingWriteApi';
+import { fetchAiDraft } from '@/services/apis/listingsApi';
 import type { AiDraftPublic } from '@/services/apis/schema.generated';
 import type { AiDraftStatus } from '@/store/listingDraftStore';
 import { getPhotoUrls, type ListingPhotoStore } from '@/store/listingPhotoStore';
@@ -60,7 +60,9 @@ export function useAiDraft({ form, photoStore, initialStatus }: AiDraftOptions):
     const controller = new AbortController();
     fetchAiDraft(getPhotoUrls(photoStore.getState().photos), controller.signal).then(
       (draft) => applyDraft(draft),
-      () => controller.signal.aborted || reportFailure(),
+      () => {
+        if (!controller.signal.aborted) reportFailure();
+      },
     );
     return () => controller.abort();
   }, [shouldRequest, photoStore]);

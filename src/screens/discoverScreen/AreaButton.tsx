@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { PressableSurface } from '@/components/buttons/PressableSurface';
 import { Icon } from '@/components/media/Icon';
 import { AppText } from '@/components/text/AppText';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { Area } from '@/utils/localities';
 
@@ -13,7 +14,7 @@ import { OtherAreaSheet } from './OtherAreaSheet';
 
 type AreaButtonProps = { origin: Area; radiusKm: number };
 
-const MAX_LARGE_NAME_LENGTH = 9;
+const MAX_TITLE_LENGTH = 9;
 
 export function AreaButton({ origin, radiusKm }: AreaButtonProps): ReactElement {
   const { t, locale } = useTranslation();
@@ -22,6 +23,7 @@ export function AreaButton({ origin, radiusKm }: AreaButtonProps): ReactElement 
 
   // "Within 10 km of Kadıköy", but "Kadıköy ve 10 km çevresi".
   const isAreaNameFirst = locale === 'tr';
+  const fitsAsTitle = !useHasLargeText() && origin.areaName.length <= MAX_TITLE_LENGTH;
   const radiusCaption = (
     <AppText variant="caption" color="muted" numberOfLines={1}>
       {t('discover.radiusCaption', { radius: radiusKm })}
@@ -39,7 +41,7 @@ export function AreaButton({ origin, radiusKm }: AreaButtonProps): ReactElement 
         {!isAreaNameFirst && radiusCaption}
         <View className="flex-row items-center gap-1">
           <AppText
-            variant={origin.areaName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+            variant={fitsAsTitle ? 'title' : 'heading'}
             weight="extrabold"
             numberOfLines={1}
             adjustsFontSizeToFit

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SaveSearchButton } from '@/components/savedSearches/SaveSearchButton';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { TranslationKey } from '@/i18n/translate';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { DiscoverFilters } from '@/store/discoverStore';
@@ -18,16 +19,22 @@ function getMessageKey(filters: DiscoverFilters): TranslationKey {
 
 export function DiscoverEmptyState({ search }: { search: DiscoverSearch }): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const [action, secondaryAction] = useEmptyResultActions(search.filters);
 
   return (
     <EmptyState
+      isCompact={isShortWindow}
       title={t('discover.empty.title', { radius: search.filters.radiusKm })}
       message={t(getMessageKey(search.filters))}
       action={action}
       secondaryAction={secondaryAction}
     >
-      <SaveSearchButton filters={search.filters} origin={search.origin} className="self-center" />
+      <SaveSearchButton
+        filters={search.filters}
+        origin={search.origin}
+        className="mt-1 self-center"
+      />
     </EmptyState>
   );
 }

@@ -4,7 +4,6 @@ import { hashKey } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactElement } from 'react';
 
 import { ListingGrid } from '@/components/listings/ListingGrid';
-import { SaveSearchButton } from '@/components/savedSearches/SaveSearchButton';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { ListingCard } from '@/services/apis/schema.generated';
 import type { PagedQueryResult } from '@/services/queries/usePagedQuery';
@@ -12,6 +11,7 @@ import type { PagedQueryResult } from '@/services/queries/usePagedQuery';
 import { DiscoverEmptyState } from './DiscoverEmptyState';
 import { EndOfResults } from './EndOfResults';
 import { hasNarrowingFilters } from './filters';
+import { SearchSummary } from './SearchSummary';
 import type { DiscoverSearch } from './useDiscoverSearch';
 
 type DiscoverListProps = { search: DiscoverSearch; query: PagedQueryResult<ListingCard> };
@@ -27,18 +27,16 @@ export function DiscoverList({ search, query }: DiscoverListProps): ReactElement
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
-  // The empty state has its own button.
+  // The empty state has its own button to save the search.
   const hasResults = Boolean(query.data?.pages[0]?.items.length);
-  const showsSaveButton = hasResults && hasNarrowingFilters(search.filters);
+  const showsSummary = hasResults && hasNarrowingFilters(search.filters);
 
   return (
     <ListingGrid
       ref={listRef}
       query={query}
       offlineMessage={t('discover.offlineBanner')}
-      header={
-        showsSaveButton && <SaveSearchButton filters={search.filters} origin={search.origin} />
-      }
+      header={showsSummary && <SearchSummary search={search} />}
       emptyState={<DiscoverEmptyState search={search} />}
       footer={!query.isPlaceholderData && <EndOfResults radiusKm={search.filters.radiusKm} />}
     />

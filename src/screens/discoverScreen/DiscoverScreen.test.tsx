@@ -99,6 +99,14 @@ describe('filters', () => {
     await waitFor(() => expect(getLastSearchParams().q).toBe('çanta'));
   });
 
+  test('the active filters are named above the results', async () => {
+    updateFilters({ categories: ['books', 'sports'], mode: 'swap' });
+
+    await renderDiscover();
+
+    expect(screen.getByText('Books, Sports · Swap')).toBeOnTheScreen();
+  });
+
   test('the Free chip asks for donations', async () => {
     await renderDiscover();
 

@@ -16,7 +16,7 @@ export function UnavailableFavoriteCard({ favorite }: { favorite: FavoritePublic
   const availability = favorite.availability === 'hidden' ? 'hidden' : 'gone';
 
   return (
-    <Card>
+    <Card className="grow">
       <View className="aspect-[8/7] w-full items-center justify-center gap-2 bg-surface-muted px-2 pt-4">
         <Icon icon={CATEGORY_ICONS[favorite.category]} color="muted" size={28} />
         <Badge label={t(`favorites.unavailable.${availability}.badge`)} tone="overlay" />

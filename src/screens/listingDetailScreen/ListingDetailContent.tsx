@@ -3,17 +3,16 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomActionBar } from '@/components/layout/BottomActionBar';
-import { ListingModerationNotice } from '@/components/listings/ListingModerationNotice';
 import { ListingOwnerActions } from '@/components/listings/ListingOwnerActions';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { ListingPublic } from '@/services/apis/schema.generated';
 import { RADII } from '@/theme/tokens';
 
 import { DetailHeader } from './DetailHeader';
 import { ListingFacts } from './ListingFacts';
 import { OwnerCard } from './OwnerCard';
-import { PendingOffersNotice } from './PendingOffersNotice';
+import { OwnerNotices } from './OwnerNotices';
 import { PhotoCarousel } from './PhotoCarousel';
+import { usePhotoLayout } from './usePhotoLayout';
 import { ViewerAction } from './ViewerAction';
 
 type ListingDetailContentProps = {
@@ -22,14 +21,12 @@ type ListingDetailContentProps = {
   notice: ReactNode;
 };
 
-const PHOTO_SHARE_OF_HEIGHT = 0.48;
 const HEADER_HEIGHT = 64;
 
 export function ListingDetailContent({ listing, notice }: ListingDetailContentProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { width, height, onLayout } = useLayoutSize();
+  const { width, height: photoHeight, onLayout } = usePhotoLayout();
   const [isHeaderOverPhoto, setIsHeaderOverPhoto] = useState(true);
-  const photoHeight = Math.round(height * PHOTO_SHARE_OF_HEIGHT);
   const photoScrollRange = photoHeight - RADII.sheet - insets.top - HEADER_HEIGHT;
 
   return (
@@ -54,8 +51,7 @@ export function ListingDetailContent({ listing, notice }: ListingDetailContentPr
           style={{ marginTop: -RADII.sheet }}
         >
           {notice}
-          {listing.isOwn && <ListingModerationNotice listing={listing} />}
-          {listing.pendingOfferCount > 0 && <PendingOffersNotice listing={listing} />}
+          {listing.isOwn && <OwnerNotices listing={listing} />}
           <ListingFacts listing={listing} />
           {!listing.isOwn && <OwnerCard owner={listing.owner} />}
         </View>

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { ListingPublic } from '@/services/apis/schema.generated';
 import { queryClient } from '@/services/queries/queryClient';
@@ -56,6 +56,27 @@ describe('the content', () => {
     await renderListing();
 
     expect(getLastSearchParams(listingPath)).toEqual({ lat: 37.03, lng: 27.43 });
+  });
+
+  test('lets a screen reader page to the next photo', async () => {
+    await renderListing({ photoUrls: ['/media/front.jpg', '/media/back.jpg'] });
+
+    await fireEvent(screen.getByRole('adjustable', { name: 'Photos' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    expect(screen.getByText('2 / 2')).toBeOnTheScreen();
+  });
+
+  test("leads the owner of a reserved listing to the offer's chat", async () => {
+    await renderListing({ isOwn: true, status: 'reserved', viewerOffer });
+
+    await pressButton('Reserved for a neighbor. Arrange the handover in the chat.');
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'Chat',
+      params: { conversationId: viewerOffer.conversationId },
+    });
   });
 
   test('opens a photo in the viewer', async () => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { StaleDataNotice } from '@/components/feedback/StaleDataNotice';
 import { Screen } from '@/components/layout/Screen';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { RootScreenProps } from '@/navigation/types';
 import { hasErrorCode } from '@/services/apis/apiError';
 import { useListingQuery } from '@/services/queries/listingQueries';
@@ -12,6 +13,7 @@ import { ListingDetailSkeleton } from './ListingDetailSkeleton';
 import { UnavailableListing } from './UnavailableListing';
 
 export function ListingDetailScreen({ route }: RootScreenProps<'ListingDetail'>): ReactElement {
+  const isOnline = useIsOnline();
   const listingQuery = useListingQuery(route.params.listingId);
   const isHidden = hasErrorCode(listingQuery.error, 'LISTING_HIDDEN');
   // A link with a malformed listingId fails validation.
@@ -25,10 +27,13 @@ export function ListingDetailScreen({ route }: RootScreenProps<'ListingDetail'>)
       </Screen>
     );
   }
+  if (listingQuery.isPending && isOnline) {
+    return <ListingDetailSkeleton />;
+  }
   if (!listingQuery.data) {
     return (
       <Screen isScrollable>
-        <QueryFallback query={listingQuery} skeleton={<ListingDetailSkeleton />} />
+        <QueryFallback query={listingQuery} skeleton={null} />
       </Screen>
     );
   }

@@ -1,6 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { Carousel, type CarouselRenderItemInfo } from 'react-native-reanimated-carousel';
+import {
+  Carousel,
+  type CarouselRef,
+  type CarouselRenderItemInfo,
+} from 'react-native-reanimated-carousel';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { VerticalGradient } from '@/components/layout/VerticalGradient';
@@ -23,7 +27,13 @@ export function PhotoCarousel({ listing, width, height }: PhotoCarouselProps): R
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
+  const carouselRef = useRef<CarouselRef>(null);
   const [activeIndex, setActiveIndex] = useState(0);
+
+  function showPhoto(index: number): void {
+    setActiveIndex(index);
+    carouselRef.current?.scrollTo({ index, animated: false });
+  }
 
   function renderPhoto({ item: url, index }: CarouselRenderItemInfo<string>): ReactElement {
     return (
@@ -52,6 +62,7 @@ export function PhotoCarousel({ listing, width, height }: PhotoCarouselProps): R
         <Photo url={null} className="flex-1" />
       ) : (
         <Carousel
+          ref={carouselRef}
           data={photoUrls}
           renderItem={renderPhoto}
           loop={false}
@@ -67,6 +78,7 @@ export function PhotoCarousel({ listing, width, height }: PhotoCarouselProps): R
       <PhotoCounter
         index={activeIndex}
         photoCount={photoUrls.length}
+        onIndexChange={showPhoto}
         className="absolute bottom-10 right-4"
       />
     </View>

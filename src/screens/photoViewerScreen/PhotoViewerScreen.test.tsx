@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { getCurrentRoute, renderScreen } from '@test/render';
 
@@ -8,8 +8,29 @@ async function renderViewer(photoUrls: string[], initialIndex = 0): Promise<void
   await renderScreen('PhotoViewer', PhotoViewerScreen, { params: { photoUrls, initialIndex } });
 }
 
+function adjustCounter(actionName: 'increment' | 'decrement'): Promise<void> {
+  const counter = screen.getByRole('adjustable', { name: 'Photos' });
+  return fireEvent(counter, 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
 test('the viewer opens on the photo at initialIndex', async () => {
   await renderViewer(['/media/front.jpg', '/media/back.jpg'], 1);
+
+  expect(screen.getByText('2 / 2')).toBeOnTheScreen();
+});
+
+test('a screen reader pages back by decrementing the counter', async () => {
+  await renderViewer(['/media/front.jpg', '/media/back.jpg'], 1);
+
+  await adjustCounter('decrement');
+
+  expect(screen.getByText('1 / 2')).toBeOnTheScreen();
+});
+
+test('a screen reader cannot page past the last photo', async () => {
+  await renderViewer(['/media/front.jpg', '/media/back.jpg'], 1);
+
+  await adjustCounter('increment');
 
   expect(screen.getByText('2 / 2')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Gallery } from 'react-native-zoom-toolkit';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { IconButton } from '@/components/buttons/IconButton';
 import { FocusedStatusBar } from '@/components/layout/FocusedStatusBar';
@@ -22,11 +22,17 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): Re
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const { width, height, onLayout } = useLayoutSize();
+  const galleryRef = useRef<GalleryRefType>(null);
   const [activeIndex, setActiveIndex] = useState(initialIndex);
+
+  function showPhoto(index: number): void {
+    setActiveIndex(index);
+    galleryRef.current?.setIndex(index);
+  }
 
   function renderPhoto(url: string, index: number): ReactElement {
     return (
-      <View style={{ width, height }}>
+      <View aria-hidden={index !== activeIndex} style={{ width, height }}>
         <Photo
           url={url}
           isPrivate={isPrivate}
@@ -45,6 +51,7 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): Re
     <View className="flex-1 bg-black" onLayout={onLayout}>
       <FocusedStatusBar style="light" />
       <Gallery
+        ref={galleryRef}
         data={photoUrls}
         initialIndex={initialIndex}
         maxScale={MAX_SCALE}
@@ -58,7 +65,7 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): Re
         style={{ top: insets.top + 8 }}
       >
         <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={navigation.goBack} />
-        <PhotoCounter index={activeIndex} photoCount={photoUrls.length} />
+        <PhotoCounter index={activeIndex} photoCount={photoUrls.length} onIndexChange={showPhoto} />
       </View>
     </View>
   );

@@ -55,7 +55,7 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>): ReactElement
       await reportMutation.mutateAsync({ targetType, targetId, reason, note });
       showSuccess(t('reports.success'));
       allowNavigation();
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       showApiError(error);
     }

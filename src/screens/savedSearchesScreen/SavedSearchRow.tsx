@@ -7,24 +7,17 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { ListRow } from '@/components/lists/ListRow';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useToast } from '@/components/overlays/useToast';
-import { getDiscoverFilters, hasOrigin } from '@/components/savedSearches/savedSearchFilters';
+import {
+  getDiscoverFilters,
+  getFilterLabels,
+  hasOrigin,
+} from '@/components/savedSearches/savedSearchFilters';
 import { useHomeArea } from '@/hooks/useHomeArea';
-import type { Translate } from '@/i18n/translate';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { SavedSearchPublic } from '@/services/apis/schema.generated';
 import { useDeleteSavedSearchMutation } from '@/services/mutations/savedSearchMutations';
 import { useDiscoverStore } from '@/store/discoverStore';
-
-/** Returns a label for each filter that is set, the most specific first. */
-function getFilterLabels(search: SavedSearchPublic, t: Translate): string[] {
-  const labels = [
-    search.q && t('savedSearches.quotedQuery', { query: search.q }),
-    search.category.map((category) => t(`listing.categories.${category}`)).join(', '),
-    search.mode ? t(`listing.modes.${search.mode}`) : '',
-  ];
-  return labels.filter(Boolean);
-}
 
 export function SavedSearchRow({ search }: { search: SavedSearchPublic }): ReactElement {
   const { t } = useTranslation();
@@ -33,13 +26,14 @@ export function SavedSearchRow({ search }: { search: SavedSearchPublic }): React
   const { showApiError } = useToast();
   const homeArea = useHomeArea();
   const deleteMutation = useDeleteSavedSearchMutation();
-  const [title = t('savedSearches.everything'), ...otherLabels] = getFilterLabels(search, t);
+  const filters = getDiscoverFilters(search);
+  const [title = t('savedSearches.everything'), ...otherLabels] = getFilterLabels(filters, t);
   const areaLabel = t('savedSearches.area', { radius: search.radius, areaName: search.areaName });
 
   function openInDiscover(): void {
     const { updateFilters, setAreaOverride } = useDiscoverStore.getState();
     const area = { lat: search.lat, lng: search.lng, areaName: search.areaName };
-    updateFilters(getDiscoverFilters(search));
+    updateFilters(filters);
     setAreaOverride(hasOrigin(search, homeArea) ? null : { source: 'other', area });
     navigation.popTo('Tabs', { screen: 'Discover' });
   }

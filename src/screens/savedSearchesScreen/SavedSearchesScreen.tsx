@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -40,7 +41,7 @@ export function SavedSearchesScreen(): ReactElement {
         footer={<Hint icon={Bell} text={t('savedSearches.hint')} className="px-1" />}
         emptyState={
           <EmptyState
-            icon={Bell}
+            icon={Bookmark}
             title={t('savedSearches.empty.title')}
             message={t('savedSearches.empty.message')}
             action={{

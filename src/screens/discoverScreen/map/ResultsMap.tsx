@@ -1,6 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useMemo, useRef, useState, type ComponentType, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/buttons/IconButton';
@@ -68,12 +68,18 @@ export function ResultsMap({
   const [selectedGroupId, setSelectedGroupId] = useState<string | null>(null);
   const selectedGroup = groups.find((group) => group.id === selectedGroupId);
 
+  function clearSelection(): void {
+    // A map has no drag that dismisses the search field's keyboard, as the list has.
+    Keyboard.dismiss();
+    setSelectedGroupId(null);
+  }
+
   function openGroup(groupId: string): void {
     const group = groups.find(({ id }) => id === groupId);
     if (!group) return;
 
     playSelectionHaptic();
-    setSelectedGroupId(null);
+    clearSelection();
     if (group.zoomLevelsToSplit !== null) {
       const levelCount = group.zoomLevelsToSplit + ZOOM_MARGIN;
       mapRef.current?.animateToRegion(zoomRegion(region, group.coordinates, levelCount));
@@ -108,7 +114,7 @@ export function ResultsMap({
           ...groups.map((group) => buildGroupMarker(group, group === selectedGroup, t)),
         ]}
         onMarkerPress={openGroup}
-        onPress={() => setSelectedGroupId(null)}
+        onPress={clearSelection}
         onRegionChange={setRegion}
       />
       <View pointerEvents="box-none" className="absolute inset-x-4 top-3">
