@@ -15,7 +15,7 @@ from komshu.models.enums import MediaPurpose
 from komshu.models.offers import Offer
 
 REPLY_DELAY = timedelta(minutes=4)
-# Conversations that have been silent for longer than this are read by both participants.
+# Conversations that have been idle for longer than this are read by both participants.
 UNREAD_PERIOD = timedelta(hours=6)
 
 
@@ -64,9 +64,9 @@ CONVERSATIONS: dict[tuple[str, str], list[DemoMessage]] = {
 async def seed_chat(neighborhood: Neighborhood) -> None:
     for (sender_name, item_name), messages in CONVERSATIONS.items():
         conversation = await find_conversation(neighborhood, sender_name, item_name)
-        silence = get_current_time() - conversation.last_message_at
+        idle_time = get_current_time() - conversation.last_message_at
         for position, (author_name, content) in enumerate(messages, start=1):
-            with backdate(silence - position * REPLY_DELAY):
+            with backdate(idle_time - position * REPLY_DELAY):
                 await send_reply(neighborhood, conversation.id, author_name, content)
     await read_old_conversations(neighborhood)
 

@@ -4,14 +4,38 @@ from itertools import cycle
 from dev.seed.neighborhood import Json, Neighborhood, backdate
 
 ITEMS_BY_OWNER = {
-    "deniz": ["tent", "bonsai", "stool", "instant-camera", "tablet", "orchid", "basketball", "picture-books"],
-    "elif": ["armchair", "cactus", "film-camera", "novels", "pendant-lamp", "teddy-bear", "canvas-sneakers"],
-    "mert": ["skateboard", "keyboard", "road-bike", "vinyl-records", "hand-tools", "monitor", "soccer-ball"],
-    "zeynep": ["tulips", "toy-train", "white-chair", "succulents", "white-sneakers", "suitcase", "stacking-rings"],
-    "can": ["twin-lens-camera", "leather-sofa", "toolbox", "running-shoes", "mouse", "tennis-balls", "hard-drive"],
-    "selin": ["hanging-plant", "black-chair", "bedside-table", "colorful-sneakers", "wooden-blocks", "jump-rope", "pocket-camera", "zebra-plant"],
-    "emre": ["curved-monitor", "computer-case", "memory-module", "network-cable", "zoom-lens", "black-sneakers", "tripod", "charging-cable"],
-    "anna": ["desk", "dining-chairs", "gray-sofa", "bellows-camera", "lion-statue", "pine-seedling", "moving-boxes", "retro-camera"],
+    "deniz": [
+        "tent", "bonsai", "stool", "instant-camera",
+        "tablet", "orchid", "basketball", "picture-books",
+    ],
+    "elif": [
+        "armchair", "cactus", "film-camera", "novels",
+        "pendant-lamp", "teddy-bear", "canvas-sneakers",
+    ],
+    "mert": [
+        "skateboard", "keyboard", "road-bike", "vinyl-records",
+        "hand-tools", "monitor", "soccer-ball",
+    ],
+    "zeynep": [
+        "tulips", "toy-train", "white-chair", "succulents",
+        "white-sneakers", "suitcase", "stacking-rings",
+    ],
+    "can": [
+        "twin-lens-camera", "leather-sofa", "toolbox", "running-shoes",
+        "mouse", "tennis-balls", "hard-drive",
+    ],
+    "selin": [
+        "hanging-plant", "black-chair", "bedside-table", "colorful-sneakers",
+        "wooden-blocks", "jump-rope", "pocket-camera", "zebra-plant",
+    ],
+    "emre": [
+        "curved-monitor", "computer-case", "memory-module", "network-cable",
+        "zoom-lens", "black-sneakers", "tripod", "charging-cable",
+    ],
+    "anna": [
+        "desk", "dining-chairs", "gray-sofa", "bellows-camera",
+        "lion-statue", "pine-seedling", "moving-boxes", "retro-camera",
+    ],
 }  # fmt: skip
 DONATED_ITEMS = {
     "stool", "orchid", "cactus", "pendant-lamp", "teddy-bear", "soccer-ball", "tulips", "stacking-rings",

@@ -10,9 +10,9 @@ from komshu.models.media import Media
 from komshu.models.moderation import Report
 from komshu.models.offers import OfferStatus
 from komshu.models.users import User
-from tests.notifications.helpers import build_push_token, get_mails, get_pushes, register_device
 from tests.support import active_account
 from tests.support.active_account import build_report_body, dump_database, send_chat_message
+from tests.support.notifications import build_push_token, get_mails, get_pushes, register_device
 from tests.support.offers import create_offer, get_item_statuses, get_offer_outcome, post_offer_action
 from tests.support.responses import get_refusal
 

@@ -7,9 +7,9 @@ from komshu.models.enums import ListingStatus
 from komshu.models.offers import Offer, OfferCloseReason, OfferStatus
 from komshu.models.users import Block
 from komshu.users.errors import UserUnavailableError
-from tests.notifications.helpers import register_device
 from tests.support.active_account import send_chat_message
 from tests.support.factory import KADIKOY
+from tests.support.notifications import register_device
 from tests.support.offers import (
     build_offer_body,
     create_accepted_offer,

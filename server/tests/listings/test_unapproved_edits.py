@@ -2,8 +2,8 @@
 
 import pytest
 
-from tests.notifications.helpers import get_pushes, register_device
 from tests.support.chat import get_conversation
+from tests.support.notifications import get_pushes, register_device
 from tests.support.offers import create_offer, post_offer_action
 
 APPROVED_TITLE = "Reading chair"

@@ -6,8 +6,8 @@ from komshu.listings.job_types import ListingPayload
 from komshu.matching import jobs
 from komshu.models.enums import Category
 from komshu.models.users import User
-from tests.notifications.helpers import get_pushes, register_device
 from tests.support.matching import create_favorite, create_mutual_match
+from tests.support.notifications import get_pushes, register_device
 from tests.support.offers import create_accepted_offer, post_offer_action
 
 

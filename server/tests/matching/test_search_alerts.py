@@ -9,9 +9,9 @@ from komshu.listings.job_types import ListingPayload
 from komshu.matching.search_alerts import ALERT_INTERVAL
 from komshu.models.users import User
 from komshu.workflows.listing_activation import announce_active_listing
-from tests.notifications.helpers import get_pushes, register_device
 from tests.support.factory import KADIKOY, get_point_north_of_kadikoy
 from tests.support.matching import create_saved_search
+from tests.support.notifications import get_pushes, register_device
 from tests.support.responses import get_item_ids
 
 

@@ -5,7 +5,7 @@ import pytest
 import time_machine
 
 from komshu.meetups.jobs import REMINDER_LEAD_TIME, send_meetup_reminders
-from tests.notifications.helpers import get_pushes, register_device
+from tests.support.notifications import get_pushes, register_device
 
 
 @pytest.fixture(autouse=True)

@@ -6,7 +6,7 @@ import time_machine
 
 from komshu.core.clock import get_current_time
 from komshu.models.chat import Message, SystemMessageCode
-from tests.notifications.helpers import get_pushes, register_device
+from tests.support.notifications import get_pushes, register_device
 from tests.support.offers import create_offer
 from tests.support.responses import get_refusal
 

@@ -7,7 +7,7 @@ from komshu.core.clock import get_current_time
 from komshu.core.pagination import PAGE_SIZE
 from komshu.media.urls import build_media_url
 from komshu.models.enums import FlagCause, ListingStatus
-from komshu.moderation.queue import MAX_REPORTS_PER_GROUP
+from komshu.moderation.queue.reports import MAX_REPORTS_PER_GROUP
 from tests.support.moderation import (
     ban_user,
     create_flagged_listing,

@@ -4,8 +4,8 @@ import pytest
 
 from komshu.integrations.vision import Decision, Verdict, VisionModelUnavailableError
 from komshu.models.enums import ListingStatus, ModerationReason
-from tests.notifications.helpers import get_pushes, register_device
 from tests.support.moderation import create_flagged_listing, fetch_listing, submit_listing
+from tests.support.notifications import get_pushes, register_device
 
 APPROVAL = Verdict(Decision.APPROVE)
 REJECTION = Verdict(Decision.REJECT, ModerationReason.WEAPONS)

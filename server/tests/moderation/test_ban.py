@@ -6,7 +6,6 @@ import pytest
 from komshu.models.enums import ListingStatus
 from komshu.models.listings import Listing
 from komshu.models.offers import Offer
-from tests.notifications.helpers import get_mails
 from tests.support.moderation import (
     ban_user,
     create_flagged_listing,
@@ -18,6 +17,7 @@ from tests.support.moderation import (
     lift_ban,
     submit_listing,
 )
+from tests.support.notifications import get_mails
 from tests.support.offers import create_accepted_offer, create_offer
 from tests.support.responses import get_refusal
 

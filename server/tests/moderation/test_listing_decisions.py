@@ -7,7 +7,6 @@ import pytest
 from komshu.media.urls import build_media_url
 from komshu.models.listings import Listing
 from komshu.models.moderation import ModerationAction
-from tests.notifications.helpers import get_mails, get_pushes, register_device
 from tests.support.matching import create_saved_search
 from tests.support.moderation import (
     create_flagged_listing,
@@ -17,6 +16,7 @@ from tests.support.moderation import (
     fetch_admin_items,
     fetch_listing,
 )
+from tests.support.notifications import get_mails, get_pushes, register_device
 from tests.support.responses import get_refusal
 
 ACTIONS = ["approve", "send_back", "remove", "ban"]

@@ -6,8 +6,8 @@ import time_machine
 from komshu.core.clock import get_current_time
 from komshu.models.enums import UserStatus
 from komshu.moderation.queue_summary import enqueue_queue_summaries
-from tests.notifications.helpers import get_mails
 from tests.support.moderation import create_flagged_listing
+from tests.support.notifications import get_mails
 
 
 @pytest.fixture

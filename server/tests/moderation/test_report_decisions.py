@@ -8,8 +8,8 @@ from komshu.models.chat import Message
 from komshu.models.enums import MediaPurpose
 from komshu.models.listings import Listing
 from komshu.models.offers import Offer
-from tests.notifications.helpers import get_mails
 from tests.support.moderation import create_report, decide_report, fetch_admin_items, fetch_listing
+from tests.support.notifications import get_mails
 from tests.support.offers import create_accepted_offer, create_offer
 from tests.support.responses import get_refusal
 

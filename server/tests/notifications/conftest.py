@@ -1,6 +1,6 @@
 import pytest
 
-from tests.notifications.helpers import register_device
+from tests.support.notifications import register_device
 from tests.support.offers import create_offer
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from komshu.models.notifications import DeviceToken
-from tests.notifications.helpers import build_push_token, register_device
+from tests.support.notifications import build_push_token, register_device
 from tests.support.responses import get_refusal
 
 

@@ -4,7 +4,7 @@ from komshu.models.enums import ListingStatus, ModerationReason
 from komshu.models.users import User
 from komshu.notifications.kinds import ListingNotificationKind
 from komshu.notifications.service import notify_about_listing
-from tests.notifications.helpers import get_pushes, register_device
+from tests.support.notifications import get_pushes, register_device
 
 ALERT_KINDS = [ListingNotificationKind.SEARCH_ALERT, ListingNotificationKind.MATCH]
 

@@ -8,7 +8,7 @@ from komshu.models.chat import Message, MessageKind
 from komshu.models.enums import Locale, UserStatus
 from komshu.models.users import User
 from komshu.notifications.service import notify_about_message
-from tests.notifications.helpers import get_pushes
+from tests.support.notifications import get_pushes
 
 FAMILY_EMOJI = "👨\u200d👩\u200d👧"
 

@@ -1,7 +1,7 @@
 from komshu.models.enums import Locale, ModerationReason, UserStatus
 from komshu.notifications.kinds import ModerationNotificationKind
 from komshu.notifications.service import notify_about_moderation
-from tests.notifications.helpers import get_mails, register_device
+from tests.support.notifications import get_mails, register_device
 
 
 async def test_removal_mail_names_listing_and_reason(notify, client, factory, adapters, user):

@@ -9,7 +9,7 @@ from komshu.integrations.push import DEVICE_NOT_REGISTERED
 from komshu.models.enums import Locale
 from komshu.models.notifications import MailThrottle
 from komshu.notifications.jobs import delete_expired_mail_throttles
-from tests.notifications.helpers import build_push_token, get_mails, register_device
+from tests.support.notifications import build_push_token, get_mails, register_device
 from tests.support.offers import create_accepted_offer, create_offer
 
 

@@ -5,7 +5,7 @@ from komshu.models.listings import Listing
 from komshu.models.users import User
 from komshu.notifications.kinds import OfferNotificationKind
 from komshu.notifications.service import notify_about_offer
-from tests.notifications.helpers import get_pushes
+from tests.support.notifications import get_pushes
 
 
 @pytest.fixture

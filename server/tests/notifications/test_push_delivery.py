@@ -15,7 +15,7 @@ from komshu.notifications import push_delivery
 from komshu.notifications.push_content import PushContent
 from komshu.notifications.push_delivery import check_receipts, deliver_push
 from komshu.notifications.schemas import MatchesPushData, PushData
-from tests.notifications.helpers import build_push_token, get_pushes, register_device
+from tests.support.notifications import build_push_token, get_pushes, register_device
 
 CONTENT = PushContent("Title", "Body", PushData(MatchesPushData(screen="matches")))
 

@@ -1,7 +1,7 @@
 import pytest
 
-from tests.notifications.helpers import get_pushes, register_device
 from tests.support.moderation import ban_user, lift_ban
+from tests.support.notifications import get_pushes, register_device
 from tests.support.offers import create_offer, get_system_codes, post_offer_action
 
 

@@ -5,7 +5,7 @@ import pytest
 from komshu.models.chat import Message
 from komshu.models.offers import Offer
 from komshu.models.users import User
-from tests.notifications.helpers import get_pushes, register_device
+from tests.support.notifications import get_pushes, register_device
 from tests.support.offers import build_offer_body, post_offer_action
 from tests.support.responses import get_refusal
 

@@ -5,7 +5,7 @@ import pytest
 from komshu.models.chat import Message
 from komshu.models.enums import MediaPurpose, UserStatus
 from komshu.models.users import User
-from tests.notifications.helpers import get_pushes, register_device
+from tests.support.notifications import get_pushes, register_device
 from tests.support.sockets import build_read_command, build_send_command
 
 

@@ -15,8 +15,8 @@ from komshu.models.base import Base
 from komshu.models.enums import MediaPurpose
 from komshu.models.listings import Listing
 from komshu.models.moderation import ModerationAction, ModerationActionKind, ReportTargetType
-from tests.notifications.helpers import register_device
 from tests.support.factory import SignedInUser
+from tests.support.notifications import register_device
 from tests.support.offers import CreatedOffer, create_accepted_offer, create_completed_offer, create_offer
 
 HOME = Point(40.98765, 29.03456)

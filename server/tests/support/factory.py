@@ -70,7 +70,7 @@ class Factory:
             await db_session.execute(update(model).where(model.id == row_id).values(**values))
 
     async def create_user(self, *, home=KADIKOY, **overrides):
-        """Create a user who has finished Profile setup. To keep distances exact, the public point is the home."""
+        """Create a user with a profile. To keep distances exact, the public point is the home."""
         values = {
             "auth_id": f"dev:{uuid4().hex}",
             "email": f"{uuid4().hex}@example.com",

@@ -6,7 +6,8 @@ from fastapi import APIRouter
 from komshu.auth.dependencies import CurrentModerator
 from komshu.core.context import DatabaseSession
 from komshu.core.pagination import Page, PageNumber
-from komshu.moderation import history, queue
+from komshu.moderation import history
+from komshu.moderation.queue import counts, listings, reports
 from komshu.moderation.schemas import (
     ListingDecision,
     ModerationActionPublic,
@@ -22,28 +23,28 @@ router = APIRouter(prefix="/admin")
 
 @router.get("/counts")
 async def count_queue_items(moderator: CurrentModerator, db_session: DatabaseSession) -> QueueCounts:
-    return await queue.count_queue_items(db_session, moderator_id=moderator.id)
+    return await counts.count_queue_items(db_session, moderator_id=moderator.id)
 
 
 @router.get("/reports")
 async def list_report_groups(
     moderator: CurrentModerator, db_session: DatabaseSession, page: PageNumber = 1
 ) -> Page[ReportGroup]:
-    return await queue.list_report_groups(db_session, moderator_id=moderator.id, page=page)
+    return await reports.list_report_groups(db_session, moderator_id=moderator.id, page=page)
 
 
 @router.get("/flagged-listings")
 async def list_flagged_listings(
     moderator: CurrentModerator, db_session: DatabaseSession, page: PageNumber = 1
 ) -> Page[QueueListing]:
-    return await queue.list_flagged_listings(db_session, moderator_id=moderator.id, page=page)
+    return await listings.list_flagged_listings(db_session, moderator_id=moderator.id, page=page)
 
 
 @router.get("/rejected-listings")
 async def list_rejected_listings(
     moderator: CurrentModerator, db_session: DatabaseSession, page: PageNumber = 1
 ) -> Page[QueueListing]:
-    return await queue.list_rejected_listings(db_session, moderator_id=moderator.id, page=page)
+    return await listings.list_rejected_listings(db_session, moderator_id=moderator.id, page=page)
 
 
 @router.get("/history")

@@ -8,7 +8,7 @@ from komshu.core.context import AppContext
 from komshu.core.jobs import JobRegistry, enqueue_job
 from komshu.models.enums import UserRole, UserStatus
 from komshu.models.users import User
-from komshu.moderation.queue import count_queue_items
+from komshu.moderation.queue.counts import count_queue_items
 from komshu.notifications import texts
 from komshu.notifications.job_types import MAIL_QUEUE_SUMMARY, Notification
 from komshu.notifications.mail_delivery import acquire_mail_throttle, deliver_mail

@@ -76,7 +76,8 @@ LISTING_PUSHES = {
         "We couldn't publish your listing. Reason: {reason}.", "İlanını yayımlayamadık. Nedeni: {reason}."
     ),
     ListingKind.SEARCH_ALERT: LocalizedText(
-        "A new listing nearby matches your saved search.", "Yakınında, kayıtlı aramana uyan yeni bir ilan var."
+        "A new listing nearby matches your saved search.",
+        "Yakınında, kayıtlı aramana uyan yeni bir ilan var.",
     ),
     ListingKind.MATCH: LocalizedText(
         "It's a match! You saved each other's items.",
