@@ -11,7 +11,7 @@ from komshu.chat.messages import NewMessage, append_message
 from komshu.chat.schemas import MessageCreate, ReadOnlyReason
 from komshu.core.clock import get_current_time
 from komshu.core.events import EventType, publish_event
-from komshu.media.service import resolve_media_urls
+from komshu.media.service import resolve_optional_media_url
 from komshu.models.chat import Conversation, Message, MessageKind
 from komshu.models.enums import MediaPurpose
 from komshu.models.users import User
@@ -79,7 +79,9 @@ async def send_message(db_session: AsyncSession, *, user_id: UUID, message: Mess
         client_id=message.client_id,
         kind=MessageKind.IMAGE if message.image_url else MessageKind.TEXT,
         body=message.body or "",
-        media_id=await resolve_image_url(db_session, url=message.image_url, user_id=user_id),
+        media_id=await resolve_optional_media_url(
+            db_session, url=message.image_url, owner_id=user_id, purpose=MediaPurpose.MESSAGE
+        ),
     )
     await append_message(db_session, new_message)
     await notify_about_message(db_session, message_id=new_message.id, recipient_id=recipient_id)
@@ -96,15 +98,6 @@ async def lock_participants(db_session: AsyncSession, *, conversation_id: UUID, 
     require_active(users_by_id.pop(user_id))
     [counterpart_id] = users_by_id
     return counterpart_id
-
-
-async def resolve_image_url(db_session: AsyncSession, *, url: str | None, user_id: UUID) -> UUID | None:
-    if url is None:
-        return None
-    [media_id] = await resolve_media_urls(
-        db_session, urls=[url], owner_id=user_id, purpose=MediaPurpose.MESSAGE
-    )
-    return media_id
 
 
 async def mark_messages_read(
