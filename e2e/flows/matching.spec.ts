@@ -106,7 +106,7 @@ test('a favorite from Discover appears in Favorites', async ({ api, openApp, t }
 
   await addFirstFavorite(page, t);
   await openTab(page, 'MyProfile');
-  await page.getByRole('button', { name: t('profile.favorites'), exact: true }).click();
+  await page.getByRole('button', { name: t('favorites.title'), exact: true }).click();
 
   await expect(page.getByRole('button', { name: /^Blue armchair/ })).toBeVisible();
 });

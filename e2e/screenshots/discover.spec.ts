@@ -102,7 +102,7 @@ test('loading and error', async ({ api, openApp, t }) => {
 
 test('empty states and the area switcher', async ({ api, openApp, t }) => {
   const areaName = 'Mustafakemalpaşa';
-  const page = await openApp(await api.createUser({ areaName }));
+  const page = await openApp(await api.createUser({ areaName, home: { lat: 40.04, lng: 28.41 } }));
   await expect(page.getByText(t('discover.empty.message'))).toBeVisible();
   await capture(page, 'discover-empty');
 

@@ -24,6 +24,11 @@ test('My profile and Edit profile', async ({ api, openApp, t }) => {
   await capture(page, 'edit-profile');
 
   await page.getByLabel(t('profileSetup.displayName')).fill(LONGEST_NAME);
+  const goOnline = await goOffline(page);
+  await expect(page.getByText(t('common.offlineForm'))).toBeVisible();
+  await capture(page, 'edit-profile-offline');
+
+  await goOnline();
   await page.getByRole('button', { name: t('common.back') }).click();
   await capture(page, 'edit-profile-discard');
 

@@ -18,6 +18,10 @@ describe('searchLocalities', () => {
     expect(searchLocalities('of', 5)[0]).toMatchObject({ name: 'Of', region: 'Trabzon' });
   });
 
+  test('ranks a longer name in Türkiye above an exact name abroad', () => {
+    expect(searchLocalities('kadi', 5)[0]?.name).toBe('Kadıköy');
+  });
+
   test('narrows a repeated district name by its province', () => {
     expect(searchLocalities('edremit, van', 5)).toMatchObject([{ name: 'Edremit', region: 'Van' }]);
   });

@@ -14,9 +14,16 @@ type LocalityFile = {
   districtPoints: [districtIndex: number, lat: number, lng: number][];
 };
 
+type SearchEntry = {
+  locality: Locality;
+  foldedName: string;
+  foldedRegion: string;
+  isInTurkiye: boolean;
+};
+
 type LocalityIndex = {
   /** Türkiye first, then other cities by population. */
-  searchEntries: { locality: Locality; foldedName: string; foldedRegion: string }[];
+  searchEntries: SearchEntry[];
   /** A district has several points; a province has none, because its districts are more precise. */
   points: { locality: Locality; coordinates: Coordinates }[];
 };
@@ -38,6 +45,15 @@ function parseRow([name, region, , lat, lng]: LocalityRow): Locality {
   return { name, region, lat, lng };
 }
 
+function buildSearchEntry(locality: Locality, isInTurkiye: boolean): SearchEntry {
+  return {
+    locality,
+    foldedName: foldText(locality.name),
+    foldedRegion: foldText(locality.region),
+    isInTurkiye,
+  };
+}
+
 function buildIndex(): LocalityIndex {
   // Loaded on first use: parsing 565 KB would slow every start of the app.
   const file: LocalityFile = require('../../assets/data/localities.json');
@@ -45,11 +61,12 @@ function buildIndex(): LocalityIndex {
   const cities = file.cities.map(parseRow);
 
   return {
-    searchEntries: [...file.provinces.map(parseRow), ...districts, ...cities].map((locality) => ({
-      locality,
-      foldedName: foldText(locality.name),
-      foldedRegion: foldText(locality.region),
-    })),
+    searchEntries: [
+      ...[...file.provinces.map(parseRow), ...districts].map((locality) =>
+        buildSearchEntry(locality, true),
+      ),
+      ...cities.map((locality) => buildSearchEntry(locality, false)),
+    ],
     points: [
       ...[...districts, ...cities].map((locality) => ({ locality, coordinates: locality })),
       ...file.districtPoints.flatMap(([districtIndex, lat, lng]) => {
@@ -65,7 +82,10 @@ function getIndex(): LocalityIndex {
   return cachedIndex;
 }
 
-/** Returns exact names first, then names that start with `query`, then matches on later words. */
+/**
+ * Returns the names that start with `query`, in Türkiye and then abroad, with exact names first in
+ * each. Matches on later words come last.
+ */
 export function searchLocalities(query: string, maxCount: number): Locality[] {
   const foldedQuery = foldText(query);
   if (foldedQuery === '') return [];
@@ -74,9 +94,12 @@ export function searchLocalities(query: string, maxCount: number): Locality[] {
   const matches = getIndex().searchEntries.filter(({ foldedName, foldedRegion }) =>
     queryWords.every((word) => ` ${foldedName} ${foldedRegion}`.includes(` ${word}`)),
   );
+  const exactMatches = matches.filter(({ foldedName }) => foldedName === foldedQuery);
+  const prefixMatches = matches.filter(({ foldedName }) => foldedName.startsWith(foldedQuery));
+  const nameMatches = [...exactMatches, ...prefixMatches];
   const rankedMatches = new Set([
-    ...matches.filter(({ foldedName }) => foldedName === foldedQuery),
-    ...matches.filter(({ foldedName }) => foldedName.startsWith(foldedQuery)),
+    ...nameMatches.filter(({ isInTurkiye }) => isInTurkiye),
+    ...nameMatches,
     ...matches,
   ]);
   return [...rankedMatches].slice(0, maxCount).map(({ locality }) => locality);

@@ -15,12 +15,19 @@ type AreaPickerProps = {
   value: Area | null;
   /** Called on every selection, so the parent needs its own button to confirm. */
   onChange: (area: Area) => void;
+  /** Replaces `onChange` for a typed city, which needs no further adjustment. */
+  onCitySelect?: (area: Area) => void;
   /** Where the map opens while `value` is `null`. */
   initialCenter?: Coordinates;
 };
 
 /** Chooses an area by city name or on a map. The parent scrolls. */
-export function AreaPicker({ value, onChange, initialCenter }: AreaPickerProps): ReactElement {
+export function AreaPicker({
+  value,
+  onChange,
+  onCitySelect = onChange,
+  initialCenter,
+}: AreaPickerProps): ReactElement {
   const { t } = useTranslation();
   const { MapView } = useAdapters();
   const [inputMode, setInputMode] = useState<'search' | 'map'>('search');
@@ -46,7 +53,7 @@ export function AreaPicker({ value, onChange, initialCenter }: AreaPickerProps):
           initialCenter={initialCenter}
         />
       ) : (
-        <CitySearch value={value} onChange={onChange} />
+        <CitySearch value={value} onChange={onCitySelect} />
       )}
     </View>
   );

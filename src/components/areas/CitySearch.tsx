@@ -13,6 +13,9 @@ type CitySearchProps = { value: Area | null; onChange: (area: Area) => void };
 
 const MAX_RESULT_COUNT = 5;
 
+/** A screen's `focusedFieldMargin` that keeps two results visible above the keyboard. */
+export const CITY_RESULTS_HEIGHT = 144;
+
 export function CitySearch({ value, onChange }: CitySearchProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');

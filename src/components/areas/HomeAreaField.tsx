@@ -83,7 +83,18 @@ export function HomeAreaField({ value, onChange, error }: HomeAreaFieldProps): R
           </View>
         </Card>
       ) : (
-        <AreaPicker value={value} onChange={onChange} />
+        <>
+          <AreaPicker value={value} onChange={onChange} />
+          {step !== 'denied' && (
+            <Button
+              label={t('areas.home.useLocation')}
+              icon={LocateFixed}
+              variant="ghost"
+              size="medium"
+              onPress={locateHome}
+            />
+          )}
+        </>
       )}
       <FieldError message={error} />
       <Hint icon={ShieldCheck} text={t('areas.home.privacy')} />

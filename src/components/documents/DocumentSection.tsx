@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/media/Icon';
 import { AppText } from '@/components/text/AppText';
 
-type DocumentSectionProps = {
+export type DocumentSectionProps = {
   title: string;
   /** A line break starts a new paragraph. */
   body: string;

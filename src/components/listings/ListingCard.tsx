@@ -58,7 +58,7 @@ export const ListingCard = memo(function ListingCard({
             <AppText variant="caption" color="muted" numberOfLines={1} className="shrink">
               {category}
             </AppText>
-            <AppText variant="captionStrong" color="primary">
+            <AppText variant="captionStrong" color="primary" className="shrink-0">
               {distance}
             </AppText>
           </View>

@@ -36,7 +36,7 @@ export function ProfileCard({ user, action }: ProfileCardProps): ReactElement {
   const name = getDisplayName(user, t);
 
   return (
-    <Card className="gap-3 p-3.5">
+    <Card className="gap-2.5 p-3">
       <View className="flex-row items-center gap-3">
         <Avatar name={name} url={user.avatarUrl} size={64} />
         <View className="flex-1">
@@ -52,7 +52,7 @@ export function ProfileCard({ user, action }: ProfileCardProps): ReactElement {
         </View>
         {action}
       </View>
-      <View className="flex-row gap-2 rounded-input bg-surface-muted p-2.5">
+      <View className="flex-row gap-2 rounded-input bg-surface-muted px-2.5 py-2">
         {user.ratingAvg === null ? (
           <Statistic value={t('profile.stats.noRating')} label={t('profile.stats.noReviews')} />
         ) : (

@@ -11,7 +11,7 @@ import { AppText } from '@/components/text/AppText';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { ReviewPublic } from '@/services/apis/schema.generated';
-import { useUserReviewsQuery } from '@/services/queries/userQueries';
+import { useReceivedReviewsQuery } from '@/services/queries/userQueries';
 import { getDisplayName } from '@/utils/users';
 
 type ReviewListProps = { userId: string; header: ReactNode; emptyMessage: string };
@@ -43,7 +43,7 @@ function ReviewRow({ review }: { review: ReviewPublic }): ReactElement {
 /** The reviews that a user has received. */
 export function ReviewList({ userId, header, emptyMessage }: ReviewListProps): ReactElement {
   const { t } = useTranslation();
-  const reviewsQuery = useUserReviewsQuery(userId);
+  const reviewsQuery = useReceivedReviewsQuery(userId);
 
   return (
     <PagedList
@@ -54,7 +54,12 @@ export function ReviewList({ userId, header, emptyMessage }: ReviewListProps): R
       renderItem={(review) => <ReviewRow review={review} />}
       skeleton={<RowsSkeleton rowCount={3} />}
       emptyState={
-        <EmptyState icon={Star} title={t('profile.noReviewsTitle')} message={emptyMessage} />
+        <EmptyState
+          isCompact
+          icon={Star}
+          title={t('profile.noReviewsTitle')}
+          message={emptyMessage}
+        />
       }
     />
   );

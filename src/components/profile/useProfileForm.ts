@@ -7,7 +7,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { getErrorTranslationKey, hasErrorCode } from '@/services/apis/apiError';
 import type { ProfilePublic, ProfileUpdate } from '@/services/apis/schema.generated';
 import { usePhotoUploadMutation } from '@/services/mutations/mediaMutations';
-import { useUpdateProfileMutation } from '@/services/mutations/profileMutations';
+import { useProfileEditMutation } from '@/services/mutations/profileMutations';
 import { useProfile } from '@/services/queries/profileQueries';
 import type { Area } from '@/utils/localities';
 
@@ -50,7 +50,7 @@ export function useProfileForm(onSaved?: () => void): FormikContextType<ProfileF
   const { showApiError } = useToast();
   const profile = useProfile();
   const uploadMutation = usePhotoUploadMutation('avatar');
-  const updateMutation = useUpdateProfileMutation();
+  const updateMutation = useProfileEditMutation();
 
   async function buildUpdate(values: ProfileFormValues): Promise<ProfileUpdate> {
     const { displayName, avatarUri, area } = values;

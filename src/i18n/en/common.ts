@@ -16,6 +16,7 @@ export const common = {
   loading: 'Loading',
   offline: "You're offline",
   offlineBanner: "You're offline. This is what was loaded earlier.",
+  offlineForm: "You're offline. Reconnect to save your changes.",
   offlineMessage: "We'll load this as soon as you're back online.",
   loadErrorTitle: "We couldn't load this",
   refreshError: "We couldn't refresh this.",

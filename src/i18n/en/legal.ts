@@ -9,11 +9,15 @@ export const legal = {
     },
     giving: {
       title: 'Giving things away',
-      body: 'Mark a listing as Free and neighbors can request it with a message. You choose who gets it, and nothing is expected in return.',
+      body: 'Choose “Give away” when you list an item, and neighbors can request it with a message. You choose who gets it, and nothing is expected in return.',
+    },
+    matching: {
+      title: 'Finding the right thing',
+      body: "Tap the heart on items you like. When their owner wants something of yours too, the match shows up under Offers.\nNothing nearby yet? Save your search, and we'll tell you when something fits.",
     },
     meeting: {
       title: 'Meeting safely',
-      body: "Meet in a busy public place, in daylight, and tell someone where you're going.\nLook the item over before you hand yours across. You can always say no and cancel.\nKomshu never involves payment. Don't send money, deposits or delivery fees, and keep the conversation in the app.",
+      body: "Once an offer is accepted, propose a time and a place in the chat. We remind you both 2 hours before a confirmed meetup.\nMeet in a busy public place, in daylight, and tell someone where you're going.\nLook the item over before you hand over yours. You can always say no and cancel.\nKomshu never involves payment. Don't send money, deposits or delivery fees, and keep the conversation in the app.",
     },
     prohibited: {
       title: "What can't be listed",
@@ -68,7 +72,7 @@ export const legal = {
     },
     location: {
       title: 'Your location',
-      body: 'We read your location only while you use the app, and only if you allow it. The place you search from is stored only when you save the search.\nNeighbors see your district and a pin 100 to 300 m from the home you set, never your address.',
+      body: 'We read your location only while you use the app, and only if you allow it. The place you search from is stored only when you save the search.\nNeighbors see your district and a pin placed at random within 300 m of the home you set, never your address.',
     },
     visibility: {
       title: 'Who sees what',
@@ -80,7 +84,7 @@ export const legal = {
     },
     providers: {
       title: 'Services we rely on',
-      body: 'Google signs you in. Apple or Google draws the map. Notifications, including message previews, travel through Expo and Apple or Google. Our mail provider delivers email about offers and your account.',
+      body: "Google signs you in. Apple or Google draws the map. Notifications, including message previews, travel through Expo and Apple or Google. Our mail provider delivers email about your account and moderation, and about offers when we can't notify your phone.",
     },
     retention: {
       title: 'When you delete your account',

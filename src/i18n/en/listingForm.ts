@@ -64,7 +64,6 @@ export const listingForm = {
   },
   edit: {
     title: 'Edit listing',
-    offline: "You're offline. Reconnect to save your changes.",
     reviewHint: 'A new title, description or photo is checked again before neighbors see it.',
     fixedMode: "While offers are pending, you can't switch between swapping and giving away.",
     saved: 'Changes saved.',

@@ -4,8 +4,6 @@ export const profile = {
   edit: 'Edit profile',
   saved: 'Profile saved',
   listingsMove: 'If you change your area, your open listings move with you.',
-  favorites: 'Favorites',
-  savedSearches: 'Saved searches',
   stats: {
     noRating: 'New',
     noReviews: 'no reviews',

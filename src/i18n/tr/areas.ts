@@ -8,7 +8,7 @@ export const areas: typeof english = {
   noResults: 'Bu adla bir yer bulamadık. En yakın ilçeyi veya şehri dene.',
   selected: 'Seçilen bölge',
   map: 'Bölge seçme haritası',
-  mapHint: 'Haritayı kaydır, sonra işareti koymak için dokun.',
+  mapHint: 'Haritayı kaydır, seçmek istediğin yere dokun.',
   chooseDistrict: 'Burası hangi ilçe?',
   home: {
     title: 'Nerede oturuyorsun?',

@@ -18,6 +18,7 @@ export const common: typeof english = {
   loading: 'Yükleniyor',
   offline: 'Çevrimdışısın',
   offlineBanner: 'Çevrimdışısın. Daha önce yüklenenleri görüyorsun.',
+  offlineForm: 'Çevrimdışısın. Değişiklikleri kaydetmek için internete bağlan.',
   offlineMessage: 'İnternete bağlanır bağlanmaz bu sayfayı yükleyeceğiz.',
   loadErrorTitle: 'Yüklenemedi',
   refreshError: 'Sayfayı yenileyemedik.',

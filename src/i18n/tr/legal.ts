@@ -7,19 +7,23 @@ export const legal: typeof english = {
     title: 'Yardım',
     swapping: {
       title: 'Takas nasıl yapılır?',
-      body: 'İlan vermek için kameraya dokun. Sana bir başlık ve açıklama önerir, ilanı yayına almadan önce kontrol ederiz.\nBeğendiğin bir şey mi buldun? Karşılığında kendi eşyalarından en fazla 5 tanesini öner. Yanıtlanmayan teklifin süresi 14 günde dolar.\nTeklif kabul edilince eşyalar ayrılır. Buluştuktan sonra ikiniz de takası tamamlandı olarak işaretler, 30 gün içinde birbirinizi değerlendirirsiniz.',
+      body: 'İlan vermek için kameraya dokun. Sana bir başlık ve açıklama önerir, ilanı yayına almadan önce kontrol ederiz.\nBeğendiğin bir şey mi buldun? Karşılığında kendi eşyalarından en fazla 5 tanesini öner. Yanıtlanmayan teklifin süresi 14 günde dolar.\nTeklif kabul edilince eşyalar rezerve edilir. Buluştuktan sonra ikiniz de takası tamamlandı olarak işaretler, 30 gün içinde birbirinizi değerlendirirsiniz.',
     },
     giving: {
-      title: 'Eşya hediye etmek',
-      body: 'İlanını Ücretsiz olarak işaretle; komşuların bir mesajla isteyebilir. Kime vereceğini sen seçersin, karşılık beklenmez.',
+      title: 'Ücretsiz eşya vermek',
+      body: 'İlan verirken “Ücretsiz ver” seçeneğini işaretle; komşuların eşyayı bir mesajla isteyebilir. Kime vereceğini sen seçersin, karşılık beklenmez.',
+    },
+    matching: {
+      title: 'Aradığını bulmak',
+      body: "Beğendiğin ilanlardaki kalbe dokun. İlan sahibi de senin bir eşyanı isterse eşleşmeniz Teklifler'de görünür.\nYakınında henüz yok mu? Aramanı kaydet, uygun bir ilan gelince haber verelim.",
     },
     meeting: {
       title: 'Güvenli buluşma',
-      body: "Gündüz, kalabalık ve herkese açık bir yerde buluş; nereye gittiğini bir yakınına söyle.\nKendi eşyanı vermeden önce alacağın eşyayı incele. Her zaman vazgeçip iptal edebilirsin.\nKomshu'da hiçbir zaman ödeme yapılmaz. Para, kapora ya da kargo ücreti gönderme; yazışmayı uygulamada sürdür.",
+      body: "Teklif kabul edilince sohbette bir zaman ve yer öner. Onaylanan buluşmayı 2 saat önce ikinize de hatırlatırız.\nGündüz, kalabalık ve herkese açık bir yerde buluş; nereye gittiğini bir yakınına söyle.\nKendi eşyanı vermeden önce alacağın eşyayı incele. Her zaman vazgeçip iptal edebilirsin.\nKomshu'da hiçbir zaman ödeme yapılmaz. Para, kapora ya da kargo ücreti gönderme; yazışmayı uygulamada sürdür.",
     },
     prohibited: {
-      title: 'Neler ilana konamaz?',
-      body: 'Silah, uyuşturucu, hayvan, taklit ürün ve yetişkin içeriği.\nİlanlarda para istenemez; telefon numarası, bağlantı, e-posta adresi ya da IBAN yer alamaz.\nİlanın yanlışlıkla reddedildiyse ilanı açıp bir moderatörün incelemesini isteyebilirsin.',
+      title: 'Hangi ilanlar yasak?',
+      body: 'Silah, uyuşturucu, canlı hayvan, taklit ürün ve müstehcen içerik.\nİlanlarda para istenemez; telefon numarası, bağlantı, e-posta adresi ya da IBAN yer alamaz.\nİlanın yanlışlıkla reddedildiyse ilanı açıp bir moderatörün incelemesini isteyebilirsin.',
     },
     reporting: {
       title: 'Bir sorun olursa',
@@ -41,7 +45,7 @@ export const legal: typeof english = {
     },
     content: {
       title: 'İlanların',
-      body: 'Yalnızca sana ait olan ve yasal olarak devredebileceğin eşyaları ilana koy, onları dürüstçe anlat. Silah, uyuşturucu, hayvan, taklit ürün ve yetişkin içeriği yasaktır.\nFotoğrafların ve yazıların sana aittir. Hizmeti sunabilmemiz için bunları saklamamıza, denetlememize ve göstermemize izin verirsin.',
+      body: 'Yalnızca sana ait olan ve yasal olarak devredebileceğin eşyalar için ilan ver, onları dürüstçe anlat. Silah, uyuşturucu, canlı hayvan, taklit ürün ve müstehcen içerik yasaktır.\nFotoğrafların ve yazıların sana aittir. Hizmeti sunabilmemiz için bunları saklamamıza, denetlememize ve göstermemize izin verirsin.',
     },
     conduct: {
       title: 'İyi bir komşu ol',
@@ -52,11 +56,11 @@ export const legal: typeof english = {
       body: 'Her ilan yayına girmeden önce otomatik olarak denetlenir; reddedilirse bir moderatörün incelemesini isteyebilirsin. Moderatörler bu koşullara aykırı içeriği kaldırabilir ya da hesabı askıya alabilir ve sana gerekçesini bildirir.',
     },
     responsibility: {
-      title: 'Teslim sizin aranızdadır',
+      title: 'Teslim komşular arasındadır',
       body: 'Eşyaları incelemeyiz, kimlikleri doğrulamayız ve hiçbir takasın tarafı değiliz. Yasaların izin verdiği ölçüde, eşyalardan ve buluşmalardan sorumlu tutulamayız.',
     },
     ending: {
-      title: 'Ayrılmak',
+      title: 'Üyelikten ayrılma',
       body: "Hesabını dilediğin zaman Ayarlar'dan silebilirsin.",
     },
   },
@@ -70,7 +74,7 @@ export const legal: typeof english = {
     },
     location: {
       title: 'Konumun',
-      body: 'Konumunu yalnızca izin verirsen ve uygulamayı kullanırken okuruz. Arama yaptığın konum, yalnızca aramayı kaydedersen saklanır.\nKomşuların ilçeni ve belirttiğin ev konumundan 100 ila 300 m uzaktaki bir işareti görür; adresini asla görmez.',
+      body: 'Konumunu yalnızca izin verirsen ve uygulamayı kullanırken okuruz. Arama yaptığın konum, yalnızca aramayı kaydedersen saklanır.\nKomşuların ilçeni ve belirttiğin ev konumunun 300 m çevresine rastgele yerleştirilen bir işareti görür; adresini asla görmez.',
     },
     visibility: {
       title: 'Kim neyi görür?',
@@ -82,14 +86,14 @@ export const legal: typeof english = {
     },
     providers: {
       title: 'Kullandığımız hizmetler',
-      body: 'Girişi Google sağlar. Haritayı Apple ya da Google çizer. Bildirimler, mesaj önizlemeleriyle birlikte Expo ile Apple ya da Google üzerinden iletilir. Tekliflerin ve hesabınla ilgili e-postaları posta sağlayıcımız ulaştırır.',
+      body: 'Girişi Google sağlar. Haritayı Apple ya da Google çizer. Bildirimler, mesaj önizlemeleriyle birlikte Expo ile Apple ya da Google üzerinden iletilir. Hesabınla ve moderatör kararlarıyla ilgili e-postaları, telefonuna bildirim gönderemediğimizde de teklif e-postalarını posta sağlayıcımız ulaştırır.',
     },
     retention: {
       title: 'Hesabını sildiğinde',
       body: 'Bilgilerini, ilanlarını ve fotoğraflarını sileriz. Mesajların ve yorumların "Silinmiş kullanıcı" adıyla, geçmiş tekliflerin de eşya başlıklarıyla birlikte kalır.\nŞikâyet edilen içeriği, karardan 30 gün sonrasına kadar yalnızca moderatörler görebilir. Hesabın askıdaysa ya da hakkında açık bir şikâyet varsa, geri döndüğünde de geçerli olması için Google kimliğinin anahtarlı bir özetini (hash) saklarız.',
     },
     choices: {
-      title: 'Seçimlerin',
+      title: 'Hakların',
       body: 'Dilediğin zaman uygulamadan profilini düzeltebilir, bildirimleri kapatabilir, verilerini indirebilir ya da hesabını silebilirsin.',
     },
   },

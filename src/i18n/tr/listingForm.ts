@@ -66,7 +66,6 @@ export const listingForm: typeof english = {
   },
   edit: {
     title: 'İlanı düzenle',
-    offline: 'Çevrimdışısın. Değişiklikleri kaydetmek için internete bağlan.',
     reviewHint: 'Başlık, açıklama ya da fotoğraflar değişirse ilanın yeniden incelenir.',
     fixedMode: 'Bekleyen teklif varken ilanın türünü değiştiremezsin.',
     saved: 'Değişiklikler kaydedildi.',

@@ -6,8 +6,6 @@ export const profile: typeof english = {
   edit: 'Profili düzenle',
   saved: 'Profilin kaydedildi',
   listingsMove: 'Bölgeni değiştirirsen açık ilanların da seninle taşınır.',
-  favorites: 'Favoriler',
-  savedSearches: 'Kayıtlı aramalar',
   stats: {
     noRating: 'Yeni',
     noReviews: 'yorum yok',
@@ -43,7 +41,7 @@ export const profile: typeof english = {
     nameRemoved: 'Bir moderatör adını kaldırdı. Yeni bir ad seç.',
     noListingsTitle: 'Henüz ilanın yok',
     noListingsMessage: 'Kullanmadığın bir eşya, bir komşunun tam aradığı şey olabilir.',
-    noListingsWithStatus: 'Bu durumda ilanın yok',
+    noListingsWithStatus: 'Bu durumda olan bir ilanın yok',
     showAll: 'Tümünü göster',
     noReviewsMessage: 'Her teslimden sonra komşuların seni değerlendirebilir.',
   },

@@ -4,7 +4,7 @@ export const profileSetup: typeof english = {
   title: 'Tanışalım',
   subtitle: 'Komşuların seni böyle görecek.',
   displayName: 'Görünen ad',
-  nameLength: '{{min}} ile {{max}} karakter arasında bir ad yaz.',
+  nameLength: '{{min}}–{{max}} karakter kullan.',
   addPhoto: 'Profil fotoğrafı ekle',
   changePhoto: 'Profil fotoğrafını değiştir',
   areaRequired: 'Yakınındakileri gösterebilmemiz için bölgeni seç.',

@@ -27,7 +27,7 @@ export const settings: typeof english = {
   blocked: {
     title: 'Engellenen kişiler',
     emptyTitle: 'Kimseyi engellemedin',
-    emptyMessage: 'Birini profilinden ya da sohbetinizden engelleyebilirsin.',
+    emptyMessage: 'Bir komşunu profil sayfasından ya da sohbet ekranından engelleyebilirsin.',
     unblockUser: 'Engeli kaldır: {{name}}',
   },
   signOut: {
@@ -37,7 +37,7 @@ export const settings: typeof english = {
   },
   deletion: {
     title: 'Hesabı sil',
-    introduction: 'Hesabını silersen geri alamazsın. Şunlar olur:',
+    introduction: 'Bu işlem geri alınamaz. Hesabını sildiğinde:',
     consequences: {
       profile: {
         title: 'Bilgilerin silinir',
@@ -56,11 +56,11 @@ export const settings: typeof english = {
         body: 'Senin adın yerine "Silinmiş kullanıcı" görünür.',
       },
       reports: {
-        title: 'Şikâyet ve askı kayıtları kalır',
+        title: 'Şikâyetler ve yaptırımlar kalır',
         body: 'Şikâyet edilen içerik, karardan sonra 30 gün daha moderatörlerde kalır. Hesabın askıdaysa yeniden giriş yaptığında da askıda kalır.',
       },
     },
-    keepCopy: 'Önce bir kopyasını ister misin?',
+    keepCopy: 'Önce verilerini saklamak ister misin?',
     action: 'Hesabımı sil',
     confirmTitle: 'Hesabın silinsin mi?',
     confirmMessage:
@@ -73,6 +73,6 @@ export const settings: typeof english = {
     message:
       'Bir moderatör, bu hesabın kurallarımızı çiğnediğine karar verdi. Bir yanlışlık olduğunu düşünüyorsan bize yaz.',
     reason: 'Gerekçe',
-    backToSignIn: 'Girişe dön',
+    backToSignIn: 'Giriş ekranına dön',
   },
 };

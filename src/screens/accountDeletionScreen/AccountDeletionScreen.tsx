@@ -15,7 +15,7 @@ import { useToast } from '@/components/overlays/useToast';
 import { DataExportRow } from '@/components/profile/DataExportRow';
 import { AppText } from '@/components/text/AppText';
 import { useTranslation } from '@/i18n/useTranslation';
-import { useDeleteAccountMutation } from '@/services/mutations/sessionMutations';
+import { useAccountDeletionMutation } from '@/services/mutations/sessionMutations';
 
 const CONSEQUENCES = [
   { id: 'profile', icon: UserX },
@@ -29,7 +29,7 @@ export function AccountDeletionScreen(): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { showSuccess, showApiError } = useToast();
-  const deleteMutation = useDeleteAccountMutation();
+  const deleteMutation = useAccountDeletionMutation();
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({

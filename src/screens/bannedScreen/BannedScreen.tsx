@@ -1,15 +1,17 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/lists/ListGroup';
+import { Icon } from '@/components/media/Icon';
 import { AccountDeletionRow } from '@/components/profile/AccountDeletionRow';
 import { ContactRow } from '@/components/profile/ContactRow';
 import { DataExportRow } from '@/components/profile/DataExportRow';
 import { SignOutRow } from '@/components/profile/SignOutRow';
+import { AppText } from '@/components/text/AppText';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useSessionStore } from '@/store/sessionStore';
 
@@ -19,11 +21,17 @@ export function BannedScreen(): ReactElement {
 
   return (
     <Screen isScrollable navigationIcon="none">
-      <EmptyState
-        icon={ShieldAlert}
-        title={t('settings.banned.title')}
-        message={t('settings.banned.message')}
-      />
+      <View className="grow items-center justify-center gap-2 pt-4">
+        <View className="mb-1 h-20 w-20 items-center justify-center rounded-full bg-danger-muted">
+          <Icon icon={ShieldAlert} color="danger" size={36} />
+        </View>
+        <AppText variant="heading" weight="extrabold" className="text-center">
+          {t('settings.banned.title')}
+        </AppText>
+        <AppText color="muted" className="text-center">
+          {t('settings.banned.message')}
+        </AppText>
+      </View>
       {ban?.reason && (
         <Notice
           tone="danger"

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Adapters, LocationResult } from '@/services/device';
 import { useDiscoverStore } from '@/store/discoverStore';
@@ -49,9 +49,20 @@ test('"Another place" searches around a typed city', async () => {
   await userEvent.press(screen.getByRole('radio', { name: 'Another place' }));
   await userEvent.paste(screen.getByRole('searchbox'), 'bodrum');
   await userEvent.press(await screen.findByRole('radio', { name: /^Bodrum/ }));
-  await userEvent.press(screen.getByRole('button', { name: 'Look here' }));
 
   await waitFor(() => expect(getLastSearchParams().lat).toBeCloseTo(37, 0));
+});
+
+test('"Another place" searches around a point on the map', async () => {
+  const coordinates = { lat: 41.043, lng: 29.007 };
+  await openAreaSheet();
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Another place' }));
+  await userEvent.press(screen.getByRole('radio', { name: 'Pick on map' }));
+  await fireEvent(screen.getByTestId('map'), 'press', coordinates);
+  await userEvent.press(screen.getByRole('button', { name: 'Look here' }));
+
+  await waitFor(() => expect(getLastSearchParams()).toMatchObject(coordinates));
 });
 
 test('"Home" returns to the area in the profile', async () => {

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
 import { AreaPicker } from '@/components/areas/AreaPicker';
 import { Button } from '@/components/buttons/Button';
@@ -15,21 +16,28 @@ export function OtherAreaSheet({ initialCenter, onClose }: OtherAreaSheetProps):
   const setAreaOverride = useDiscoverStore((state) => state.setAreaOverride);
   const [area, setArea] = useState<Area | null>(null);
 
-  function confirmArea(): void {
-    if (area) setAreaOverride({ source: 'other', area });
+  function applyArea(selectedArea: Area): void {
+    setAreaOverride({ source: 'other', area: selectedArea });
     onClose();
   }
 
+  // A sheet of fixed height keeps the search field still while the results change.
   return (
     <BottomSheet
       isVisible
+      isScrollable={false}
       title={t('discover.area.other')}
       onClose={onClose}
-      footer={
-        <Button label={t('discover.area.confirm')} isDisabled={!area} onPress={confirmArea} />
-      }
+      footer={area && <Button label={t('discover.area.confirm')} onPress={() => applyArea(area)} />}
     >
-      <AreaPicker value={area} onChange={setArea} initialCenter={initialCenter} />
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <AreaPicker
+          value={area}
+          onChange={setArea}
+          onCitySelect={applyArea}
+          initialCenter={initialCenter}
+        />
+      </ScrollView>
     </BottomSheet>
   );
 }

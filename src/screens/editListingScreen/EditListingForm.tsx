@@ -88,7 +88,7 @@ export function EditListingForm({ listing }: { listing: ListingPublic }): ReactE
           />
         }
       >
-        <OfflineBanner message={t('listingForm.edit.offline')} />
+        <OfflineBanner message={t('common.offlineForm')} />
         {listing.status === 'rejected' && (
           <Notice
             tone="danger"

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
@@ -65,7 +65,7 @@ test('moves home to a typed city', async () => {
 
 test('keeps the input when saving fails offline', async () => {
   await changeName('Ada K.');
-  onlineManager.setOnline(false);
+  await act(() => onlineManager.setOnline(false));
 
   await pressButton('Save');
 

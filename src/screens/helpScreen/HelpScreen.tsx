@@ -3,17 +3,16 @@ import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import Gift from 'lucide-react-native/icons/gift';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
-import { DocumentSection } from '@/components/documents/DocumentSection';
-import { Screen } from '@/components/layout/Screen';
-import { ListGroup } from '@/components/lists/ListGroup';
-import { ContactRow } from '@/components/profile/ContactRow';
+import { DocumentScreen } from '@/components/documents/DocumentScreen';
 import { useTranslation } from '@/i18n/useTranslation';
 
 const SECTIONS = [
   { id: 'swapping', icon: ArrowLeftRight },
   { id: 'giving', icon: Gift },
+  { id: 'matching', icon: Sparkles },
   { id: 'meeting', icon: ShieldCheck },
   { id: 'prohibited', icon: Ban },
   { id: 'reporting', icon: Flag },
@@ -21,22 +20,11 @@ const SECTIONS = [
 
 export function HelpScreen(): ReactElement {
   const { t } = useTranslation();
+  const sections = SECTIONS.map(({ id, icon }) => ({
+    icon,
+    title: t(`legal.help.${id}.title`),
+    body: t(`legal.help.${id}.body`),
+  }));
 
-  return (
-    <Screen isScrollable title={t('legal.help.title')}>
-      <ListGroup>
-        {SECTIONS.map(({ id, icon }) => (
-          <DocumentSection
-            key={id}
-            icon={icon}
-            title={t(`legal.help.${id}.title`)}
-            body={t(`legal.help.${id}.body`)}
-          />
-        ))}
-      </ListGroup>
-      <ListGroup>
-        <ContactRow />
-      </ListGroup>
-    </Screen>
-  );
+  return <DocumentScreen title={t('legal.help.title')} sections={sections} />;
 }

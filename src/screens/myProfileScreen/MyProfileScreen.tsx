@@ -1,6 +1,6 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import Heart from 'lucide-react-native/icons/heart';
 import Pencil from 'lucide-react-native/icons/pencil';
-import SearchCheck from 'lucide-react-native/icons/search-check';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
 
@@ -71,13 +71,13 @@ export function MyProfileScreen(): ReactElement {
       headerActions={
         <>
           <IconButton
-            icon={SearchCheck}
-            accessibilityLabel={t('profile.savedSearches')}
+            icon={Bookmark}
+            accessibilityLabel={t('savedSearches.title')}
             onPress={() => navigate('SavedSearches')}
           />
           <IconButton
             icon={Heart}
-            accessibilityLabel={t('profile.favorites')}
+            accessibilityLabel={t('favorites.title')}
             onPress={() => navigate('Favorites')}
           />
           <IconButton

@@ -22,11 +22,13 @@ export function OwnListingList({ header }: { header: ReactNode }): ReactElement 
 
   const emptyState = status ? (
     <EmptyState
+      isCompact
       title={t('profile.own.noListingsWithStatus')}
       action={{ label: t('profile.own.showAll'), onPress: () => setStatus(undefined) }}
     />
   ) : (
     <EmptyState
+      isCompact
       title={t('profile.own.noListingsTitle')}
       message={t('profile.own.noListingsMessage')}
       action={{

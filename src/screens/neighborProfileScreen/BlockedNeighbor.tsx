@@ -15,6 +15,7 @@ export function BlockedNeighbor({ user }: { user: UserPublic }): ReactElement {
     <>
       <ProfileCard user={user} />
       <EmptyState
+        isCompact
         icon={Ban}
         title={t('profile.neighbor.blockedTitle')}
         message={t('profile.neighbor.blockedMessage')}

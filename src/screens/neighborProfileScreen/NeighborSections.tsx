@@ -39,6 +39,7 @@ export function NeighborSections({ user }: { user: UserPublic }): ReactElement {
       header={header}
       emptyState={
         <EmptyState
+          isCompact
           title={t('profile.neighbor.noListingsTitle')}
           message={t('profile.neighbor.noListingsMessage')}
         />

@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { DocumentSection } from '@/components/documents/DocumentSection';
-import { Screen } from '@/components/layout/Screen';
-import { ListGroup } from '@/components/lists/ListGroup';
-import { ContactRow } from '@/components/profile/ContactRow';
-import { AppText } from '@/components/text/AppText';
+import { DocumentScreen } from '@/components/documents/DocumentScreen';
 import { useTranslation } from '@/i18n/useTranslation';
 
 const SECTION_IDS = [
@@ -19,22 +15,16 @@ const SECTION_IDS = [
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
+  const sections = SECTION_IDS.map((id) => ({
+    title: t(`legal.privacy.${id}.title`),
+    body: t(`legal.privacy.${id}.body`),
+  }));
 
   return (
-    <Screen isScrollable title={t('legal.privacy.title')}>
-      <AppText color="muted">{t('legal.privacy.introduction')}</AppText>
-      <ListGroup>
-        {SECTION_IDS.map((id) => (
-          <DocumentSection
-            key={id}
-            title={t(`legal.privacy.${id}.title`)}
-            body={t(`legal.privacy.${id}.body`)}
-          />
-        ))}
-      </ListGroup>
-      <ListGroup>
-        <ContactRow />
-      </ListGroup>
-    </Screen>
+    <DocumentScreen
+      title={t('legal.privacy.title')}
+      introduction={t('legal.privacy.introduction')}
+      sections={sections}
+    />
   );
 }

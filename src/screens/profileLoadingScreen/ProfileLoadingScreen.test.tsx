@@ -35,6 +35,15 @@ test('requests the profile again on Retry', async () => {
   expect(apiMock.history.get).toHaveLength(2);
 });
 
+test('offers to sign out when the profile cannot be loaded', async () => {
+  apiMock.onGet('/profile').reply(500, buildErrorResponse('INTERNAL_ERROR'));
+  await renderWithoutCachedProfile();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+  expect(await screen.findByText('Sign out?')).toBeOnTheScreen();
+});
+
 test('says so when the device is offline', async () => {
   onlineManager.setOnline(false);
 

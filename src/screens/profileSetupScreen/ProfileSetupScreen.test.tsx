@@ -74,6 +74,15 @@ test.each(['denied', 'unavailable'] as const)(
   },
 );
 
+test('offers the location again from the picker', async () => {
+  await renderSetup();
+  await pressButton('Choose my area instead');
+
+  await pressButton('Use my location');
+
+  expect(await submitAndGetUpdate()).toMatchObject({ areaName: 'Kadıköy' });
+});
+
 test('ignores a position that arrives after the user opened the picker', async () => {
   const { promise, resolve } = Promise.withResolvers<LocationResult>();
   await renderSetup(promise);

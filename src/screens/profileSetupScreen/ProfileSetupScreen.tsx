@@ -1,7 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { CITY_RESULTS_HEIGHT } from '@/components/areas/CitySearch';
 import { Button } from '@/components/buttons/Button';
 import { IconButton } from '@/components/buttons/IconButton';
 import { Screen } from '@/components/layout/Screen';
@@ -21,12 +21,8 @@ export function ProfileSetupScreen(): ReactElement {
     <Screen
       isScrollable
       navigationIcon="none"
-      headerContent={
-        <View>
-          <AppText variant="title">{t('profileSetup.title')}</AppText>
-          <AppText color="muted">{t('profileSetup.subtitle')}</AppText>
-        </View>
-      }
+      title={t('profileSetup.title')}
+      focusedFieldMargin={CITY_RESULTS_HEIGHT}
       headerActions={
         <IconButton
           icon={LogOut}
@@ -43,6 +39,7 @@ export function ProfileSetupScreen(): ReactElement {
         />
       }
     >
+      <AppText color="muted">{t('profileSetup.subtitle')}</AppText>
       <ProfileFormFields form={form} />
     </Screen>
   );

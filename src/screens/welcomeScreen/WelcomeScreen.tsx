@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { Notice } from '@/components/feedback/Notice';
@@ -8,6 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Logo } from '@/components/media/Logo';
 import { LanguagePicker } from '@/components/profile/LanguagePicker';
 import { AppText } from '@/components/text/AppText';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { TranslationKey } from '@/i18n/translate';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -16,8 +17,6 @@ import { useSignInMutation } from '@/services/mutations/sessionMutations';
 
 import { GoogleLogo } from './GoogleLogo';
 import { WelcomeCollage } from './WelcomeCollage';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 function getFailureKey({
   data,
@@ -32,7 +31,7 @@ export function WelcomeScreen(): ReactElement {
   const navigation = useAppNavigation();
   const signInMutation = useSignInMutation();
   const failureKey = getFailureKey(signInMutation);
-  const headlineVariant = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 'title' : 'display';
+  const headlineVariant = useIsShortWindow() ? 'title' : 'display';
 
   return (
     <Screen

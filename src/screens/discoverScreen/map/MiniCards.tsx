@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { Badge } from '@/components/badges/Badge';
 import { Card } from '@/components/layout/Card';
 import { ListingRow } from '@/components/listings/ListingRow';
 import { ModeBadge } from '@/components/listings/ModeBadge';
@@ -23,18 +22,15 @@ function MiniCard({ listing }: { listing: ListingCard }): ReactElement {
   const navigation = useAppNavigation();
   const isOwn = useProfile().id === listing.ownerId;
   const distance = listing.distanceM !== null && formatDistance(listing.distanceM);
-  const subtitle = [listing.areaName, distance].filter(Boolean).join(' · ');
+  const subtitle = [listing.areaName, isOwn ? t('listing.yours') : distance]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Card>
       <ListingRow
         listing={listing}
-        overline={
-          <View className="flex-row gap-1 overflow-hidden">
-            <ModeBadge mode={listing.mode} />
-            {isOwn && <Badge label={t('listing.yours')} tone="neutral" className="shrink" />}
-          </View>
-        }
+        overline={<ModeBadge mode={listing.mode} />}
         subtitle={subtitle}
         onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
       />
