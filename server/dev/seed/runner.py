@@ -1,5 +1,5 @@
 import httpx2
-from sqlalchemy import exists, select
+from sqlalchemy import exists, func, select, text
 
 from dev.demo_catalog.catalog import DemoCatalog
 from dev.fakes.adapters import create_fake_adapters
@@ -16,6 +16,8 @@ from komshu.core.context import AppContext
 from komshu.core.settings import Settings
 from komshu.models.users import User
 
+# Exists only while the seed runs, which takes many transactions.
+MARKER_TABLE_NAME = "seed_in_progress"
 NEIGHBORHOOD_STEPS = (
     seed_residents,
     seed_listings,
@@ -33,8 +35,10 @@ async def seed_database(settings: Settings, catalog: DemoCatalog, *, with_neighb
     app = create_app(settings, adapters)
     context: AppContext = app.state.context
     try:
+        await discard_interrupted_seed(context)
         if await has_users(context):
             return
+        await execute_sql(context, f"CREATE TABLE {MARKER_TABLE_NAME} ()")
         async with httpx2.AsyncClient(transport=httpx2.ASGITransport(app), base_url="http://seed") as client:
             neighborhood = Neighborhood(context, adapters, client, catalog)
             await seed_moderator(neighborhood)
@@ -43,8 +47,21 @@ async def seed_database(settings: Settings, catalog: DemoCatalog, *, with_neighb
                 for seed_step in NEIGHBORHOOD_STEPS:
                     await seed_step(neighborhood)
                     await neighborhood.run_jobs()
+        await execute_sql(context, f"DROP TABLE {MARKER_TABLE_NAME}")
     finally:
         await context.database.dispose()
+
+
+async def discard_interrupted_seed(context: AppContext) -> None:
+    async with context.database.begin_transaction() as db_session:
+        if await db_session.scalar(select(func.to_regclass(MARKER_TABLE_NAME).is_not(None))):
+            await db_session.execute(text("TRUNCATE users, pgqueuer CASCADE"))
+            await db_session.execute(text(f"DROP TABLE {MARKER_TABLE_NAME}"))
+
+
+async def execute_sql(context: AppContext, sql: str) -> None:
+    async with context.database.begin_transaction() as db_session:
+        await db_session.execute(text(sql))
 
 
 async def has_users(context: AppContext) -> bool:

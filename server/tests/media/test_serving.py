@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+from komshu.media.storage import delete_photo_files
 from komshu.media.urls import build_media_url, build_thumbnail_url
 from komshu.models.enums import MediaPurpose
 from tests.support.responses import get_refusal
@@ -43,6 +44,13 @@ async def test_unreported_chat_photo_is_not_served_to_a_moderator(client, factor
     url = await factory.create_media_url(user, MediaPurpose.MESSAGE)
 
     assert (await client.get(url, headers=moderator.headers)).status_code == 404
+
+
+async def test_photo_whose_file_is_missing_is_not_found(client, context, factory, user):
+    media = await factory.create_media(user)
+    await delete_photo_files(context.settings.media_directory, media.id)
+
+    assert get_refusal(await client.get(build_media_url(media.id))) == (404, "MEDIA_NOT_FOUND")
 
 
 async def test_unknown_photo_is_not_found(client):

@@ -27,7 +27,7 @@ from komshu.users.blocks import is_not_blocked
 
 
 def measure_chord_distance_m(origin_ecef: SQLColumnExpression[Any]) -> ColumnElement[float]:
-    """Return the straight-line distance through the Earth, which orders points as the haversine distance does."""
+    """Return the straight-line distance, which orders points as the haversine distance does."""
     return Listing.position_ecef.op("<->", return_type=Float())(func.cube(origin_ecef))
 
 
@@ -64,7 +64,7 @@ class FilterShape(NamedTuple):
 
 
 def build_word_patterns(query: str) -> list[list[str]]:
-    """Return LIKE patterns per query word. A listing fits when its `search_text` matches one pattern of each word."""
+    """Return LIKE patterns per query word. `search_text` must match one pattern of each word."""
     return [
         [pattern for prefix in expand_search_word(word) for pattern in (f"{prefix}%", f"% {prefix}%")]
         for word in dict.fromkeys(fold_text(query).split())

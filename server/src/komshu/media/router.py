@@ -15,7 +15,7 @@ from komshu.media import access, service
 from komshu.media.errors import MediaNotFoundError
 from komshu.media.images import process_image
 from komshu.media.schemas import MediaPublic
-from komshu.media.storage import PhotoSize, get_photo_path
+from komshu.media.storage import PhotoSize, find_photo_file
 from komshu.media.urls import build_media_url
 from komshu.models.enums import MediaPurpose
 from komshu.models.media import Media
@@ -87,7 +87,7 @@ async def serve_photo(
     ):
         raise MediaNotFoundError(f"media_id={media_id} does not exist")
     return FileResponse(
-        get_photo_path(context.settings.media_directory, media_id, size),
+        await find_photo_file(context.settings.media_directory, media_id, size),
         media_type=JPEG_MEDIA_TYPE,
         headers={"Cache-Control": PUBLIC_CACHE_CONTROL if is_public else PRIVATE_CACHE_CONTROL},
     )

@@ -8,7 +8,7 @@ from uuid import UUID
 import aiofiles
 import aiofiles.os
 
-from komshu.media.errors import MediaStorageUnavailableError
+from komshu.media.errors import MediaNotFoundError, MediaStorageUnavailableError
 from komshu.media.images import ProcessedImage
 
 
@@ -36,8 +36,16 @@ async def write_photo_files(media_directory: Path, media_id: UUID, image: Proces
         raise MediaStorageUnavailableError(f"Cannot write to MEDIA_DIRECTORY: {error.strerror}") from error
 
 
+async def find_photo_file(media_directory: Path, media_id: UUID, size: PhotoSize) -> Path:
+    path = get_photo_path(media_directory, media_id, size)
+    if not await aiofiles.os.path.isfile(path):
+        raise MediaNotFoundError(f"media_id={media_id} has no file of size={size} in MEDIA_DIRECTORY")
+    return path
+
+
 async def read_thumbnail(media_directory: Path, media_id: UUID) -> bytes:
-    async with aiofiles.open(get_photo_path(media_directory, media_id, PhotoSize.THUMBNAIL), "rb") as file:
+    path = await find_photo_file(media_directory, media_id, PhotoSize.THUMBNAIL)
+    async with aiofiles.open(path, "rb") as file:
         return await file.read()
 
 
