@@ -5,8 +5,8 @@ import { PhoneFrame } from './PhoneFrame';
 import { SimulatedSafeArea } from './SimulatedSafeArea';
 
 const MAX_PHONE_WIDTH = 500;
-/** A phone's multiline input grows with its text; a browser's needs this rule. */
-const GROWING_TEXT_AREA_CSS = 'textarea { field-sizing: content }';
+/** On a phone, an input has no focus outline, and a multiline one grows with its text. */
+const PHONE_INPUT_CSS = 'input, textarea { outline: none } textarea { field-sizing: content }';
 
 /** Shows the app as on a phone: in a frame when the window is wide, and always with safe areas. */
 export function BrowserPreview({ children }: PropsWithChildren): ReactElement {
@@ -17,7 +17,7 @@ export function BrowserPreview({ children }: PropsWithChildren): ReactElement {
 
   return (
     <SimulatedSafeArea>
-      <style>{GROWING_TEXT_AREA_CSS}</style>
+      <style>{PHONE_INPUT_CSS}</style>
       {children}
     </SimulatedSafeArea>
   );

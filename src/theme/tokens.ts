@@ -79,9 +79,6 @@ export const FONT_FAMILIES = {
   extrabold: 'PlusJakartaSans-ExtraBold',
 };
 
-/** The font's fi ligature has no dot, so a Turkish reader would take it for "fı". */
-export const FONT_VARIANT: ['no-common-ligatures'] = ['no-common-ligatures'];
-
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
 /** The largest system text scale that the layouts follow. */

@@ -1,7 +1,7 @@
 import type { ComponentRef, ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { FONT_FAMILIES, FONT_VARIANT, MAX_FONT_SCALE } from '@/theme/tokens';
+import { FONT_FAMILIES, MAX_FONT_SCALE } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 export type AppTextInputProps = TextInputProps & { ref?: Ref<ComponentRef<typeof TextInput>> };
@@ -21,10 +21,7 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
         {
           color: colors.foreground,
           fontFamily: FONT_FAMILIES.medium,
-          fontVariant: FONT_VARIANT,
           fontSize: 16,
-          outlineStyle: 'solid',
-          outlineWidth: 0,
         },
         style,
       ]}

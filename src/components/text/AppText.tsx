@@ -3,7 +3,6 @@ import { Text, type TextProps } from 'react-native';
 
 import {
   FONT_FAMILIES,
-  FONT_VARIANT,
   MAX_FONT_SCALE,
   TEXT_VARIANTS,
   type ColorToken,
@@ -36,10 +35,7 @@ export function AppText({
     <Text
       role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[
-        { color: colors[color], fontFamily, fontVariant: FONT_VARIANT, fontSize, lineHeight },
-        style,
-      ]}
+      style={[{ color: colors[color], fontFamily, fontSize, lineHeight }, style]}
       {...textProps}
     />
   );
