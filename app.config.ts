@@ -12,12 +12,16 @@ const PURPOSE_STRINGS = {
     NSCameraUsageDescription: 'Komshu uses the camera for photos of your items, profile and chats.',
     NSLocationWhenInUseUsageDescription:
       'Komshu uses your approximate location to show items near you.',
+    NSPhotoLibraryUsageDescription:
+      'Komshu uses only the photos that you choose for your items, profile and chats.',
   },
   tr: {
     NSCameraUsageDescription:
       'Komshu, eşyalarının, profilinin ve sohbetlerinin fotoğrafları için kamerayı kullanır.',
     NSLocationWhenInUseUsageDescription:
       'Komshu, yakınındaki eşyaları göstermek için yaklaşık konumunu kullanır.',
+    NSPhotoLibraryUsageDescription:
+      'Komshu, yalnızca eşyaların, profilin ve sohbetlerin için seçtiğin fotoğrafları kullanır.',
   },
 };
 
@@ -104,7 +108,8 @@ export default function createConfig(): ExpoConfig {
         {
           cameraPermission: PURPOSE_STRINGS.en.NSCameraUsageDescription,
           microphonePermission: false,
-          photosPermission: false,
+          // No prompt shows it, but the App Store rejects a build that links PhotoKit without it.
+          photosPermission: PURPOSE_STRINGS.en.NSPhotoLibraryUsageDescription,
         },
       ],
       ['expo-localization', { supportedLocales: Object.keys(PURPOSE_STRINGS) }],

@@ -1,6 +1,8 @@
-import { spawnSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 
 import type { ExpoConfig } from 'expo/config';
+
+import createConfig from '../app.config';
 
 const RELEASE_ENVIRONMENT = {
   NODE_ENV: 'production',
@@ -16,16 +18,22 @@ const RELEASE_ENVIRONMENT = {
 
 type ManifestElement = { $: Record<string, string> };
 
-function runIntrospection(overrides: Record<string, string> = {}) {
+/** Returns the config of a release build, with the native files that its plugins write. */
+function introspectConfig(): ExpoConfig {
   const cliPath = require.resolve('expo/bin/cli');
-  return spawnSync(process.execPath, [cliPath, 'config', '--type', 'introspect', '--json'], {
-    env: { ...RELEASE_ENVIRONMENT, EXPO_OFFLINE: '1', EXPO_NO_DOTENV: '1', ...overrides },
-    encoding: 'utf8',
-  });
+  const output = execFileSync(
+    process.execPath,
+    [cliPath, 'config', '--type', 'introspect', '--json'],
+    {
+      env: { ...RELEASE_ENVIRONMENT, EXPO_OFFLINE: '1', EXPO_NO_DOTENV: '1' },
+      encoding: 'utf8',
+    },
+  );
+  return JSON.parse(output);
 }
 
 describe('a release build', () => {
-  const config: ExpoConfig = JSON.parse(runIntrospection().stdout);
+  const config = introspectConfig();
   const { infoPlist } = config._internal?.modResults.ios;
   const { manifest } = config._internal?.modResults.android.manifest;
   const permissions = (manifest['uses-permission'] as ManifestElement[]).map(({ $ }) => $);
@@ -90,10 +98,11 @@ describe('a release build', () => {
     .filter((key) => key.includes('UsageDescription') && key !== 'NSLocalNetworkUsageDescription')
     .sort();
 
-  test('declares iOS purposes for the camera and foreground location only', () => {
+  test('declares iOS purposes for the camera, foreground location and photos only', () => {
     expect(purposeKeys).toEqual([
       'NSCameraUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSPhotoLibraryUsageDescription',
     ]);
   });
 
@@ -112,12 +121,13 @@ test.each([
   ['', 'API_URL is required for a release build'],
   ['api.example.com', 'API_URL=api.example.com is not an origin'],
 ])('a release build with API_URL="%s" fails and names the variable', (apiUrl, expectedMessage) => {
-  const { status, stderr } = runIntrospection({ API_URL: apiUrl });
+  jest.replaceProperty(process, 'env', { NODE_ENV: 'production', API_URL: apiUrl });
 
-  expect(status).not.toBe(0);
-  expect(stderr).toContain(expectedMessage);
+  expect(createConfig).toThrow(expectedMessage);
 });
 
 test('a development client needs no API address', () => {
-  expect(runIntrospection({ EAS_BUILD: 'false', API_URL: '' }).status).toBe(0);
+  jest.replaceProperty(process, 'env', { NODE_ENV: 'development' });
+
+  expect(createConfig).not.toThrow();
 });
