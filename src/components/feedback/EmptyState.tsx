@@ -1,9 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
+import { Icon } from '@/components/media/Icon';
+import { Logo } from '@/components/media/Logo';
 import { AppText } from '@/components/text/AppText';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { OrbitIllustration } from './OrbitIllustration';
 
@@ -14,27 +17,42 @@ type EmptyStateProps = {
   message?: string;
   /** The center of the illustration. Defaults to the logo. */
   icon?: LucideIcon;
+  /** Shrinks the illustration, for a state that shares the screen with a header. */
+  isCompact?: boolean;
   action?: EmptyStateAction;
   secondaryAction?: EmptyStateAction;
   /** Shown under the actions. */
   children?: ReactNode;
 };
 
-const SHORT_WINDOW_HEIGHT = 700;
+function Illustration({
+  icon,
+  isCompact,
+}: Pick<EmptyStateProps, 'icon' | 'isCompact'>): ReactElement {
+  const isShortWindow = useIsShortWindow();
+
+  if (isCompact && isShortWindow) {
+    return (
+      <View className="h-16 w-16 items-center justify-center rounded-full bg-primary-muted">
+        {icon ? <Icon icon={icon} color="primary" size={28} /> : <Logo size={36} />}
+      </View>
+    );
+  }
+  return <OrbitIllustration icon={icon} size={isCompact || isShortWindow ? 120 : 200} />;
+}
 
 export function EmptyState({
   title,
   message,
   icon,
+  isCompact,
   action,
   secondaryAction,
   children,
 }: EmptyStateProps): ReactElement {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-
   return (
     <View className="grow items-center justify-center gap-2 px-4 py-2">
-      <OrbitIllustration icon={icon} size={isShortWindow ? 120 : 200} />
+      <Illustration icon={icon} isCompact={isCompact} />
       <AppText variant="heading" weight="extrabold" className="mt-1 text-center">
         {title}
       </AppText>

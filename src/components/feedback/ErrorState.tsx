@@ -7,9 +7,9 @@ import { getErrorTranslationKey } from '@/services/apis/apiError';
 
 import { EmptyState } from './EmptyState';
 
-type ErrorStateProps = { error: unknown; onRetry: () => void };
+type ErrorStateProps = { error: unknown; onRetry: () => void; isCompact?: boolean };
 
-export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
+export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   const message = t(getErrorTranslationKey(error));
 
@@ -20,6 +20,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   return (
     <EmptyState
       icon={CloudAlert}
+      isCompact={isCompact}
       title={t('common.loadErrorTitle')}
       message={message}
       action={{ label: t('common.retry'), onPress: onRetry }}

@@ -14,7 +14,7 @@ const TONE_CLASS_NAMES = {
   danger: 'bg-danger-muted',
 };
 
-export type NoticeTone = keyof typeof TONE_CLASS_NAMES;
+type NoticeTone = keyof typeof TONE_CLASS_NAMES;
 
 type NoticeProps = {
   message: string;

@@ -13,7 +13,7 @@ import { useTheme } from '@/theme/useTheme';
 type OrbitIllustrationProps = { icon?: LucideIcon; size: number };
 
 /** Positions are fractions of the illustration's size. */
-const SATELLITES = [
+const RING_ICONS = [
   { icon: Bike, left: 0.06, top: 0.17 },
   { icon: BookOpen, left: 0.8, top: 0.32 },
   { icon: Lamp, left: 0.24, top: 0.78 },
@@ -22,7 +22,7 @@ const SATELLITES = [
 /** Household items on a ring around `icon`, or around the logo. */
 export function OrbitIllustration({ icon, size }: OrbitIllustrationProps): ReactElement {
   const { colors } = useTheme();
-  const satelliteSize = size * 0.2;
+  const ringIconSize = size * 0.2;
 
   return (
     <View aria-hidden style={{ width: size, height: size }}>
@@ -45,18 +45,18 @@ export function OrbitIllustration({ icon, size }: OrbitIllustrationProps): React
           <Logo size={size * 0.3} />
         )}
       </View>
-      {SATELLITES.map((satellite, index) => (
+      {RING_ICONS.map((ringIcon, index) => (
         <View
           key={index}
           className="absolute items-center justify-center rounded-full border border-border bg-surface"
           style={{
-            left: satellite.left * size,
-            top: satellite.top * size,
-            width: satelliteSize,
-            height: satelliteSize,
+            left: ringIcon.left * size,
+            top: ringIcon.top * size,
+            width: ringIconSize,
+            height: ringIconSize,
           }}
         >
-          <Icon icon={satellite.icon} size={satelliteSize / 2} />
+          <Icon icon={ringIcon.icon} size={ringIconSize / 2} />
         </View>
       ))}
     </View>

@@ -9,7 +9,7 @@ import { AppText } from '@/components/text/AppText';
 import { cn } from '@/utils/cn';
 import { playSelectionHaptic } from '@/utils/haptics';
 
-export type SegmentOption<Value> = {
+type SegmentOption<Value> = {
   value: Value;
   label: string;
   /** Defaults to `label`, followed by any count. */
@@ -89,8 +89,10 @@ export function SegmentedControl<Value extends string | number>({
     onChange(selectedValue);
   }
 
-  // With three or more segments, a long label borrows width from the short ones.
-  const segmentClassName = isCompact || options.length > 2 ? 'shrink grow' : 'flex-1';
+  // With three or more segments, a long label takes width from the short ones.
+  const fillingClassName = options.length > 2 ? 'shrink grow' : 'flex-1';
+  // On a phone, a segment with flexGrow would stretch a compact control to the available width.
+  const segmentClassName = isCompact ? 'shrink' : fillingClassName;
 
   return (
     <View

@@ -13,12 +13,15 @@ type ScreenProps = ScreenHeaderProps & {
   footer?: ReactNode;
   /** Scrolls and pads `children`. Otherwise they fill the screen without padding. */
   isScrollable?: boolean;
+  /** With `isScrollable`, the height that stays visible between the focused field and the keyboard. */
+  focusedFieldMargin?: number;
   children: ReactNode;
 };
 
 export function Screen({
   footer,
   isScrollable = false,
+  focusedFieldMargin,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -30,7 +33,9 @@ export function Screen({
         <ScreenHeader {...headerProps} />
       </View>
       {isScrollable ? (
-        <ScrollableBody footer={footer}>{children}</ScrollableBody>
+        <ScrollableBody footer={footer} focusedFieldMargin={focusedFieldMargin}>
+          {children}
+        </ScrollableBody>
       ) : (
         <KeyboardAvoidingView
           behavior="padding"

@@ -8,13 +8,17 @@ import { SCREEN_MARGIN } from '@/theme/layout';
 
 import { BottomActionBar } from './BottomActionBar';
 
-type ScrollableBodyProps = { footer?: ReactNode; children: ReactNode };
+type ScrollableBodyProps = { footer?: ReactNode; focusedFieldMargin?: number; children: ReactNode };
 
 /** Leaves room for the error message under the focused field. */
-const FOCUSED_FIELD_MARGIN = 48;
+const DEFAULT_FOCUSED_FIELD_MARGIN = 48;
 
 /** Scrolling screen content that keeps the focused field and `footer` above the keyboard. */
-export function ScrollableBody({ footer, children }: ScrollableBodyProps): ReactElement {
+export function ScrollableBody({
+  footer,
+  focusedFieldMargin = DEFAULT_FOCUSED_FIELD_MARGIN,
+  children,
+}: ScrollableBodyProps): ReactElement {
   const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -22,7 +26,7 @@ export function ScrollableBody({ footer, children }: ScrollableBodyProps): React
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={(footer ? footerHeight - insets.bottom : 0) + FOCUSED_FIELD_MARGIN}
+        bottomOffset={(footer ? footerHeight - insets.bottom : 0) + focusedFieldMargin}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1 }}

@@ -1,5 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
 
 import { PressableSurface } from '@/components/buttons/PressableSurface';
@@ -10,7 +11,7 @@ import { RowContent, type RowContentProps } from './RowContent';
 
 type ListRowProps = RowContentProps & {
   trailing?: ReactNode;
-  /** When defined, the row is a radio button that shows a check mark while selected. */
+  /** When defined, the row is a radio button. */
   isSelected?: boolean;
   isLoading?: boolean;
   /** Set it to false for a row that acts in place instead of opening a screen. */
@@ -33,7 +34,13 @@ export function ListRow({
     <RowContent {...contentProps}>
       {trailing}
       {isLoading && <Spinner />}
-      {!isLoading && isSelected && <Icon icon={Check} color="primary" />}
+      {!isLoading && isSelected !== undefined && (
+        <Icon
+          icon={isSelected ? CircleCheck : Circle}
+          color={isSelected ? 'primary' : 'muted'}
+          size={22}
+        />
+      )}
       {!isLoading && showsChevron && <Icon icon={ChevronRight} color="muted" size={18} />}
     </RowContent>
   );

@@ -110,7 +110,11 @@ export function PagedList<Item>({
       ListEmptyComponentStyle={{ flexGrow: 1, paddingHorizontal: CELL_PADDING }}
       ListEmptyComponent={
         <View className="grow">
-          {query.data ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
+          {query.data ? (
+            emptyState
+          ) : (
+            <QueryFallback query={query} skeleton={skeleton} isCompact={Boolean(header)} />
+          )}
         </View>
       }
       ListFooterComponentStyle={{ paddingHorizontal: CELL_PADDING }}

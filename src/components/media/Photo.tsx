@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { resolveMediaUrl } from '@/services/apis/mediaUrl';
 import { useSessionStore } from '@/store/sessionStore';
 import { cn } from '@/utils/cn';
@@ -37,6 +38,8 @@ export function Photo({
   const token = useSessionStore((state) => state.token);
   const isReducedMotion = useReducedMotion();
   const [failedUrl, setFailedUrl] = useState<string>();
+  const isOnline = useIsOnline();
+  const hasFailed = url === failedUrl;
   const headers = isPrivate ? { Authorization: `Bearer ${token}` } : undefined;
 
   return (
@@ -48,8 +51,9 @@ export function Photo({
         className,
       )}
     >
-      {(!url || url === failedUrl) && <Icon icon={ImageIcon} color="borderStrong" size={24} />}
-      {url ? (
+      {(!url || hasFailed) && <Icon icon={ImageIcon} color="borderStrong" size={24} />}
+      {/* Unmounting a failed image while offline makes it load again on reconnection. */}
+      {url && (isOnline || !hasFailed) ? (
         <Image
           source={{ uri: resolveMediaUrl(url), headers }}
           placeholder={placeholderUrl ? { uri: resolveMediaUrl(placeholderUrl) } : undefined}
@@ -62,6 +66,7 @@ export function Photo({
           draggable={false}
           recyclingKey={url}
           transition={isReducedMotion ? 0 : FADE_IN_DURATION_MS}
+          onLoad={() => setFailedUrl(undefined)}
           onError={() => setFailedUrl(url)}
           style={StyleSheet.absoluteFill}
         />

@@ -8,7 +8,7 @@ import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { PhotoSource, PickedPhoto } from '@/services/device';
 
-interface PhotoSourceSheetProps {
+type PhotoSourceSheetProps = {
   isVisible: boolean;
   onClose: () => void;
   /** Called once for each picked photo, in the order of selection. */
@@ -16,7 +16,7 @@ interface PhotoSourceSheetProps {
   maxCount?: number;
   /** Adds a "Remove photo" action. */
   onRemove?: () => void;
-}
+};
 
 export function PhotoSourceSheet({
   isVisible,
