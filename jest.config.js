@@ -17,11 +17,22 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
     testMatch: ['**/*.test.{ts,tsx}'],
+    // It checks both platforms in one run.
+    testPathIgnorePatterns: platform === 'ios' ? [] : ['<rootDir>/test/appConfig.test.ts'],
     resolver: 'react-native-reanimated/jest/resolver.js',
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/setup/emptyModule.js',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          configFile: require.resolve('./test/setup/babel.config.js'),
+          caller: { name: 'metro', bundler: 'jest', platform },
+        },
+      ],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
@@ -31,11 +42,14 @@ function createProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/mockLibraries.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/resetState.ts'],
     clearMocks: true,
+    // Timers fire only while a test waits, which is inside `act` and independent of the CPU's load.
+    fakeTimers: { enableGlobally: true },
   };
 }
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  maxWorkers: '100%',
   // The first test of a run waits for Babel to compile React Native.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };

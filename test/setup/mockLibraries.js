@@ -16,6 +16,8 @@ jest.mock(
   'react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings',
   () => ({ installUIRuntimeBindings: jest.fn() }),
 );
+// Its gallery passes dependency arrays to Reanimated's hooks, which warn about them on a phone.
+jest.mock('react-native-zoom-toolkit', () => ({ Gallery: require('../TestGallery').TestGallery }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 // Makes React Native's Animated jump to the final value instead of updating on timers.
