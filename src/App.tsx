@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { OverlayProvider } from '@/components/overlays/OverlayProvider';
+import { ToastHost } from '@/components/overlays/ToastHost';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { navigationRef } from '@/navigation/navigationRef';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -30,9 +30,8 @@ function ThemedNavigation(): ReactElement {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <OverlayProvider>
-        <RootNavigator />
-      </OverlayProvider>
+      <RootNavigator />
+      <ToastHost />
     </NavigationContainer>
   );
 }

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
 
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
+import { ToastHost } from '@/components/overlays/ToastHost';
 import { navigationRef } from '@/navigation/navigationRef';
 import { AdaptersContext, type Adapters } from '@/services/device';
 import { queryClient } from '@/services/queries/queryClient';
@@ -34,6 +35,7 @@ export function TestProviders({
             <ThemeProvider>
               <NavigationContainer ref={navigationRef} initialState={navigationState}>
                 <OverlayProvider>{children}</OverlayProvider>
+                <ToastHost />
               </NavigationContainer>
             </ThemeProvider>
           </QueryClientProvider>

@@ -1,8 +1,8 @@
 import AxiosMockAdapter from 'axios-mock-adapter';
 
 import { apiClient } from '@/services/apis/apiClient';
+import type { Page } from '@/services/apis/pagination';
 import type { ErrorCode, ErrorResponse } from '@/services/apis/schema.generated';
-import type { Page } from '@/services/queries/usePagedQuery';
 
 /** Replaces the network below `apiClient`, whose interceptors still run. Reset before each test. */
 export const apiMock = new AxiosMockAdapter(apiClient);

@@ -1,10 +1,10 @@
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { Adapters, DateTimePickerProps, MapViewProps } from '@/services/device';
 
 /** Renders each marker as a button. `fireEvent(map, 'regionChange', region)` moves the map. */
-function TestMapView({ ref, markers = [], ...props }: MapViewProps) {
+function TestMapView({ ref, markers = [], ...props }: MapViewProps): ReactElement {
   useImperativeHandle(ref, () => ({ animateToRegion: (region) => props.onRegionChange?.(region) }));
 
   const reportInitialRegion = useEffectEvent(() => props.onRegionChange?.(props.initialRegion));
@@ -27,7 +27,7 @@ function TestMapView({ ref, markers = [], ...props }: MapViewProps) {
 }
 
 /** `fireEvent(picker, 'confirm', date)` picks a value, and `fireEvent(picker, 'cancel')` closes it. */
-function TestDateTimePicker({ mode }: DateTimePickerProps) {
+function TestDateTimePicker({ mode }: DateTimePickerProps): ReactElement {
   return <View testID={`${mode}-picker`} />;
 }
 
@@ -82,7 +82,11 @@ export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters 
       setForegroundFilter: jest.fn(),
       setBadgeCount: jest.fn(async () => {}),
     },
-    share: { shareLink: jest.fn(async () => {}), shareJsonFile: jest.fn(async () => {}) },
+    share: {
+      shareLink: jest.fn(async () => {}),
+      shareJsonFile: jest.fn(async () => {}),
+      deleteSharedFiles: jest.fn(async () => {}),
+    },
     system: { openSettings: jest.fn(async () => {}), setColorScheme: jest.fn() },
     createSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() }) as unknown as WebSocket),
     MapView: TestMapView,

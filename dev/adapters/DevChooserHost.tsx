@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { Image, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 
 import { COLORS, FONT_FAMILIES, RADII } from '@/theme/tokens';
@@ -6,12 +7,15 @@ import { useChooserStore, type ChooserOption } from './chooser';
 
 const colors = COLORS.light;
 
-interface OptionButtonProps {
+type OptionButtonProps = {
   option: Omit<ChooserOption<unknown>, 'value'>;
   onPress: () => void;
-}
+};
 
-function OptionButton({ option: { label, description, imageUrl }, onPress }: OptionButtonProps) {
+function OptionButton({
+  option: { label, description, imageUrl },
+  onPress,
+}: OptionButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -30,7 +34,7 @@ function OptionButton({ option: { label, description, imageUrl }, onPress }: Opt
 }
 
 /** Draws the request of `showChooser` above the app. */
-export function DevChooserHost() {
+export function DevChooserHost(): ReactElement | null {
   const request = useChooserStore((state) => state.request);
   if (request === null) {
     return null;

@@ -1,5 +1,7 @@
-import { format, isValid, parse } from 'date-fns';
-import { useState } from 'react';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/buttons/Button';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
@@ -10,7 +12,7 @@ import { useTheme } from '@/theme/useTheme';
 
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
-export function FakeDateTimePicker(props: DateTimePickerProps) {
+export function FakeDateTimePicker(props: DateTimePickerProps): ReactElement {
   const { mode, value, minimumDate, maximumDate, onConfirm, onCancel } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -11,11 +11,11 @@ import { createPushRegistration } from '@/services/push/createPushRegistration';
 
 type PushData = PushNotification['data'];
 
-interface FakePushOptions {
+type FakePushOptions = {
   permissionStatus?: PushPermissionStatus;
   /** Simulates a cold start: the payload of the notification whose tap launched the app. */
   launchData?: PushData;
-}
+};
 
 function subscribe(handlers: Set<PushHandler>, handler: PushHandler): Unsubscribe {
   handlers.add(handler);

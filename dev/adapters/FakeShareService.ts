@@ -17,4 +17,6 @@ export class FakeShareService implements ShareService {
     link.download = fileName;
     link.click();
   }
+
+  async deleteSharedFiles(): Promise<void> {}
 }

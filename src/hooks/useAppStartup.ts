@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { apiClient } from '@/services/apis/apiClient';
 import type { Adapters } from '@/services/device';
 import { connectQueryManagers } from '@/services/queries/connectQueryManagers';
-import { connectSession, restoreSession } from '@/services/session/sessionLifecycle';
+import { restoreSession, subscribeToSessionEnd } from '@/services/session/sessionLifecycle';
 import { usePreferencesStore } from '@/store/preferencesStore';
 import { FONT_ASSETS } from '@/theme/fonts';
 
@@ -19,9 +19,10 @@ export function useAppStartup(adapters: Adapters): boolean {
     void Promise.allSettled([
       usePreferencesStore.persist.rehydrate(),
       restoreSession(adapters),
+      adapters.share.deleteSharedFiles(),
     ]).then(() => setIsStateRestored(true));
 
-    return connectSession(adapters);
+    return subscribeToSessionEnd(adapters);
   }, [adapters]);
 
   return isStateRestored && (areFontsLoaded || fontError !== null);

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+
+import { queryClient } from '@/services/queries/queryClient';
 
 /** Refreshes the queries under `queryKeys` each time the user comes to the screen. */
 export function useRefetchOnFocus(queryKeys: QueryKey[]): void {
-  const queryClient = useQueryClient();
   const isFocused = useIsFocused();
 
   const invalidateQueries = useEffectEvent(() => {

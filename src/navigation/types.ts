@@ -44,6 +44,10 @@ export type RootStackParamList = {
 
 export type RouteName = keyof RootStackParamList;
 
+export type RootRoute = {
+  [Name in RouteName]: { name: Name; params: RootStackParamList[Name] };
+}[RouteName];
+
 export type RootNavigation = StackNavigationProp<RootStackParamList>;
 
 export type RootScreenProps<Name extends RouteName> = {

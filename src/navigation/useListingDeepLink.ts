@@ -1,7 +1,7 @@
 import * as Linking from 'expo-linking';
 import { useCallback, useEffect, useRef } from 'react';
 
-import { navigationRef } from './navigationRef';
+import { openRoute } from './openRoute';
 
 const LISTING_URL_PATTERN = /\/listings\/([0-9a-f-]{36})(?:[/?#]|$)/i;
 
@@ -13,7 +13,7 @@ export function useListingDeepLink({ canOpen }: { canOpen: boolean }): void {
     if (!canOpen) return;
     const listingId = pendingUrlRef.current?.match(LISTING_URL_PATTERN)?.[1];
     pendingUrlRef.current = null;
-    if (listingId) navigationRef.navigate('ListingDetail', { listingId });
+    if (listingId) openRoute({ name: 'ListingDetail', params: { listingId } });
   }, [canOpen]);
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { useChatStore } from './chatStore';
 
-it('restores a message that was being sent as failed', async () => {
+test('restores a message that was being sent as failed', async () => {
   useChatStore.getState().addOutgoingMessage({
     clientId: 'client-1',
     conversationId: 'conversation-1',
@@ -14,7 +14,7 @@ it('restores a message that was being sent as failed', async () => {
   expect(useChatStore.getState().outgoingMessages).toMatchObject([{ status: 'failed' }]);
 });
 
-it('stores only the drafts that have text', async () => {
+test('stores only the drafts that have text', async () => {
   useChatStore.getState().setDraft('conversation-1', 'See you');
   useChatStore.getState().setDraft('conversation-2', '');
 

@@ -12,7 +12,7 @@ export type ListingPhoto =
 
 export type PhotoUpload = { status: 'uploading'; progress: number } | { status: 'failed' };
 
-export type ListingPhotoState = {
+type ListingPhotoState = {
   /** The first photo is the cover. */
   photos: ListingPhoto[];
   /** The number of picked photos that are still being converted. */

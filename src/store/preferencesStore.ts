@@ -5,7 +5,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Locale } from '@/i18n/translate';
 
-export type ThemePreference = 'light' | 'dark' | 'system';
+type ThemePreference = 'light' | 'dark' | 'system';
 
 export type Preferences = { theme: ThemePreference; locale: Locale };
 

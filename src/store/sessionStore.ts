@@ -13,7 +13,7 @@ type SessionState = {
   setBan: (ban: Ban | null) => void;
 };
 
-/** Selects the navigator. `connectSession` stores the token and cleans up when a session ends. */
+/** Selects the navigator. `services/session` stores the token and cleans up after a session. */
 export const useSessionStore = create<SessionState>()((set) => ({
   token: null,
   ban: null,

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import type { MapMarker, MapViewProps } from '@/services/device';
@@ -16,13 +16,13 @@ import { getEventPoint, useMapCamera } from './useMapCamera';
 
 const REGION_CHANGE_DELAY_MS = 150;
 
-interface FakeMarkerProps {
+type FakeMarkerProps = {
   marker: MapMarker;
   point: Point;
   onPress?: (markerId: string) => void;
-}
+};
 
-function FakeMarker({ marker, point, onPress }: FakeMarkerProps) {
+function FakeMarker({ marker, point, onPress }: FakeMarkerProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -44,7 +44,12 @@ function FakeMarker({ marker, point, onPress }: FakeMarkerProps) {
   );
 }
 
-function MeasuredMap({ ref, size, markers = [], ...props }: MapViewProps & { size: Size }) {
+function MeasuredMap({
+  ref,
+  size,
+  markers = [],
+  ...props
+}: MapViewProps & { size: Size }): ReactElement {
   const { camera, setCamera, gestureHandlers } = useMapCamera(props.initialRegion, size);
 
   useImperativeHandle(ref, () => ({
@@ -91,7 +96,7 @@ function MeasuredMap({ ref, size, markers = [], ...props }: MapViewProps & { siz
 }
 
 /** A drawn map for the browser. Dragging pans it; the wheel and a double click zoom it. */
-export function FakeMapView(props: MapViewProps) {
+export function FakeMapView(props: MapViewProps): ReactElement {
   const [size, setSize] = useState<Size | null>(null);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { useId, type ReactElement } from 'react';
 
 import type { MapCircle } from '@/services/device';
 
@@ -42,15 +42,15 @@ function buildWaterPath(camera: Camera, size: Size): string {
   return `M${points[0]?.x} ${points[0]?.y}${curves.join('')}Z`;
 }
 
-interface MapArtworkProps {
+type MapArtworkProps = {
   camera: Camera;
   size: Size;
   colorScheme: 'light' | 'dark';
   circle?: MapCircle;
-}
+};
 
 /** Draws invented streets and parks, the coast of Istanbul and the radius circle. */
-export function MapArtwork({ camera, size, colorScheme, circle }: MapArtworkProps) {
+export function MapArtwork({ camera, size, colorScheme, circle }: MapArtworkProps): ReactElement {
   const patternId = useId();
   const palette = PALETTES[colorScheme];
   const origin = projectCoordinates(STREET_ORIGIN, camera, size);

@@ -21,7 +21,7 @@ export interface Camera extends Coordinates {
 }
 
 /** An equirectangular projection around the camera, which is accurate enough at city scale. */
-export function getLngScale(camera: Camera): number {
+function getLngScale(camera: Camera): number {
   return camera.scale * Math.cos((camera.lat * Math.PI) / 180);
 }
 

@@ -1,4 +1,11 @@
-import { useRef, useState, type PointerEvent, type WheelEvent } from 'react';
+import {
+  useRef,
+  useState,
+  type DOMAttributes,
+  type MouseEvent,
+  type PointerEvent,
+  type WheelEvent,
+} from 'react';
 
 import type { MapRegion } from '@/services/device';
 
@@ -14,13 +21,19 @@ import {
 const DRAG_THRESHOLD_PX = 4;
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 300;
 
-export function getEventPoint(event: React.MouseEvent): Point {
+type MapCamera = {
+  camera: Camera;
+  setCamera: (camera: Camera) => void;
+  gestureHandlers: DOMAttributes<HTMLDivElement>;
+};
+
+export function getEventPoint(event: MouseEvent): Point {
   const bounds = event.currentTarget.getBoundingClientRect();
   return { x: event.clientX - bounds.left, y: event.clientY - bounds.top };
 }
 
 /** Holds the camera, with the DOM handlers that pan it by dragging and zoom it by the wheel. */
-export function useMapCamera(initialRegion: MapRegion, size: Size) {
+export function useMapCamera(initialRegion: MapRegion, size: Size): MapCamera {
   const [camera, setCamera] = useState(() => fitCameraToRegion(initialRegion, size));
   const dragStart = useRef<{ point: Point; camera: Camera } | null>(null);
   const hasDragged = useRef(false);
@@ -45,14 +58,14 @@ export function useMapCamera(initialRegion: MapRegion, size: Size) {
     onPointerUp() {
       dragStart.current = null;
     },
-    onClickCapture(event: React.MouseEvent) {
+    onClickCapture(event: MouseEvent) {
       // The browser also fires a click at the end of a drag.
       if (hasDragged.current) {
         event.stopPropagation();
         hasDragged.current = false;
       }
     },
-    onDoubleClick(event: React.MouseEvent) {
+    onDoubleClick(event: MouseEvent) {
       setCamera(zoomCamera(camera, 2, getEventPoint(event), size));
     },
     onWheel(event: WheelEvent) {

@@ -3,7 +3,8 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/text/AppText';
-import { usePagedQuery, type Page } from '@/services/queries/usePagedQuery';
+import type { Page } from '@/services/apis/pagination';
+import { usePagedQuery } from '@/services/queries/usePagedQuery';
 import { buildPage } from '@test/apiMock';
 import { renderWithProviders } from '@test/render';
 

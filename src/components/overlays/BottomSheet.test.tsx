@@ -1,13 +1,12 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { AppText } from '@/components/text/AppText';
+import { navigationRef } from '@/navigation/navigationRef';
 import { renderWithProviders } from '@test/render';
 
 import { BottomSheet } from './BottomSheet';
-
-const androidTest = Platform.OS === 'android' ? test : test.skip;
 
 function ScreenWithSheet(): ReactElement {
   const [isVisible, setIsVisible] = useState(true);
@@ -37,7 +36,30 @@ test('the close button returns to the screen', async () => {
   expect(screen.getByText('Screen content')).toBeOnTheScreen();
 });
 
-androidTest('Android back closes the sheet and stays on the screen', async () => {
+test('the content does not grow, which would fill the screen on a phone', async () => {
+  await renderWithProviders(<ScreenWithSheet />);
+
+  const [scrollView] = screen.container.queryAll(({ type }) => type === 'RCTScrollView');
+
+  expect(scrollView).toHaveStyle({ flexGrow: 0 });
+});
+
+test('announces its title', async () => {
+  await renderWithProviders(<ScreenWithSheet />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Filters');
+});
+
+test('does not cover a screen that opens above its own', async () => {
+  await renderWithProviders(<ScreenWithSheet />);
+
+  await act(() => navigationRef.navigate('Matches'));
+
+  expect(screen.queryByText('Sheet content')).not.toBeOnTheScreen();
+});
+
+test('Android back closes the sheet and stays on the screen', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderWithProviders(<ScreenWithSheet />);
   // Android calls the most recent listener first.

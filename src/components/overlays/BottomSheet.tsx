@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -50,6 +51,7 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
+  // On a phone, one descendant with flexGrow stretches a content-sized view to the available height.
   const sizeStyle = { flexShrink: 1, flexGrow: isScrollable ? 0 : 1 };
 
   const dragGesture = usePanGesture({
@@ -75,8 +77,8 @@ function SheetPanel({
       <Animated.View entering={SlideInDown} exiting={SlideOutDown} style={sizeStyle}>
         <Animated.View style={[sizeStyle, dragStyle]}>
           <View
-            className="shrink grow rounded-t-sheet border-t border-border bg-background"
-            style={{ paddingBottom: insets.bottom }}
+            className="rounded-t-sheet border-t border-border bg-background"
+            style={[sizeStyle, { paddingBottom: insets.bottom }]}
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} className="gap-1 pb-2 pl-4 pr-2 pt-2.5">
@@ -98,6 +100,7 @@ function SheetPanel({
             {isScrollable ? (
               <ScrollView
                 keyboardShouldPersistTaps="handled"
+                style={sizeStyle}
                 contentContainerClassName="gap-4 px-4 pb-4"
               >
                 {children}
@@ -115,7 +118,9 @@ function SheetPanel({
 
 /** `children` mount when the sheet opens, so their state starts fresh each time. */
 export function BottomSheet({ isVisible, ...panelProps }: BottomSheetProps): ReactElement | null {
-  if (!isVisible) return null;
+  // The portal lies above every screen, including one that a notification opens meanwhile.
+  const isScreenFocused = useIsFocused();
+  if (!isVisible || !isScreenFocused) return null;
 
   return (
     <Portal>

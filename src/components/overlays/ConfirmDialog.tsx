@@ -31,7 +31,12 @@ export function ConfirmDialog({
       <View pointerEvents="box-none" className="flex-1 justify-center px-6 py-12">
         <Animated.View entering={FadeIn} exiting={FadeOut} style={{ flexShrink: 1 }}>
           <View className="shrink gap-1 rounded-sheet border-2 border-border-strong bg-surface px-5 pb-3 pt-6">
-            <ScrollView alwaysBounceVertical={false} contentContainerClassName="items-center gap-2">
+            {/* With its default flexGrow, a ScrollView stretches the dialog to a phone's height. */}
+            <ScrollView
+              alwaysBounceVertical={false}
+              style={{ flexGrow: 0 }}
+              contentContainerClassName="items-center gap-2"
+            >
               <View
                 className={cn(
                   'mb-1 h-16 w-16 items-center justify-center rounded-full',

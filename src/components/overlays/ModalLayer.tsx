@@ -1,5 +1,13 @@
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 type ModalLayerProps = { accessibilityLabel: string; onClose: () => void; children: ReactNode };
@@ -18,6 +26,11 @@ export function ModalLayer({
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
+
+  // A screen reader does not notice a view that opens without a native modal.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(accessibilityLabel);
+  }, [accessibilityLabel]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;

@@ -7,7 +7,7 @@ import { playSelectionHaptic } from '@/utils/haptics';
 
 import { BottomSheet } from './BottomSheet';
 
-export type SheetOption<Value> = {
+type SheetOption<Value> = {
   value: Value;
   label: string;
   icon?: LucideIcon;

@@ -1,6 +1,5 @@
-import type { Page } from '@/services/queries/usePagedQuery';
-
 import { apiClient } from './apiClient';
+import { fetchPage, type Page } from './pagination';
 import type {
   ListingApproval,
   ListingSanction,
@@ -16,29 +15,24 @@ export type ListingQueueName = 'flagged' | 'rejected';
 export type ListingDecision = ListingApproval | ListingSanction;
 export type ReportDecision = ReportDismissal | ReportSanction;
 
-async function fetchAdminPage<Item>(path: string, page: number): Promise<Page<Item>> {
-  const { data } = await apiClient.get<Page<Item>>(path, { params: { page } });
-  return data;
-}
-
 export async function fetchQueueCounts(): Promise<QueueCounts> {
   const { data } = await apiClient.get<QueueCounts>('/admin/counts');
   return data;
 }
 
 export function fetchReportGroups(page: number): Promise<Page<ReportGroup>> {
-  return fetchAdminPage('/admin/reports', page);
+  return fetchPage('/admin/reports', { page });
 }
 
 export function fetchQueueListings(
   queueName: ListingQueueName,
   page: number,
 ): Promise<Page<QueueListing>> {
-  return fetchAdminPage(`/admin/${queueName}-listings`, page);
+  return fetchPage(`/admin/${queueName}-listings`, { page });
 }
 
 export function fetchModerationHistory(page: number): Promise<Page<ModerationActionPublic>> {
-  return fetchAdminPage('/admin/history', page);
+  return fetchPage('/admin/history', { page });
 }
 
 export async function decideListing(listingId: string, decision: ListingDecision): Promise<void> {

@@ -1,14 +1,11 @@
-import type { Page } from '@/services/queries/usePagedQuery';
-
 import { apiClient } from './apiClient';
+import { fetchPage, type Page } from './pagination';
 import type { ConversationPublic, MessagePublic, UnreadCounts } from './schema.generated';
 
 type MessageRange = { beforeSequence?: number; afterSequence?: number };
 
-export async function fetchConversations(page: number): Promise<Page<ConversationPublic>> {
-  const params = { page };
-  const { data } = await apiClient.get<Page<ConversationPublic>>('/conversations', { params });
-  return data;
+export function fetchConversations(page: number): Promise<Page<ConversationPublic>> {
+  return fetchPage('/conversations', { page });
 }
 
 export async function fetchConversation(conversationId: string): Promise<ConversationPublic> {
@@ -17,13 +14,11 @@ export async function fetchConversation(conversationId: string): Promise<Convers
 }
 
 /** Returns messages in ascending order: the first after `afterSequence`, or else the latest. */
-export async function fetchMessages(
+export function fetchMessages(
   conversationId: string,
   range: MessageRange = {},
 ): Promise<Page<MessagePublic>> {
-  const path = `/conversations/${conversationId}/messages`;
-  const { data } = await apiClient.get<Page<MessagePublic>>(path, { params: range });
-  return data;
+  return fetchPage(`/conversations/${conversationId}/messages`, range);
 }
 
 export async function fetchUnreadCounts(): Promise<UnreadCounts> {

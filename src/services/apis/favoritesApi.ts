@@ -1,17 +1,9 @@
-import type { Page } from '@/services/queries/usePagedQuery';
-
 import { apiClient } from './apiClient';
+import { fetchPage, type Page } from './pagination';
 import type { FavoritePublic } from './schema.generated';
 
-export async function fetchFavorites(
-  page: number,
-  signal: AbortSignal,
-): Promise<Page<FavoritePublic>> {
-  const { data } = await apiClient.get<Page<FavoritePublic>>('/favorites', {
-    params: { page },
-    signal,
-  });
-  return data;
+export function fetchFavorites(page: number, signal: AbortSignal): Promise<Page<FavoritePublic>> {
+  return fetchPage('/favorites', { page }, signal);
 }
 
 export async function addFavorite(listingId: string): Promise<void> {

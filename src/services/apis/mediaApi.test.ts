@@ -8,15 +8,12 @@ const UPLOAD = { file: new Blob(['jpeg']), purpose: 'listing' } as const;
 let requestConfig: AxiosRequestConfig | undefined;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   // The request stays pending until it is aborted.
   jest.spyOn(apiClient, 'post').mockImplementation((_url, _body, config) => {
     requestConfig = config;
     return new Promise((_resolve, reject) => config?.signal?.addEventListener?.('abort', reject));
   });
 });
-
-afterEach(() => jest.useRealTimers());
 
 test('an upload without progress fails with TIMEOUT', async () => {
   const error = uploadMedia(UPLOAD).catch((reason: unknown) => reason);

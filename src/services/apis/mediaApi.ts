@@ -6,12 +6,12 @@ import type { MediaPublic, MediaPurpose } from './schema.generated';
 
 export const UPLOAD_STALL_TIMEOUT_MS = 15_000;
 
-interface MediaUpload {
+type MediaUpload = {
   file: PhotoFormPart;
   purpose: MediaPurpose;
   /** Receives the sent fraction of the body, from 0 to 1. */
   onProgress?: (progress: number) => void;
-}
+};
 
 /** Returns the media path. A slow upload takes as long as it needs; only a stalled one fails. */
 export async function uploadMedia({ file, purpose, onProgress }: MediaUpload): Promise<string> {

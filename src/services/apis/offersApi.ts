@@ -1,6 +1,5 @@
-import type { Page } from '@/services/queries/usePagedQuery';
-
 import { apiClient } from './apiClient';
+import { fetchPage, type Page } from './pagination';
 import type {
   CounterOfferCreate,
   OfferAcceptance,
@@ -29,11 +28,8 @@ export async function fetchOffer(offerId: string): Promise<OfferPublic> {
   return data;
 }
 
-export async function fetchOffers(filters: OfferFilters, page: number): Promise<Page<OfferPublic>> {
-  const { data } = await apiClient.get<Page<OfferPublic>>('/offers', {
-    params: { ...filters, page },
-  });
-  return data;
+export function fetchOffers(filters: OfferFilters, page: number): Promise<Page<OfferPublic>> {
+  return fetchPage('/offers', { ...filters, page });
 }
 
 export async function fetchReviewableOffers(): Promise<OfferPublic[]> {
@@ -41,26 +37,18 @@ export async function fetchReviewableOffers(): Promise<OfferPublic[]> {
   return data.items;
 }
 
-export async function fetchOfferCandidates(
+export function fetchOfferCandidates(
   listingId: string,
   page: number,
 ): Promise<Page<OfferCandidate>> {
-  const { data } = await apiClient.get<Page<OfferCandidate>>(
-    `/listings/${listingId}/offer-candidates`,
-    { params: { page } },
-  );
-  return data;
+  return fetchPage(`/listings/${listingId}/offer-candidates`, { page });
 }
 
-export async function fetchCounterOfferCandidates(
+export function fetchCounterOfferCandidates(
   offerId: string,
   page: number,
 ): Promise<Page<OfferCandidate>> {
-  const { data } = await apiClient.get<Page<OfferCandidate>>(
-    `/offers/${offerId}/counter-offer-candidates`,
-    { params: { page } },
-  );
-  return data;
+  return fetchPage(`/offers/${offerId}/counter-offer-candidates`, { page });
 }
 
 export async function createOffer(body: OfferCreate): Promise<OfferPublic> {

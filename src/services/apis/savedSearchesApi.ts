@@ -1,12 +1,10 @@
-import type { Page } from '@/services/queries/usePagedQuery';
-
 import { apiClient } from './apiClient';
+import { fetchPage, type Page } from './pagination';
 import type { SavedSearchCreate, SavedSearchPublic } from './schema.generated';
 
 /** All of a user's saved searches fit on one page. */
-export async function fetchSavedSearches(): Promise<Page<SavedSearchPublic>> {
-  const { data } = await apiClient.get<Page<SavedSearchPublic>>('/saved-searches');
-  return data;
+export function fetchSavedSearches(): Promise<Page<SavedSearchPublic>> {
+  return fetchPage('/saved-searches');
 }
 
 export async function createSavedSearch(body: SavedSearchCreate): Promise<SavedSearchPublic> {

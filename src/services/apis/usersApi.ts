@@ -1,6 +1,5 @@
-import type { Page } from '@/services/queries/usePagedQuery';
-
 import { apiClient } from './apiClient';
+import { fetchPage, type Page } from './pagination';
 import type { ListingCard, ReviewPublic, UserPublic, UserSummary } from './schema.generated';
 
 export async function fetchUser(userId: string): Promise<UserPublic> {
@@ -8,25 +7,16 @@ export async function fetchUser(userId: string): Promise<UserPublic> {
   return data;
 }
 
-export async function fetchUserListings(userId: string, page: number): Promise<Page<ListingCard>> {
-  const { data } = await apiClient.get<Page<ListingCard>>(`/users/${userId}/listings`, {
-    params: { page },
-  });
-  return data;
+export function fetchUserListings(userId: string, page: number): Promise<Page<ListingCard>> {
+  return fetchPage(`/users/${userId}/listings`, { page });
 }
 
-export async function fetchUserReviews(userId: string, page: number): Promise<Page<ReviewPublic>> {
-  const { data } = await apiClient.get<Page<ReviewPublic>>(`/users/${userId}/reviews`, {
-    params: { page },
-  });
-  return data;
+export function fetchUserReviews(userId: string, page: number): Promise<Page<ReviewPublic>> {
+  return fetchPage(`/users/${userId}/reviews`, { page });
 }
 
-export async function fetchBlockedUsers(page: number): Promise<Page<UserSummary>> {
-  const { data } = await apiClient.get<Page<UserSummary>>('/profile/blocked-users', {
-    params: { page },
-  });
-  return data;
+export function fetchBlockedUsers(page: number): Promise<Page<UserSummary>> {
+  return fetchPage('/profile/blocked-users', { page });
 }
 
 export async function blockUser(userId: string): Promise<void> {

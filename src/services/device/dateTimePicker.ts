@@ -1,5 +1,5 @@
 /** Props of a picker that is open for as long as it is mounted. It calls exactly one of the callbacks. */
-export interface DateTimePickerProps {
+export type DateTimePickerProps = {
   /** The picker changes only this part of `value`, in the device's time zone. */
   mode: 'date' | 'time';
   value: Date;
@@ -7,4 +7,4 @@ export interface DateTimePickerProps {
   maximumDate?: Date;
   onConfirm: (value: Date) => void;
   onCancel: () => void;
-}
+};

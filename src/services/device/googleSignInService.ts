@@ -1,4 +1,4 @@
-export type GoogleSignInFailureReason = 'play_services_missing' | 'network' | 'unknown';
+type GoogleSignInFailureReason = 'play_services_missing' | 'network' | 'unknown';
 
 export type GoogleSignInResult =
   | { status: 'success'; idToken: string }

@@ -35,7 +35,7 @@ export interface MapViewHandle {
 }
 
 /** The map fills its parent. */
-export interface MapViewProps {
+export type MapViewProps = {
   ref?: Ref<MapViewHandle>;
   /** The map shows at least this region, widened to the view's aspect ratio. */
   initialRegion: MapRegion;
@@ -48,4 +48,4 @@ export interface MapViewProps {
   onPress?: (coordinates: Coordinates) => void;
   /** Called with the visible region after the first layout and after each pan, zoom or animation. */
   onRegionChange?: (region: MapRegion) => void;
-}
+};

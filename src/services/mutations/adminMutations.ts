@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import {
   decideListing,
@@ -8,6 +8,7 @@ import {
   type ReportDecision,
 } from '@/services/apis/adminApi';
 import { hasErrorCode } from '@/services/apis/apiError';
+import { invalidateQueries } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
 
 export type AdminMutation<Variables> = UseMutationResult<void, Error, Variables>;
@@ -16,15 +17,12 @@ export type AdminMutation<Variables> = UseMutationResult<void, Error, Variables>
 function useAdminMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<void>,
 ): AdminMutation<Variables> {
-  const queryClient = useQueryClient();
-
   return useMutation({
     mutationFn,
     onSettled: async (_data, error) => {
       if (error && !hasErrorCode(error, 'ALREADY_MODERATED')) return;
-      void queryClient.invalidateQueries({ queryKey: queryKeys.listings.all });
-      void queryClient.invalidateQueries({ queryKey: queryKeys.users.all });
-      await queryClient.invalidateQueries({ queryKey: queryKeys.admin.all });
+      void invalidateQueries(queryKeys.listings.all, queryKeys.users.all);
+      await invalidateQueries(queryKeys.admin.all);
     },
   });
 }

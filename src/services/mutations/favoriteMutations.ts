@@ -1,15 +1,15 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useToast } from '@/components/overlays/useToast';
 import { addFavorite, removeFavorite } from '@/services/apis/favoritesApi';
 import { setCachedFavorite, type FavoriteChange } from '@/services/queries/favoriteCache';
+import { invalidateQueries, queryClient } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
 
 const MUTATION_KEY = ['favorite'];
 
 /** Changes the cache at once. A failure rolls it back, with a toast even if the card is gone. */
 export function useFavoriteMutation(): UseMutationResult<void, Error, FavoriteChange> {
-  const queryClient = useQueryClient();
   const { showApiError } = useToast();
 
   return useMutation({
@@ -24,12 +24,11 @@ export function useFavoriteMutation(): UseMutationResult<void, Error, FavoriteCh
       if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 1) return;
       // A refetch that was in flight may have overwritten the optimistic value.
       setCachedFavorite(change);
-      void queryClient.invalidateQueries({ queryKey: queryKeys.listings.favorites });
-      void queryClient.invalidateQueries({ queryKey: queryKeys.matches.all });
+      void invalidateQueries(queryKeys.listings.favorites, queryKeys.matches.all);
     },
     onError: (error, { listingId, isFavorite }) => {
       setCachedFavorite({ listingId, isFavorite: !isFavorite });
-      void queryClient.invalidateQueries({ queryKey: queryKeys.listings.all });
+      void invalidateQueries(queryKeys.listings.all);
       showApiError(error);
     },
   });

@@ -6,18 +6,16 @@ import {
   transitionListing,
   updateListing,
   type ListingTransition,
-} from '@/services/apis/listingWriteApi';
+} from '@/services/apis/listingsApi';
 import type { ListingCreate, ListingPublic, ListingUpdate } from '@/services/apis/schema.generated';
-import { queryClient } from '@/services/queries/queryClient';
+import { invalidateQueries, queryClient } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
 
 type ListingMutation<Variables> = UseMutationResult<ListingPublic, Error, Variables>;
 
 /** Runs after a refusal too, which usually means that the cached status is out of date. */
 function invalidateListingData(): void {
-  for (const queryKey of [queryKeys.listings.all, queryKeys.offers.all, queryKeys.matches.all]) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
+  void invalidateQueries(queryKeys.listings.all, queryKeys.offers.all, queryKeys.matches.all);
 }
 
 function cacheListing(listing: ListingPublic): void {

@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { confirmMeetup, proposeMeetup } from '@/services/apis/meetupsApi';
 import type { MeetupProposal, MeetupPublic } from '@/services/apis/schema.generated';
-import { queryClient } from '@/services/queries/queryClient';
+import { invalidateQueries, queryClient } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
 
 function cacheMeetup(meetup: MeetupPublic): void {
@@ -10,8 +10,8 @@ function cacheMeetup(meetup: MeetupPublic): void {
 }
 
 /** A refusal usually means that the other side has changed the meetup or the offer. */
-function refetchOffers(): void {
-  void queryClient.invalidateQueries({ queryKey: queryKeys.offers.all });
+function invalidateOffers(): void {
+  void invalidateQueries(queryKeys.offers.all);
 }
 
 export function useProposeMeetupMutation(
@@ -20,10 +20,14 @@ export function useProposeMeetupMutation(
   return useMutation({
     mutationFn: (proposal) => proposeMeetup(offerId, proposal),
     onSuccess: cacheMeetup,
-    onError: refetchOffers,
+    onError: invalidateOffers,
   });
 }
 
 export function useConfirmMeetupMutation(): UseMutationResult<MeetupPublic, Error, MeetupPublic> {
-  return useMutation({ mutationFn: confirmMeetup, onSuccess: cacheMeetup, onError: refetchOffers });
+  return useMutation({
+    mutationFn: confirmMeetup,
+    onSuccess: cacheMeetup,
+    onError: invalidateOffers,
+  });
 }

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/services/apis/apiError';
-import { queryClient } from '@/services/queries/queryClient';
+import { invalidateQueries } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
 import { sendMessage } from '@/services/realtime/sendMessage';
 import { useChatStore, type OutgoingMessage } from '@/store/chatStore';
@@ -33,8 +33,7 @@ export function useSendMessageMutation(): UseMutationResult<void, Error, Outgoin
         updateOutgoingMessage(clientId, { content: { kind: 'image', photoUri: content.photoUri } });
       }
       if (hasErrorCode(error, 'USER_UNAVAILABLE', 'CONVERSATION_READ_ONLY')) {
-        const queryKey = queryKeys.conversations.detail(conversationId);
-        void queryClient.invalidateQueries({ queryKey });
+        void invalidateQueries(queryKeys.conversations.detail(conversationId));
       }
     },
   });

@@ -13,7 +13,7 @@ import type {
   OfferPublic,
 } from '@/services/apis/schema.generated';
 import { cacheOffer } from '@/services/queries/offerQueries';
-import { queryClient } from '@/services/queries/queryClient';
+import { invalidateQueries } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
 
 const AFFECTED_QUERY_KEYS = [
@@ -27,9 +27,7 @@ const AFFECTED_QUERY_KEYS = [
 ];
 
 function invalidateAffectedQueries(): void {
-  for (const queryKey of AFFECTED_QUERY_KEYS) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
+  void invalidateQueries(...AFFECTED_QUERY_KEYS);
 }
 
 // A refusal invalidates too, because it usually means that the cached offer or item is outdated.

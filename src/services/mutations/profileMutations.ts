@@ -1,8 +1,9 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { fetchDataExport, updateProfile } from '@/services/apis/profileApi';
 import type { ProfilePublic, ProfileUpdate } from '@/services/apis/schema.generated';
 import { useAdapters } from '@/services/device';
+import { invalidateQueries, queryClient } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
 
 type ProfileSettings = Partial<
@@ -12,15 +13,12 @@ type ProfileSettings = Partial<
 const EXPORT_FILE_NAME = 'komshu-data.json';
 
 /** Saves what neighbors see: the name, the avatar and the home area. */
-export function useUpdateProfileMutation(): UseMutationResult<ProfilePublic, Error, ProfileUpdate> {
-  const queryClient = useQueryClient();
-
+export function useProfileEditMutation(): UseMutationResult<ProfilePublic, Error, ProfileUpdate> {
   return useMutation({
     mutationFn: updateProfile,
     onSuccess: (profile) => {
       queryClient.setQueryData(queryKeys.profile, profile);
-      void queryClient.invalidateQueries({ queryKey: queryKeys.listings.all });
-      void queryClient.invalidateQueries({ queryKey: queryKeys.matches.all });
+      void invalidateQueries(queryKeys.listings.all, queryKeys.matches.all);
     },
   });
 }
@@ -32,8 +30,6 @@ export function useUpdateSettingsMutation(): UseMutationResult<
   ProfileSettings,
   ProfileSettings
 > {
-  const queryClient = useQueryClient();
-
   function applySettings(settings: ProfileSettings | undefined): void {
     queryClient.setQueryData<ProfilePublic>(
       queryKeys.profile,

@@ -1,7 +1,8 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { createReview } from '@/services/apis/reviewsApi';
 import type { ReviewCreate, ReviewPublic } from '@/services/apis/schema.generated';
+import { invalidateQueries } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
 
 /** Each of these shows the reviewed user's rating. */
@@ -13,14 +14,10 @@ const AFFECTED_QUERY_KEYS = [
 ];
 
 export function useCreateReviewMutation(): UseMutationResult<ReviewPublic, Error, ReviewCreate> {
-  const queryClient = useQueryClient();
-
   return useMutation({
     mutationFn: createReview,
     onSettled: () => {
-      for (const queryKey of AFFECTED_QUERY_KEYS) {
-        void queryClient.invalidateQueries({ queryKey });
-      }
+      void invalidateQueries(...AFFECTED_QUERY_KEYS);
     },
   });
 }

@@ -1,7 +1,8 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { createSavedSearch, deleteSavedSearch } from '@/services/apis/savedSearchesApi';
 import type { SavedSearchCreate, SavedSearchPublic } from '@/services/apis/schema.generated';
+import { invalidateQueries } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
 
 export function useCreateSavedSearchMutation(): UseMutationResult<
@@ -9,19 +10,15 @@ export function useCreateSavedSearchMutation(): UseMutationResult<
   Error,
   SavedSearchCreate
 > {
-  const queryClient = useQueryClient();
-
   return useMutation({
     mutationFn: createSavedSearch,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.savedSearches }),
+    onSuccess: () => invalidateQueries(queryKeys.savedSearches),
   });
 }
 
 export function useDeleteSavedSearchMutation(): UseMutationResult<void, Error, string> {
-  const queryClient = useQueryClient();
-
   return useMutation({
     mutationFn: deleteSavedSearch,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.savedSearches }),
+    onSuccess: () => invalidateQueries(queryKeys.savedSearches),
   });
 }

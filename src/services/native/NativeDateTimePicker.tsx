@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
@@ -8,7 +8,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import type { DateTimePickerProps } from '@/services/device';
 import { useTheme } from '@/theme/useTheme';
 
-function AndroidPickerDialog({ onConfirm, onCancel, ...options }: DateTimePickerProps) {
+function AndroidPickerDialog({ onConfirm, onCancel, ...options }: DateTimePickerProps): null {
   const { mode } = options;
 
   // Opening again on every render would reset what the user has selected in the dialog.
@@ -30,7 +30,12 @@ function AndroidPickerDialog({ onConfirm, onCancel, ...options }: DateTimePicker
   return null;
 }
 
-function IosPickerSheet({ value, onConfirm, onCancel, ...options }: DateTimePickerProps) {
+function IosPickerSheet({
+  value,
+  onConfirm,
+  onCancel,
+  ...options
+}: DateTimePickerProps): ReactElement {
   const { t, locale } = useTranslation();
   const { colorScheme, colors } = useTheme();
   const [selectedValue, setSelectedValue] = useState(value);

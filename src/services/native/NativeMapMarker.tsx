@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 
@@ -7,12 +7,12 @@ import type { MapMarker } from '@/services/device';
 /** Long enough for a thumbnail to load. Tracking redraws the marker's bitmap on every frame. */
 export const VIEW_TRACKING_DURATION_MS = 3000;
 
-interface NativeMapMarkerProps {
+type NativeMapMarkerProps = {
   marker: MapMarker;
   onPress?: (markerId: string) => void;
-}
+};
 
-export function NativeMapMarker({ marker, onPress }: NativeMapMarkerProps) {
+export function NativeMapMarker({ marker, onPress }: NativeMapMarkerProps): ReactElement {
   const { id, coordinates, content, renderKey = id, anchor, zIndex, accessibilityLabel } = marker;
   const [settledRenderKey, setSettledRenderKey] = useState<string | null>(null);
   const [contentHeight, setContentHeight] = useState(0);
@@ -36,7 +36,13 @@ export function NativeMapMarker({ marker, onPress }: NativeMapMarkerProps) {
       accessibilityLabel={accessibilityLabel}
       onPress={() => onPress?.(id)}
     >
-      <View onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}>{content}</View>
+      {/* Android sizes the marker's bitmap by its first native child. */}
+      <View
+        collapsable={false}
+        onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+      >
+        {content}
+      </View>
     </Marker>
   );
 }

@@ -33,8 +33,6 @@ function buildMap(props: Partial<MapViewProps> = {}) {
   );
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('reports the visible region after a pan', async () => {
   const onRegionChange = jest.fn();
   await render(buildMap({ onRegionChange }));
@@ -77,7 +75,6 @@ test('does not report a marker press as a press on the map', async () => {
 });
 
 test('stops redrawing a marker after the tracking duration', async () => {
-  jest.useFakeTimers();
   await render(buildMap());
 
   await act(() => jest.advanceTimersByTimeAsync(VIEW_TRACKING_DURATION_MS));
@@ -86,7 +83,6 @@ test('stops redrawing a marker after the tracking duration', async () => {
 });
 
 test('redraws a marker when its renderKey changes', async () => {
-  jest.useFakeTimers();
   await render(buildMap());
   await act(() => jest.advanceTimersByTimeAsync(VIEW_TRACKING_DURATION_MS));
 

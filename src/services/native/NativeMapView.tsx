@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Circle, type MapPressEvent, type Region } from 'react-native-maps';
 
@@ -24,7 +24,7 @@ export function NativeMapView({
   onMarkerPress,
   onPress,
   onRegionChange,
-}: MapViewProps) {
+}: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const [region, setRegion] = useState(initialRegion);
 

@@ -3,11 +3,11 @@ import { GoogleOneTapSignIn } from 'react-native-nitro-google-signin';
 
 import type { GoogleSignInResult, GoogleSignInService } from '@/services/device';
 
-interface GoogleClientIds {
+type GoogleClientIds = {
   /** The audience of the ID token on both platforms. */
   webClientId?: string;
   iosClientId?: string;
-}
+};
 
 async function hasPlayServices(): Promise<boolean> {
   try {

@@ -28,8 +28,6 @@ beforeEach(() => {
   library.getCurrentPositionAsync.mockResolvedValue(buildPosition(41, 29));
 });
 
-afterEach(() => jest.useRealTimers());
-
 test('returns the current position', async () => {
   expect(await nativeLocationService.getCurrentLocation()).toEqual({
     status: 'success',
@@ -58,7 +56,6 @@ test('is unavailable when location services are off', async () => {
 });
 
 test('is unavailable when no position arrives before the timeout', async () => {
-  jest.useFakeTimers();
   library.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
 
   const result = nativeLocationService.getCurrentLocation();

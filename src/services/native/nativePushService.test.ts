@@ -44,8 +44,6 @@ beforeEach(() => {
   service = createNativePushService('project-id');
 });
 
-afterEach(() => jest.useRealTimers());
-
 describe('permission', () => {
   test.each([
     { granted: true, canAskAgain: true, expectedStatus: 'granted' },
@@ -91,7 +89,6 @@ describe('token', () => {
   });
 
   test('is null when the push service does not answer before the timeout', async () => {
-    jest.useFakeTimers();
     library.getExpoPushTokenAsync.mockReturnValue(new Promise(() => {}));
 
     const token = service.getToken();

@@ -35,6 +35,15 @@ test('shares a file that holds the JSON content', async () => {
   expect(await new File(uri).text()).toBe(JSON_FILE.content);
 });
 
+test('deleteSharedFiles deletes a shared file', async () => {
+  await nativeShareService.shareJsonFile(JSON_FILE);
+  const [uri = ''] = jest.mocked(Sharing.shareAsync).mock.lastCall ?? [];
+
+  await nativeShareService.deleteSharedFiles();
+
+  expect(new File(uri).exists).toBe(false);
+});
+
 test('rejects when the share sheet cannot open', async () => {
   jest.mocked(Sharing.shareAsync).mockRejectedValueOnce(new Error('No activity found'));
 

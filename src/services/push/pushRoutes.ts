@@ -1,18 +1,10 @@
-import { StackActions } from '@react-navigation/native';
-
-import { navigationRef } from '@/navigation/navigationRef';
-import type { RootStackParamList } from '@/navigation/types';
+import { isRouteOpen, openRoute } from '@/navigation/openRoute';
+import type { RootRoute } from '@/navigation/types';
 import type { PushData } from '@/services/apis/schema.generated';
 import type { PushNotification } from '@/services/device';
 
-type PushRouteName = 'Chat' | 'ListingDetail' | 'Matches';
-
-type PushRoute = {
-  [Name in PushRouteName]: { name: Name; params: RootStackParamList[Name] };
-}[PushRouteName];
-
 /** Returns `null` for a payload that this build does not know, which then only opens the app. */
-function getPushRoute(notification: PushNotification): PushRoute | null {
+function getPushRoute(notification: PushNotification): RootRoute | null {
   const data = notification.data as PushData;
   switch (data.screen) {
     case 'chat':
@@ -26,24 +18,12 @@ function getPushRoute(notification: PushNotification): PushRoute | null {
   }
 }
 
-function isRouteOpen({ name, params = {} }: { name: string; params?: object }): boolean {
-  const currentRoute = navigationRef.getCurrentRoute();
-  const currentParams: Record<string, unknown> = { ...currentRoute?.params };
-  return (
-    currentRoute?.name === name &&
-    Object.entries(params).every(([key, value]) => currentParams[key] === value)
-  );
-}
-
 export function isForOpenChat(notification: PushNotification): boolean {
   const route = getPushRoute(notification);
   return route?.name === 'Chat' && isRouteOpen(route);
 }
 
-/** Pushes the notification's screen, so that going back returns to whatever the user was doing. */
 export function openPushRoute(notification: PushNotification): void {
   const route = getPushRoute(notification);
-  if (route !== null && !isRouteOpen(route)) {
-    navigationRef.dispatch(StackActions.push(route.name, route.params));
-  }
+  if (route !== null) openRoute(route);
 }

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useAdapters, type PushService, type Unsubscribe } from '@/services/device';
 import { useUnreadCountsQuery } from '@/services/queries/conversationQueries';
-import { queryClient } from '@/services/queries/queryClient';
+import { invalidateQueries } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
 
 import { isForOpenChat, openPushRoute } from './pushRoutes';
@@ -33,13 +33,11 @@ function maintainRegistration(push: PushService): Unsubscribe {
 
 /** The socket normally delivers the same change, but it may be reconnecting. */
 function invalidateInbox(): void {
-  for (const queryKey of [
+  void invalidateQueries(
     queryKeys.unreadCounts,
     queryKeys.conversations.list,
     queryKeys.offers.lists,
-  ]) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
+  );
 }
 
 function useIconBadge(push: PushService): void {

@@ -11,9 +11,11 @@ export function connectQueryManagers(): void {
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (appState) =>
-      setFocused(appState === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (appState) => {
+      // iOS reports no network change in the background, and a stale offline state blocks requests.
+      if (appState === 'active') void NetInfo.refresh();
+      setFocused(appState === 'active');
+    });
     return () => subscription.remove();
   });
 }

@@ -5,11 +5,12 @@ import {
   fetchConversations,
   fetchUnreadCounts,
 } from '@/services/apis/conversationsApi';
+import type { Page } from '@/services/apis/pagination';
 import type { ConversationPublic, UnreadCounts } from '@/services/apis/schema.generated';
 
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
-import { usePagedQuery, type Page, type PagedQueryResult } from './usePagedQuery';
+import { usePagedQuery, type PagedQueryResult } from './usePagedQuery';
 
 export function useConversationsQuery(): PagedQueryResult<ConversationPublic> {
   return usePagedQuery({ queryKey: queryKeys.conversations.list, fetchPage: fetchConversations });

@@ -1,10 +1,10 @@
 import type { InfiniteData } from '@tanstack/react-query';
 
+import type { Page } from '@/services/apis/pagination';
 import type { FavoritePublic, ListingCard, ListingPublic } from '@/services/apis/schema.generated';
 
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
-import type { Page } from './usePagedQuery';
 
 export type FavoriteChange = { listingId: string; isFavorite: boolean };
 

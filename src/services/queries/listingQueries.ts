@@ -2,12 +2,12 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 import {
-  fetchListing,
   fetchMapResults,
   fetchNearbyListings,
   type MapSearchParams,
   type SearchParams,
 } from '@/services/apis/discoveryApi';
+import { fetchListing } from '@/services/apis/listingsApi';
 import type { ListingCard, ListingPublic, MapResults } from '@/services/apis/schema.generated';
 import { useDiscoverStore } from '@/store/discoverStore';
 

@@ -18,7 +18,7 @@ function cacheMessages(messages: ReturnType<typeof buildMessages>): void {
 }
 
 describe('fetchMissedMessages', () => {
-  it('adds the messages that were missed, once each', async () => {
+  test('adds the messages that were missed, once each', async () => {
     cacheMessages(buildMessages(1, 2));
     apiMock
       .onGet(PATH, { params: { afterSequence: 2 } })
@@ -27,7 +27,7 @@ describe('fetchMissedMessages', () => {
     expect(await fetchMissedMessages(CONVERSATION_ID)).toEqual(buildMessages(1, 5));
   });
 
-  it('fetches from the last contiguous sequence, not from the highest', async () => {
+  test('fetches from the last contiguous sequence, not from the highest', async () => {
     cacheMessages([...buildMessages(1, 2), buildMessage({ sequence: 5 })]);
     apiMock
       .onGet(PATH, { params: { afterSequence: 2 } })
@@ -36,7 +36,7 @@ describe('fetchMissedMessages', () => {
     expect(await fetchMissedMessages(CONVERSATION_ID)).toEqual(buildMessages(1, 5));
   });
 
-  it('keeps a message that arrives during the request', async () => {
+  test('keeps a message that arrives during the request', async () => {
     cacheMessages(buildMessages(1, 1));
     apiMock.onGet(PATH).reply(() => {
       cacheMessages([buildMessage(), buildMessage({ sequence: 3 })]);
@@ -46,7 +46,7 @@ describe('fetchMissedMessages', () => {
     expect(await fetchMissedMessages(CONVERSATION_ID)).toEqual(buildMessages(1, 3));
   });
 
-  it('starts over from the latest page when more than a page was missed', async () => {
+  test('starts over from the latest page when more than a page was missed', async () => {
     cacheMessages(buildMessages(1, 2));
     apiMock.onGet(PATH).replyOnce(200, buildPage(buildMessages(3, 52), true));
     apiMock.onGet(PATH).replyOnce(200, buildPage(buildMessages(951, 1000), true));
@@ -56,7 +56,7 @@ describe('fetchMissedMessages', () => {
 });
 
 describe('fetchOlderMessages', () => {
-  it('prepends the previous page', async () => {
+  test('prepends the previous page', async () => {
     cacheMessages(buildMessages(4, 5));
     apiMock
       .onGet(PATH, { params: { beforeSequence: 4 } })
@@ -67,7 +67,7 @@ describe('fetchOlderMessages', () => {
     expect(getCachedMessages(CONVERSATION_ID)).toEqual(buildMessages(1, 5));
   });
 
-  it('discards a page that no longer adjoins the list', async () => {
+  test('discards a page that no longer adjoins the list', async () => {
     cacheMessages(buildMessages(4, 5));
     apiMock.onGet(PATH).reply(() => {
       cacheMessages(buildMessages(90, 91));
@@ -80,7 +80,7 @@ describe('fetchOlderMessages', () => {
   });
 });
 
-it('trimCachedMessages keeps the latest messages', () => {
+test('trimCachedMessages keeps the latest messages', () => {
   cacheMessages(buildMessages(1, RETAINED_MESSAGE_COUNT + 20));
 
   trimCachedMessages(CONVERSATION_ID);

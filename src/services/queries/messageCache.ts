@@ -45,8 +45,9 @@ export async function fetchMissedMessages(conversationId: string): Promise<Messa
   const afterSequence = getLastContiguousSequence(getCachedMessages(conversationId) ?? []);
   if (afterSequence !== undefined) {
     const missed = await fetchMessages(conversationId, { afterSequence });
-    if (!missed.hasMore)
+    if (!missed.hasMore) {
       return mergeMessages(getCachedMessages(conversationId) ?? [], missed.items);
+    }
   }
 
   // With nothing cached, or more than a page missed, the list starts over from the latest page.

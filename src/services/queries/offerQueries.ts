@@ -8,11 +8,12 @@ import {
   fetchReviewableOffers,
   type OfferFilters,
 } from '@/services/apis/offersApi';
+import type { Page } from '@/services/apis/pagination';
 import type { ListingPublic, OfferCandidate, OfferPublic } from '@/services/apis/schema.generated';
 
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
-import { usePagedQuery, type Page, type PagedQueryResult } from './usePagedQuery';
+import { usePagedQuery, type PagedQueryResult } from './usePagedQuery';
 
 export function useOffersQuery(filters: OfferFilters): PagedQueryResult<OfferPublic> {
   return usePagedQuery({

@@ -1,6 +1,6 @@
 import { dehydrate, type DehydratedState } from '@tanstack/react-query';
 
-import { queryClient } from './queryClient';
+import { CACHE_MAX_AGE_MS, queryClient } from './queryClient';
 import { MAX_CACHE_BYTES, persistOptions, serializeCache } from './queryPersistence';
 
 function getPersistedQueries(): DehydratedState['queries'] {
@@ -11,10 +11,16 @@ function getPersistedQueries(): DehydratedState['queries'] {
 test('drops the oldest queries beyond the size limit, counted in bytes', () => {
   // Two bytes a character, so each query takes two thirds of the limit.
   const largeText = 'ş'.repeat(MAX_CACHE_BYTES / 3);
-  queryClient.setQueryData(['older'], largeText, { updatedAt: 1 });
-  queryClient.setQueryData(['newer'], largeText, { updatedAt: 2 });
+  queryClient.setQueryData(['older'], largeText, { updatedAt: Date.now() - 1000 });
+  queryClient.setQueryData(['newer'], largeText);
 
   expect(getPersistedQueries().map(({ queryKey }) => queryKey)).toEqual([['newer']]);
+});
+
+test('drops a query that is older than the maximum age', () => {
+  queryClient.setQueryData(['search'], 'outdated', { updatedAt: Date.now() - CACHE_MAX_AGE_MS });
+
+  expect(getPersistedQueries()).toEqual([]);
 });
 
 test('keeps the first three pages of a list', () => {
@@ -27,10 +33,11 @@ test('keeps the first three pages of a list', () => {
 });
 
 test('keeps the data of a query whose refresh failed', async () => {
-  queryClient.setQueryData(['list'], 'cached', { updatedAt: 1 });
+  queryClient.setQueryData(['list'], 'cached');
 
   await queryClient.prefetchQuery({
     queryKey: ['list'],
+    staleTime: 0,
     queryFn: () => Promise.reject(new Error('Refresh failed')),
   });
 

@@ -6,7 +6,7 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 
-import { CACHE_MAX_AGE_MS } from './queryClient';
+import { CACHE_MAX_AGE_MS, queryClient } from './queryClient';
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
@@ -55,9 +55,13 @@ export function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-/** A query opts out with `meta: { isPersisted: false }`. */
-function shouldPersistQuery(query: Query): boolean {
-  return query.state.data !== undefined && query.meta?.isPersisted !== false;
+/**
+ * A query opts out with `meta: { isPersisted: false }`. Its age is checked here because each start
+ * of the app resets `gcTime`, and each write renews the timestamp that `maxAge` reads.
+ */
+function shouldPersistQuery({ state, meta }: Query): boolean {
+  const isRecent = Date.now() - state.dataUpdatedAt < CACHE_MAX_AGE_MS;
+  return state.data !== undefined && isRecent && meta?.isPersisted !== false;
 }
 
 export const persistOptions = {
@@ -70,3 +74,8 @@ export const persistOptions = {
   maxAge: CACHE_MAX_AGE_MS,
   dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
 } satisfies Omit<PersistQueryClientOptions, 'queryClient'>;
+
+export async function clearQueryCache(): Promise<void> {
+  queryClient.clear();
+  await persistOptions.persister.removeClient();
+}

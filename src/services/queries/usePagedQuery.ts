@@ -6,7 +6,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-export type Page<Item> = { items: Item[]; hasMore: boolean };
+import type { Page } from '@/services/apis/pagination';
 
 export type PagedQueryResult<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
 

@@ -27,7 +27,7 @@ export function useUserListingsQuery(userId: string): PagedQueryResult<ListingCa
   });
 }
 
-export function useUserReviewsQuery(userId: string): PagedQueryResult<ReviewPublic> {
+export function useReceivedReviewsQuery(userId: string): PagedQueryResult<ReviewPublic> {
   return usePagedQuery({
     queryKey: queryKeys.users.reviews(userId),
     fetchPage: (page) => fetchUserReviews(userId, page),

@@ -22,40 +22,36 @@ function startConnectedClient() {
   return { client, server };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => {
-  jest.clearAllTimers();
-  jest.useRealTimers();
-});
+afterEach(() => jest.clearAllTimers());
 
 describe('getRetryDelay', () => {
   afterEach(() => jest.mocked(Math.random).mockRestore());
 
-  it('doubles with each failure, up to the maximum', () => {
+  test('doubles with each failure, up to the maximum', () => {
     jest.spyOn(Math, 'random').mockReturnValue(1);
 
     expect([0, 1, 2, 20].map(getRetryDelay)).toEqual([500, 1000, 2000, MAX_RETRY_DELAY_MS]);
   });
 
-  it('is shortened by at most half through jitter', () => {
+  test('is shortened by at most half through jitter', () => {
     jest.spyOn(Math, 'random').mockReturnValue(0);
 
     expect(getRetryDelay(2)).toBe(1000);
   });
 });
 
-it('sends nothing before the server is ready', () => {
+test('sends nothing before the server is ready', () => {
   const { client, server } = startClient();
 
   expect(client.send({ type: 'ping' })).toBe(false);
   expect(server.commands).toEqual([]);
 });
 
-it('is connected once the server is ready', () => {
+test('is connected once the server is ready', () => {
   expect(startConnectedClient().client.isConnected()).toBe(true);
 });
 
-it('reports a disconnection with its close code', () => {
+test('reports a disconnection with its close code', () => {
   const { client, server } = startConnectedClient();
   const listener = jest.fn();
   client.subscribe(listener);
@@ -65,7 +61,7 @@ it('reports a disconnection with its close code', () => {
   expect(listener).toHaveBeenCalledWith({ type: 'disconnected', closeCode: 4403 });
 });
 
-it('reconnects after the socket closes', () => {
+test('reconnects after the socket closes', () => {
   const { server } = startConnectedClient();
 
   server.closeSocket();
@@ -85,7 +81,7 @@ describe('after three failed attempts', () => {
     return { client, server };
   }
 
-  it('waits longer than the first delay', () => {
+  test('waits longer than the first delay', () => {
     const { server } = startFailingClient();
 
     server.closeSocket();
@@ -94,7 +90,7 @@ describe('after three failed attempts', () => {
     expect(server.createSocket).not.toHaveBeenCalled();
   });
 
-  it('returns to the first delay once connected', () => {
+  test('returns to the first delay once connected', () => {
     const { server } = startFailingClient();
     server.sendEvent({ type: 'ready' });
 
@@ -104,7 +100,7 @@ describe('after three failed attempts', () => {
     expect(server.createSocket).toHaveBeenCalledTimes(1);
   });
 
-  it('skips the wait when asked to check the connection', () => {
+  test('skips the wait when asked to check the connection', () => {
     const { client, server } = startFailingClient();
     server.closeSocket();
 
@@ -114,7 +110,7 @@ describe('after three failed attempts', () => {
   });
 });
 
-it('replaces a socket that never becomes ready', () => {
+test('replaces a socket that never becomes ready', () => {
   const { server } = startClient();
 
   jest.advanceTimersByTime(RESPONSE_TIMEOUT_MS + FIRST_RETRY_DELAY_MS);
@@ -123,7 +119,7 @@ it('replaces a socket that never becomes ready', () => {
   expect(server.sockets).toHaveLength(2);
 });
 
-it('drops a socket that does not answer a ping', () => {
+test('drops a socket that does not answer a ping', () => {
   const { client } = startConnectedClient();
 
   jest.advanceTimersByTime(PING_INTERVAL_MS + RESPONSE_TIMEOUT_MS);
@@ -131,7 +127,7 @@ it('drops a socket that does not answer a ping', () => {
   expect(client.isConnected()).toBe(false);
 });
 
-it('keeps a socket that answers a ping', () => {
+test('keeps a socket that answers a ping', () => {
   const { client, server } = startConnectedClient();
 
   jest.advanceTimersByTime(PING_INTERVAL_MS);
@@ -141,7 +137,7 @@ it('keeps a socket that answers a ping', () => {
   expect(client.isConnected()).toBe(true);
 });
 
-it('does not reconnect after stop', () => {
+test('does not reconnect after stop', () => {
   const { client, server } = startConnectedClient();
 
   client.stop();

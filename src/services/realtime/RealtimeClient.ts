@@ -15,13 +15,13 @@ export function getRetryDelay(failureCount: number): number {
   return maxDelay * (0.5 + Math.random() / 2);
 }
 
-/** Keeps one socket open between `start` and `stop`, and replaces it when it closes or goes silent. */
+/** Keeps one socket open between `start` and `stop`, and replaces it when it closes or stops responding. */
 export class RealtimeClient {
   private createSocket: (() => WebSocket) | null = null;
   private socket: WebSocket | null = null;
   private isReady = false;
   private failureCount = 0;
-  /** The one pending step: the next attempt, the next ping, or giving up on a response. */
+  /** The one pending step: the next attempt, the next ping, or the response timeout. */
   private timer: ReturnType<typeof setTimeout> | undefined;
   private readonly listeners = new Set<Listener>();
 

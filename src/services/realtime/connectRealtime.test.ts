@@ -49,24 +49,24 @@ afterEach(() => {
 });
 
 describe('connection', () => {
-  it("opens the API's socket with the session token", () => {
+  test("opens the API's socket with the session token", () => {
     expect(server.createSocket).toHaveBeenCalledWith('wss://api.example.com/ws', 'session-token');
   });
 
-  it('closes the socket when the device goes offline', () => {
+  test('closes the socket when the device goes offline', () => {
     onlineManager.setOnline(false);
 
     expect(server.sockets[0]?.close).toHaveBeenCalled();
   });
 
-  it('reconnects at once when the network returns', () => {
+  test('reconnects at once when the network returns', () => {
     onlineManager.setOnline(false);
     onlineManager.setOnline(true);
 
     expect(server.sockets).toHaveLength(2);
   });
 
-  it('reconnects at once when the app returns to the foreground', () => {
+  test('reconnects at once when the app returns to the foreground', () => {
     focusManager.setFocused(false);
     server.closeSocket();
 
@@ -75,7 +75,7 @@ describe('connection', () => {
     expect(server.sockets).toHaveLength(2);
   });
 
-  it('pings a socket that seems open when the app returns to the foreground', () => {
+  test('pings a socket that seems open when the app returns to the foreground', () => {
     server.sendEvent({ type: 'ready' });
     focusManager.setFocused(false);
 
@@ -84,7 +84,7 @@ describe('connection', () => {
     expect(server.commands).toEqual([{ type: 'ping' }]);
   });
 
-  it.each([4401, 4403])('refetches the profile after close code %d', async (closeCode) => {
+  test.each([4401, 4403])('refetches the profile after close code %d', async (closeCode) => {
     queryClient.setQueryData(queryKeys.profile, {});
 
     server.closeSocket(closeCode);
@@ -102,7 +102,7 @@ describe('events', () => {
   const meetupEvent: ServerEvent = { type: 'message.new', message: meetupMessage };
   const removalEvent: ServerEvent = { type: 'message.removed', conversationId: 'a', sequence: 1 };
 
-  it.each<{ event: ServerEvent; queryKey: QueryKey }>([
+  test.each<{ event: ServerEvent; queryKey: QueryKey }>([
     { event: readyEvent, queryKey: MESSAGES_KEY },
     { event: readyEvent, queryKey: queryKeys.unreadCounts },
     { event: readyEvent, queryKey: queryKeys.listings.own({ status: 'pending_review' }) },
@@ -123,7 +123,7 @@ describe('events', () => {
     await expectInvalidation(queryKey);
   });
 
-  it('appends a message that arrives twice once', () => {
+  test('appends a message that arrives twice once', () => {
     queryClient.setQueryData(MESSAGES_KEY, buildMessages(1, 1));
     const event: ServerEvent = { type: 'message.new', message: buildMessage({ sequence: 2 }) };
 
@@ -133,7 +133,7 @@ describe('events', () => {
     expect(getCachedMessages(CONVERSATION_ID)).toEqual(buildMessages(1, 2));
   });
 
-  it('refetches the messages when one arrives after a gap', async () => {
+  test('refetches the messages when one arrives after a gap', async () => {
     queryClient.setQueryData(MESSAGES_KEY, buildMessages(1, 1));
 
     server.sendEvent({ type: 'message.new', message: buildMessage({ sequence: 3 }) });
@@ -141,7 +141,7 @@ describe('events', () => {
     await expectInvalidation(MESSAGES_KEY);
   });
 
-  it('marks sent messages as read up to the sequence of the receipt', () => {
+  test('marks sent messages as read up to the sequence of the receipt', () => {
     const messages = [1, 2].map((sequence) => buildMessage({ sequence, senderId: PROFILE_ID }));
     queryClient.setQueryData(MESSAGES_KEY, messages);
 
@@ -153,7 +153,7 @@ describe('events', () => {
     ]);
   });
 
-  it('restarts a first fetch that began before the event', async () => {
+  test('restarts a first fetch that began before the event', async () => {
     const queryFn = jest.fn(replyNever);
     const observer = new QueryObserver(queryClient, { queryKey: MESSAGES_KEY, queryFn });
     const unsubscribe = observer.subscribe(() => {});

@@ -14,18 +14,18 @@ export function connectRealtime(
 ): () => void {
   const url = `${config.apiUrl.replace(/^http/, 'ws')}/ws`;
 
-  function followNetwork(isOnline: boolean): void {
+  function handleNetworkChange(isOnline: boolean): void {
     if (isOnline) realtimeClient.start(() => createSocket(url, token));
     else realtimeClient.stop();
   }
 
   const unsubscribers = [
     realtimeClient.subscribe((event) => applyToCache(event, userId)),
-    onlineManager.subscribe(followNetwork),
+    onlineManager.subscribe(handleNetworkChange),
     // The system can drop a background app's socket without a close event.
     focusManager.subscribe((isFocused) => isFocused && realtimeClient.checkConnection()),
   ];
-  followNetwork(onlineManager.isOnline());
+  handleNetworkChange(onlineManager.isOnline());
 
   return () => {
     unsubscribers.forEach((unsubscribe) => unsubscribe());

@@ -9,17 +9,13 @@ const MESSAGE = { conversationId: CONVERSATION_ID, clientId: 'client-1', body: '
 let server: FakeSocketServer;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   server = new FakeSocketServer();
   realtimeClient.start(server.createSocket);
   server.sendEvent({ type: 'ready' });
 });
-afterEach(() => {
-  realtimeClient.stop();
-  jest.useRealTimers();
-});
+afterEach(() => realtimeClient.stop());
 
-it('resolves when the message with its clientId arrives', async () => {
+test('resolves when the message with its clientId arrives', async () => {
   const result = sendMessage(MESSAGE);
 
   server.sendEvent({ type: 'message.new', message: buildMessage({ clientId: 'client-1' }) });
@@ -27,7 +23,7 @@ it('resolves when the message with its clientId arrives', async () => {
   await expect(result).resolves.toBeUndefined();
 });
 
-it("rejects with the code of the server's refusal", async () => {
+test("rejects with the code of the server's refusal", async () => {
   const result = sendMessage(MESSAGE);
 
   server.sendEvent({ type: 'error', code: 'RATE_LIMITED', message: '', clientId: 'client-1' });
@@ -35,7 +31,7 @@ it("rejects with the code of the server's refusal", async () => {
   await expect(result).rejects.toMatchObject({ code: 'RATE_LIMITED' });
 });
 
-it('times out when only other messages are confirmed', async () => {
+test('times out when only other messages are confirmed', async () => {
   const result = sendMessage(MESSAGE);
 
   server.sendEvent({ type: 'message.new', message: buildMessage({ clientId: 'client-2' }) });
@@ -44,7 +40,7 @@ it('times out when only other messages are confirmed', async () => {
   await expect(result).rejects.toMatchObject({ code: 'TIMEOUT' });
 });
 
-it('rejects when the socket closes first', async () => {
+test('rejects when the socket closes first', async () => {
   const result = sendMessage(MESSAGE);
 
   server.closeSocket();
@@ -52,7 +48,7 @@ it('rejects when the socket closes first', async () => {
   await expect(result).rejects.toMatchObject({ code: 'OFFLINE' });
 });
 
-it('rejects at once without a socket', async () => {
+test('rejects at once without a socket', async () => {
   realtimeClient.stop();
 
   await expect(sendMessage(MESSAGE)).rejects.toMatchObject({ code: 'OFFLINE' });

@@ -1,7 +1,16 @@
 import type { Adapters } from '@/services/device';
+import { clearQueryCache } from '@/services/queries/queryPersistence';
 import { useSessionStore } from '@/store/sessionStore';
+import { useUserDataStore } from '@/store/userDataStore';
 
 import { clearUserData } from './clearUserData';
+
+type Session = { token: string; userId: string };
+
+async function removeUserFromDevice({ photos }: Adapters): Promise<void> {
+  await clearUserData();
+  photos.deleteAllPhotos();
+}
 
 export async function restoreSession({ tokenStorage }: Adapters): Promise<void> {
   const token = await tokenStorage.getToken();
@@ -10,11 +19,27 @@ export async function restoreSession({ tokenStorage }: Adapters): Promise<void> 
   }
 }
 
+/** Starts the session of a sign-in. The drafts on the device stay only if they are this user's. */
+export async function openSession(adapters: Adapters, { token, userId }: Session): Promise<void> {
+  if (useUserDataStore.getState().ownerId !== userId) {
+    await removeUserFromDevice(adapters);
+    useUserDataStore.setState({ ownerId: userId });
+  }
+  await adapters.tokenStorage.setToken(token);
+  useSessionStore.getState().startSession(token);
+}
+
+/** Ends the session at the user's request, which also deletes their drafts. */
+export async function closeSession(adapters: Adapters): Promise<void> {
+  useSessionStore.getState().endSession();
+  await removeUserFromDevice(adapters);
+}
+
 /**
- * Cleans up whenever the session ends: by sign-out, account deletion or a 401 response.
+ * Removes the credentials and the server's data whenever a session ends, also by a 401 response.
  * Returns the function that unsubscribes.
  */
-export function connectSession(adapters: Adapters): () => void {
+export function subscribeToSessionEnd(adapters: Adapters): () => void {
   return useSessionStore.subscribe((state, previousState) => {
     // A sign-in that was refused for a ban has no token, but has selected a Google account.
     const hadSession = previousState.token !== null || previousState.ban !== null;
@@ -26,8 +51,8 @@ export function connectSession(adapters: Adapters): () => void {
       adapters.tokenStorage.deleteToken(),
       adapters.googleSignIn.signOut(),
       adapters.push.setBadgeCount(0),
-      clearUserData(),
+      adapters.share.deleteSharedFiles(),
+      clearQueryCache(),
     ]);
-    adapters.photos.deleteAllPhotos();
   });
 }

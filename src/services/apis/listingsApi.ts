@@ -1,3 +1,5 @@
+import type { Coordinates } from '@/services/device';
+
 import { apiClient } from './apiClient';
 import type {
   AiDraftPublic,
@@ -9,6 +11,17 @@ import type {
 const AI_DRAFT_TIMEOUT_MS = 20_000;
 
 export type ListingTransition = 'pause' | 'resume' | 'appeal';
+
+/** The distance is measured from `origin`, or from the user's home without one. */
+export async function fetchListing(
+  listingId: string,
+  origin: Coordinates | undefined,
+): Promise<ListingPublic> {
+  const { data } = await apiClient.get<ListingPublic>(`/listings/${listingId}`, {
+    params: { lat: origin?.lat, lng: origin?.lng },
+  });
+  return data;
+}
 
 export async function createListing(listing: ListingCreate): Promise<ListingPublic> {
   const { data } = await apiClient.post<ListingPublic>('/listings', listing);
