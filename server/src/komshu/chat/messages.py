@@ -51,7 +51,7 @@ async def append_message(db_session: AsyncSession, message: NewMessage) -> None:
         {
             **vars(message),
             "sequence": sequence,
-            # A message without a sender is news for the one who made the offer.
+            # A message without a sender is unread for the sender of the offer.
             "recipient_id": to_user_id if message.sender_id == from_user_id else from_user_id,
             "mentions_payment": mentions_payment(message.body),
             "sent_at": sent_at,
