@@ -37,6 +37,7 @@ test('Offers with the seeded offers', async ({ api, openApp, t }) => {
   await capture(page, 'listing-offers-offline');
 
   await openTab(page, 'Offers');
+  await page.getByText(t('common.offlineBanner')).first().scrollIntoViewIfNeeded();
   await capture(page, 'offers-offline');
 });
 
@@ -117,6 +118,7 @@ test('the offer banner from pending to reviewed, with the longest text', async (
     .getByRole('button', { name: t('offers.progress.reserved', { count: 6 }) })
     .last()
     .click();
+  await expect(page.getByText(t('offers.accept.success'))).toBeHidden();
   await capture(page, 'offer-items');
 
   await getButton(page, t('offers.actions.cancel.swap')).click();

@@ -19,6 +19,9 @@ export function useSystemMessageText(
   const actor = senderId === counterpartId ? 'counterpart' : 'own';
   const meetupTime = systemParameters?.meetupTime;
 
+  if (code === 'offer_declined' && systemParameters?.closeReason === 'countered') {
+    return t(`chat.system.countered.${actor}`, { name });
+  }
   switch (code) {
     case null:
       return null;

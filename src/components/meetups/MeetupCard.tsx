@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { Card } from '@/components/layout/Card';
+import { hasAnyoneConfirmed } from '@/components/offers/offerDetails';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useMeetupQuery } from '@/services/queries/meetupQueries';
@@ -32,7 +33,7 @@ export function MeetupCard({ offerId }: { offerId: string }): ReactElement | nul
   if (meetup) {
     return <MeetupDetailsCard meetup={meetup} offer={offer} onPropose={openProposalForm} />;
   }
-  if (offer.completedByFrom || offer.completedByTo) return null;
+  if (hasAnyoneConfirmed(offer)) return null;
   if (meetup === null) {
     return (
       <Card className="gap-3 p-3">

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/buttons/Button';
 import { IconButton } from '@/components/buttons/IconButton';
 import { Card } from '@/components/layout/Card';
+import { hasAnyoneConfirmed } from '@/components/offers/offerDetails';
 import { useToast } from '@/components/overlays/useToast';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -32,7 +33,9 @@ export function MeetupDetailsCard({
   const confirmMutation = useConfirmMeetupMutation();
   const stage = getMeetupStage(meetup, useProfile().id);
   const canChange =
-    offer.status === 'accepted' && (stage === 'confirmed' || stage === 'awaitingCounterpart');
+    !hasAnyoneConfirmed(offer) &&
+    offer.status === 'accepted' &&
+    (stage === 'confirmed' || stage === 'awaitingCounterpart');
 
   function confirmMeetup(): void {
     confirmMutation.mutate(meetup, { onSuccess: playSuccessHaptic, onError: showApiError });

@@ -65,6 +65,8 @@ function CandidateMark({
           variant="micro"
           color={mark.color}
           numberOfLines={2}
+          // The tile does not grow with the text, and a larger word would break in the middle.
+          maxFontSizeMultiplier={1.1}
           className="shrink"
           style={{ fontSize: 11 }}
         >

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { OfferPublic } from '@/services/apis/schema.generated';
 import { apiMock, buildErrorResponse, getRequestBodies } from '@test/apiMock';
+import { buildMeetup } from '@test/fixtures/matching';
 import {
   buildOffer,
   buildRequest,
@@ -91,7 +92,7 @@ describe.each<[string, OfferPublic, string, string[]]>([
       closeReason: 'countered',
       counterOfferConversationId: 'conversation-2',
     }),
-    'A counter-offer took its place.',
+    'Replaced by a counter-offer.',
     ['View the counter-offer'],
   ],
   [
@@ -107,6 +108,14 @@ describe.each<[string, OfferPublic, string, string[]]>([
     expect(screen.getByText(expectedProgress)).toBeOnTheScreen();
     expect(getActionLabels()).toEqual(expectedActions);
   });
+});
+
+test('an accepted offer names its confirmed meetup', async () => {
+  apiMock.onGet(`${OFFER_URL}/meetup`).reply(200, buildMeetup({ status: 'confirmed' }));
+
+  await renderBanner(buildOffer({ status: 'accepted' }));
+
+  expect(await screen.findByText(/^Meetup: .*11:30$/)).toBeOnTheScreen();
 });
 
 test('a request names its item', async () => {

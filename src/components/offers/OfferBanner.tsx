@@ -17,9 +17,10 @@ import { useOfferQuery } from '@/services/queries/offerQueries';
 
 import { CancelReasonSheet } from './CancelReasonSheet';
 import { OfferActions } from './OfferActions';
-import { describeProgress } from './offerDetails';
+import { hasAnyoneConfirmed } from './offerDetails';
 import { OfferItemsSheet } from './OfferItemsSheet';
 import { OfferPhotos } from './OfferPhotos';
+import { OfferProgress } from './OfferProgress';
 import { OfferStatusBadge } from './OfferStatusBadge';
 
 /** The offer's status and actions, above its chat. */
@@ -54,7 +55,7 @@ function LoadedBanner({ offer }: { offer: OfferPublic }): ReactElement {
   const navigation = useAppNavigation();
   const [openSheet, setOpenSheet] = useState<'items' | 'cancel' | null>(null);
   const isAccepted = offer.status === 'accepted';
-  const mayHaveStalled = offer.isHandoverOverdue || offer.completedByFrom || offer.completedByTo;
+  const mayHaveStalled = offer.isHandoverOverdue || hasAnyoneConfirmed(offer);
 
   function reportCounterpart(): void {
     setOpenSheet(null);
@@ -62,20 +63,20 @@ function LoadedBanner({ offer }: { offer: OfferPublic }): ReactElement {
   }
 
   const cancelAndReportButtons = isAccepted && (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row gap-2">
       <Button
         label={t(`offers.actions.cancel.${offer.mode}`)}
         variant="dangerOutline"
         size="medium"
         onPress={() => setOpenSheet('cancel')}
-        className="grow"
+        className="flex-auto"
       />
       <Button
         label={t('offers.actions.report')}
         variant="secondary"
         size="medium"
         onPress={reportCounterpart}
-        className="grow"
+        className="flex-auto"
       />
     </View>
   );
@@ -87,10 +88,10 @@ function LoadedBanner({ offer }: { offer: OfferPublic }): ReactElement {
           isLabeledByContent
           accessibilityHint={t('offers.details.hint')}
           onPress={() => setOpenSheet('items')}
-          className="flex-row items-center"
+          className="-mr-1.5 flex-row items-center"
         >
           <OfferPhotos offer={offer} size="small" />
-          <View className="ml-2.5 flex-1 gap-0.5">
+          <View className="ml-2 flex-1 gap-0.5">
             <View className="flex-row items-center gap-2">
               <OfferStatusBadge status={offer.status} />
               {/* The second photo of a swap leaves no room for a title. */}
@@ -100,9 +101,7 @@ function LoadedBanner({ offer }: { offer: OfferPublic }): ReactElement {
                 </AppText>
               )}
             </View>
-            <AppText variant="caption" color="muted">
-              {describeProgress(offer, t)}
-            </AppText>
+            <OfferProgress offer={offer} />
           </View>
           <Icon icon={ChevronRight} color="muted" size={18} />
         </PressableSurface>

@@ -17,11 +17,18 @@ type OfferCardProps = {
   offer: OfferPublic;
   /** Shown opposite the counterpart's name. */
   accessory: ReactNode;
+  /** Defaults to opening the chat. */
+  onAccepted?: () => void;
   children: ReactNode;
 };
 
 /** An offer in a list: its counterpart, `children` and its actions. A tap opens its chat. */
-export function OfferCard({ offer, accessory, children }: OfferCardProps): ReactElement {
+export function OfferCard({
+  offer,
+  accessory,
+  onAccepted,
+  children,
+}: OfferCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { counterpart } = offer;
@@ -52,7 +59,7 @@ export function OfferCard({ offer, accessory, children }: OfferCardProps): React
         {children}
       </PressableSurface>
       {/* The list recycles cards, and a request in progress belongs to one offer. */}
-      <OfferActions key={offer.id} offer={offer} onAccepted={openChat} />
+      <OfferActions key={offer.id} offer={offer} onAccepted={onAccepted ?? openChat} />
     </Card>
   );
 }

@@ -28,6 +28,10 @@ export function hasCounterpartConfirmed(offer: OfferPublic): boolean {
   return offer.direction === 'received' ? offer.completedByFrom : offer.completedByTo;
 }
 
+export function hasAnyoneConfirmed(offer: OfferPublic): boolean {
+  return offer.completedByFrom || offer.completedByTo;
+}
+
 /** The first title, followed by the number of further items. */
 export function summarizeTitles(items: ListingSummary[], t: Translate): string {
   const title = items[0]?.title ?? '';

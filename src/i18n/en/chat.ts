@@ -75,6 +75,10 @@ export const chat = {
       offer_expired: 'The request expired',
       closedAutomatically: 'The request was closed',
     },
+    countered: {
+      own: 'You asked for something else',
+      counterpart: '{{name}} asked for something else',
+    },
     item_edited: { own: 'You edited your item', counterpart: '{{name}} edited their item' },
     item_available_again: 'This item is available again',
     meetup_proposed: {

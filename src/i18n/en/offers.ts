@@ -15,7 +15,7 @@ export const offers = {
   },
   closeReasons: {
     declined: 'Not this time.',
-    countered: 'A counter-offer took its place.',
+    countered: 'Replaced by a counter-offer.',
     withdrawn: 'The sender took it back.',
     expired: 'There was no answer within 14 days.',
     listing_reserved: 'The item was reserved for someone else.',
@@ -33,6 +33,7 @@ export const offers = {
     itemOnHold: 'On hold: an item is paused or under review',
     reserved: { one: 'The item is reserved', other: 'All {{count}} items are reserved' },
     bothReserved: 'Both items are reserved',
+    meetup: 'Meetup: {{time}}',
     overdue: 'Still on? Set a time or cancel',
     waitingForCounterpart: 'Waiting for {{name}} to confirm',
     waitingForYou: '{{name}} confirmed. Your turn!',

@@ -53,6 +53,7 @@ export const chat: typeof english = {
       offer_expired: 'İsteğin süresi doldu',
       closedAutomatically: 'İstek kapandı',
     },
+    countered: { own: 'Karşı teklif verdin', counterpart: '{{name}} karşı teklif verdi' },
     item_edited: { own: 'İlanını düzenledin', counterpart: '{{name}} ilanını düzenledi' },
     item_available_again: 'Bu eşya yeniden yayında',
     meetup_proposed: {

@@ -35,6 +35,7 @@ export const offers: typeof english = {
     itemOnHold: 'Bir ilan duraklatıldı ya da inceleniyor',
     reserved: { one: 'Eşya rezerve edildi', other: '{{count}} eşya rezerve' },
     bothReserved: 'İki eşya da rezerve',
+    meetup: 'Buluşma: {{time}}',
     overdue: 'Buluşma ayarla ya da iptal et',
     waitingForCounterpart: '{{name}} henüz onaylamadı',
     waitingForYou: '{{name}} onayladı, sıra sende',
@@ -55,7 +56,7 @@ export const offers: typeof english = {
       swap: { one: '1 teklif', other: '{{count}} teklif' },
       donation: { one: '1 istek', other: '{{count}} istek' },
     },
-    latestFrom: 'En son: {{name}} · {{age}}',
+    latestFrom: '{{name}} · {{age}}',
   },
   empty: {
     received: {
@@ -95,7 +96,7 @@ export const offers: typeof english = {
   accept: {
     title: { swap: '{{name}} ile takas yapıyor musun?', donation: '{{name}} için ayrılsın mı?' },
     message: {
-      swap: 'Vereceğin: {{given}}. Alacağın: {{received}}. Siz buluşana kadar hepsi rezerve edilecek.',
+      swap: 'Vereceğin: {{given}}\nAlacağın: {{received}}\n\nSiz buluşana kadar hepsi rezerve edilecek.',
       donation: '“{{given}}” siz buluşana kadar rezerve edilecek.',
     },
     othersDeclined: {

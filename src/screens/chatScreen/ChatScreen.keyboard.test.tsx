@@ -7,7 +7,7 @@ jest.mock('react-native-keyboard-controller', () => ({
   useKeyboardState: (select: (state: object) => unknown) => select({ isVisible: true }),
 }));
 
-it("gives the offer banner's room to the messages while the keyboard is open", async () => {
+test("gives the offer banner's room to the messages while the keyboard is open", async () => {
   await openChat();
 
   expect(await screen.findByText('Pending', { includeHiddenElements: true })).not.toBeVisible();

@@ -55,20 +55,20 @@ afterEach(async () => {
 });
 
 describe('sending', () => {
-  it('shows the message at once as sending', async () => {
+  test('shows the message at once as sending', async () => {
     await sendText(await openChat());
 
     expect(screen.getByText('Hello')).toBeOnTheScreen();
     expect(screen.getByText('Sending…')).toBeOnTheScreen();
   });
 
-  it('clears the composer', async () => {
+  test('clears the composer', async () => {
     await sendText(await openChat());
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   });
 
-  it('shows a confirmed message once, as sent', async () => {
+  test('shows a confirmed message once, as sent', async () => {
     const server = await openChat();
     const clientId = await sendText(server);
 
@@ -78,7 +78,7 @@ describe('sending', () => {
     expect(screen.getAllByText('Hello')).toHaveLength(1);
   });
 
-  it("shows a message as read after the neighbor's receipt", async () => {
+  test("shows a message as read after the neighbor's receipt", async () => {
     const server = await openChat({ messages: [buildMessage({ senderId: PROFILE_ID })] });
 
     await receiveEvent(server, {
@@ -92,7 +92,7 @@ describe('sending', () => {
     expect(await screen.findByText(/Read$/)).toBeOnTheScreen();
   });
 
-  it('disables Send for a blank text', async () => {
+  test('disables Send for a blank text', async () => {
     await openChat();
 
     await typeDraft('  \n');
@@ -100,7 +100,7 @@ describe('sending', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
-  it('says "You\'re offline" and keeps the text while disconnected', async () => {
+  test('says "You\'re offline" and keeps the text while disconnected', async () => {
     const server = await openChat();
     await act(async () => server.closeSocket());
 
@@ -110,7 +110,7 @@ describe('sending', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
   });
 
-  it('renders no message again on a keystroke', async () => {
+  test('renders no message again on a keystroke', async () => {
     const renderBubble = jest.spyOn(bubbles, 'TextBubble');
     await openChat({ messages: buildMessages(1, 10) });
     expect(renderBubble).toHaveBeenCalled();
@@ -121,7 +121,7 @@ describe('sending', () => {
     expect(renderBubble).not.toHaveBeenCalled();
   });
 
-  it('uploads a photo and sends its URL', async () => {
+  test('uploads a photo and sends its URL', async () => {
     apiMock.onPost('/media').reply(201, { url: '/media/a.jpg' });
     const server = await openChat();
 
@@ -135,7 +135,7 @@ describe('sending', () => {
 });
 
 describe('a failed message', () => {
-  it('is retried with the same clientId', async () => {
+  test('is retried with the same clientId', async () => {
     const server = await openChat();
     const clientId = await sendText(server);
     await refuseMessage(server, 'RATE_LIMITED');
@@ -145,7 +145,7 @@ describe('a failed message', () => {
     expect(server.getCommands('message.send')).toMatchObject([{ clientId }, { clientId }]);
   });
 
-  it('can be deleted', async () => {
+  test('can be deleted', async () => {
     const server = await openChat();
     await sendText(server);
     await refuseMessage(server, 'RATE_LIMITED');
@@ -155,7 +155,7 @@ describe('a failed message', () => {
     expect(screen.queryByText('Hello')).not.toBeOnTheScreen();
   });
 
-  it('is not doubled when the server had stored it', async () => {
+  test('is not doubled when the server had stored it', async () => {
     const server = await openChat();
     const storedMessage = buildSentMessage(await sendText(server));
     apiMock.onGet(MESSAGES_PATH).reply(200, buildPage([storedMessage]));
@@ -166,7 +166,7 @@ describe('a failed message', () => {
     expect(screen.getAllByText('Hello')).toHaveLength(1);
   });
 
-  it('makes the chat read-only when the neighbor is unavailable', async () => {
+  test('makes the chat read-only when the neighbor is unavailable', async () => {
     const server = await openChat();
     await sendText(server);
     apiMock
@@ -178,7 +178,7 @@ describe('a failed message', () => {
     expect(await screen.findByText(en.chat.readOnly.user_unavailable)).toBeOnTheScreen();
   });
 
-  it('keeps a photo whose upload failed', async () => {
+  test('keeps a photo whose upload failed', async () => {
     apiMock.onPost('/media').networkError();
     await openChat();
 
@@ -194,7 +194,7 @@ describe('receiving', () => {
     return server.getCommands('message.read').map(({ sequence }) => sequence);
   }
 
-  it('shows a new message', async () => {
+  test('shows a new message', async () => {
     const server = await openChat();
 
     await receiveEvent(server, { type: 'message.new', message: buildMessage({ sequence: 2 }) });
@@ -202,7 +202,7 @@ describe('receiving', () => {
     expect(await screen.findByText('Message 2')).toBeOnTheScreen();
   });
 
-  it('shows the three messages missed while disconnected, once each', async () => {
+  test('shows the three messages missed while disconnected, once each', async () => {
     const server = await openChat();
     apiMock.onGet(MESSAGES_PATH).reply(200, buildPage(buildMessages(2, 4)));
 
@@ -211,13 +211,13 @@ describe('receiving', () => {
     await waitFor(() => expect(screen.getAllByText(/^Message \d$/)).toHaveLength(4));
   });
 
-  it('marks the messages as read on opening', async () => {
+  test('marks the messages as read on opening', async () => {
     const server = await openChat({ messages: buildMessages(1, 3) });
 
     expect(getReadSequences(server)).toEqual([3]);
   });
 
-  it('marks nothing as read in the background', async () => {
+  test('marks nothing as read in the background', async () => {
     const server = await openChat();
     await act(() => focusManager.setFocused(false));
 

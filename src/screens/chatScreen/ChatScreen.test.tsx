@@ -17,7 +17,7 @@ async function scrollToOldestMessage(): Promise<void> {
 }
 
 describe('states', () => {
-  it('shows a skeleton while loading', async () => {
+  test('shows a skeleton while loading', async () => {
     apiMock.onGet().reply(replyNever);
 
     await renderChat();
@@ -25,7 +25,7 @@ describe('states', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
-  it('loads the chat on Retry after an error', async () => {
+  test('loads the chat on Retry after an error', async () => {
     apiMock.onGet().reply(500, buildErrorResponse('INTERNAL_ERROR'));
     await renderChat();
     await screen.findByRole('button', { name: 'Retry' });
@@ -37,7 +37,7 @@ describe('states', () => {
     expect(await screen.findByText('Message 1')).toBeOnTheScreen();
   });
 
-  it('says that it is offline when nothing is cached', async () => {
+  test('says that it is offline when nothing is cached', async () => {
     onlineManager.setOnline(false);
 
     await renderChat();
@@ -45,7 +45,7 @@ describe('states', () => {
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
   });
 
-  it('keeps the messages under a banner while offline', async () => {
+  test('keeps the messages under a banner while offline', async () => {
     await openChat();
 
     await act(() => onlineManager.setOnline(false));
@@ -54,7 +54,7 @@ describe('states', () => {
     expect(screen.getByText('Message 1')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['listing_removed', 'This listing was removed, so the chat is closed.'],
     ['user_unavailable', 'You can no longer message this neighbor.'],
   ] as const)('replaces the composer with a notice for %s', async (readOnlyReason, notice) => {
@@ -66,26 +66,26 @@ describe('states', () => {
 });
 
 describe('messages', () => {
-  it('reminds of the payment rule under a received message about money', async () => {
+  test('reminds of the payment rule under a received message about money', async () => {
     await openChat({ messages: [buildMessage({ mentionsPayment: true })] });
 
     expect(screen.getByText(/Komshu never involves payment/)).toBeOnTheScreen();
   });
 
-  it('shows no payment reminder under an own message', async () => {
+  test('shows no payment reminder under an own message', async () => {
     await openChat({ messages: [buildMessage({ mentionsPayment: true, senderId: PROFILE_ID })] });
 
     expect(screen.queryByText(/Komshu never involves payment/)).not.toBeOnTheScreen();
   });
 
-  it('hides the text of a cached message that a moderator removed', async () => {
+  test('hides the text of a cached message that a moderator removed', async () => {
     await openChat({ conversation: { removedSequences: [1] } });
 
     expect(screen.getByText('Removed by a moderator')).toBeOnTheScreen();
     expect(screen.queryByText('Message 1')).not.toBeOnTheScreen();
   });
 
-  it('opens a photo in the viewer', async () => {
+  test('opens a photo in the viewer', async () => {
     await openChat({ messages: [buildMessage({ kind: 'image', imageUrl: '/media/a.jpg' })] });
 
     await pressButton('Elif: Photo');
@@ -96,7 +96,7 @@ describe('messages', () => {
     });
   });
 
-  it('reports a message after a long press', async () => {
+  test('reports a message after a long press', async () => {
     await openChat();
 
     await userEvent.longPress(screen.getByText('Message 1'));
@@ -108,7 +108,7 @@ describe('messages', () => {
     });
   });
 
-  it('loads the previous page on scrolling up', async () => {
+  test('loads the previous page on scrolling up', async () => {
     await openChat({ messages: buildMessages(3, 4) });
     apiMock.onGet(MESSAGES_PATH).reply(200, buildPage(buildMessages(1, 2)));
 
@@ -117,7 +117,7 @@ describe('messages', () => {
     expect(await screen.findByText('Message 1')).toBeOnTheScreen();
   });
 
-  it('offers Retry when the previous page fails', async () => {
+  test('offers Retry when the previous page fails', async () => {
     await openChat({ messages: buildMessages(3, 4) });
     apiMock.onGet(MESSAGES_PATH).networkError();
 
@@ -126,7 +126,7 @@ describe('messages', () => {
     expect(await screen.findByText("We couldn't load earlier messages.")).toBeOnTheScreen();
   });
 
-  it('mounts only the latest of 5,000 messages', async () => {
+  test('mounts only the latest of 5,000 messages', async () => {
     await openChat({ messages: buildMessages(1, 5000) });
 
     expect(screen.getByText('Message 5000')).toBeOnTheScreen();
@@ -135,7 +135,7 @@ describe('messages', () => {
 });
 
 describe('system messages', () => {
-  it.each<[RegExp, Partial<MessagePublic>]>([
+  test.each<[RegExp, Partial<MessagePublic>]>([
     [/^Elif accepted your offer/, { systemCode: 'offer_accepted' }],
     [/^You accepted the offer/, { systemCode: 'offer_accepted', senderId: PROFILE_ID }],
     [/^The offer was closed/, { systemCode: 'offer_declined', senderId: null }],
@@ -147,7 +147,7 @@ describe('system messages', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('gives the reason why an offer closed', async () => {
+  test('gives the reason why an offer closed', async () => {
     const systemParameters = { closeReason: 'listing_reserved', meetupTime: null } as const;
 
     await openChat({
@@ -157,7 +157,27 @@ describe('system messages', () => {
     expect(screen.getByText(en.offers.closeReasons.listing_reserved)).toBeOnTheScreen();
   });
 
-  it('shows only the time of the meetup in a proposal', async () => {
+  test('does not call a counter-offer a decline', async () => {
+    const systemParameters = { closeReason: 'countered', meetupTime: null } as const;
+
+    await openChat({
+      messages: [buildSystemMessage({ systemCode: 'offer_declined', systemParameters })],
+    });
+
+    expect(screen.getByText(/^Elif asked for something else/)).toBeOnTheScreen();
+  });
+
+  test('omits the earlier close reason when the item is available again', async () => {
+    const systemParameters = { closeReason: 'listing_reserved', meetupTime: null } as const;
+
+    await openChat({
+      messages: [buildSystemMessage({ systemCode: 'item_available_again', systemParameters })],
+    });
+
+    expect(screen.queryByText(en.offers.closeReasons.listing_reserved)).not.toBeOnTheScreen();
+  });
+
+  test('shows only the time of the meetup in a proposal', async () => {
     const meetupTime = new Date('2026-03-21T11:00').toISOString();
     const systemParameters = { closeReason: null, meetupTime };
 
@@ -168,7 +188,7 @@ describe('system messages', () => {
     expect(screen.getByText(/^Elif proposed a meetup: .*11:00$/)).toBeOnTheScreen();
   });
 
-  it('uses the words of a donation', async () => {
+  test('uses the words of a donation', async () => {
     await openChat({
       conversation: { listing: buildListingSummary({ mode: 'donation' }) },
       messages: [buildSystemMessage({ systemCode: 'offer_completed' })],
@@ -177,7 +197,7 @@ describe('system messages', () => {
     expect(screen.getByText(/^Handed over!/)).toBeOnTheScreen();
   });
 
-  it("is in the reader's language", async () => {
+  test("is in the reader's language", async () => {
     usePreferencesStore.setState({ locale: 'tr' });
 
     await openChat({ messages: [buildSystemMessage({ systemCode: 'offer_accepted' })] });
@@ -187,7 +207,7 @@ describe('system messages', () => {
 });
 
 describe('menu', () => {
-  it.each([
+  test.each([
     ['View profile', { name: 'NeighborProfile', params: { userId: NEIGHBOR_ID } }],
     [
       'Report this neighbor',
@@ -203,7 +223,7 @@ describe('menu', () => {
     expect(getCurrentRoute()).toEqual(expectedRoute);
   });
 
-  it('asks for the reason on "Cancel swap"', async () => {
+  test('asks for the reason on "Cancel swap"', async () => {
     await openChat({ conversation: { offerStatus: 'accepted' } });
 
     await pressButton(en.common.more);
@@ -212,7 +232,7 @@ describe('menu', () => {
     expect(await screen.findByText('Why are you canceling?')).toBeOnTheScreen();
   });
 
-  it('leaves the chat after a confirmed block', async () => {
+  test('leaves the chat after a confirmed block', async () => {
     apiMock.onPut(`/users/${NEIGHBOR_ID}/block`).reply(204);
     await openChat();
 

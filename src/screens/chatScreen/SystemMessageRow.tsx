@@ -10,7 +10,7 @@ import type { MessagePublic, OfferCloseReason } from '@/services/apis/schema.gen
 type SystemMessageRowProps = SystemMessageContext & { message: MessagePublic };
 
 /** The message's own text already says as much as these reasons do. */
-const IMPLIED_CLOSE_REASONS: OfferCloseReason[] = ['declined', 'withdrawn', 'expired'];
+const IMPLIED_CLOSE_REASONS: OfferCloseReason[] = ['declined', 'countered', 'withdrawn', 'expired'];
 
 export const SystemMessageRow = memo(function SystemMessageRow({
   message,
@@ -19,7 +19,8 @@ export const SystemMessageRow = memo(function SystemMessageRow({
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const text = useSystemMessageText(message, context);
-  const closeReason = message.systemParameters?.closeReason;
+  const isClosing = message.systemCode !== 'item_available_again';
+  const closeReason = isClosing ? message.systemParameters?.closeReason : null;
   // A proposal names the time of the meetup, and a second time would be mistaken for it.
   const showsSentTime = message.systemCode !== 'meetup_proposed';
 

@@ -16,7 +16,7 @@ function getMessageRows(messages: MessagePublic[], conversation = buildConversat
   return buildChatRows(conversation, messages, []).filter((row) => row.kind === 'message');
 }
 
-it('starts each local day with a separator', () => {
+test('starts each local day with a separator', () => {
   const messages = [
     buildTimedMessage(1, '2026-03-14T23:58'),
     buildTimedMessage(2, '2026-03-14T23:59'),
@@ -26,7 +26,7 @@ it('starts each local day with a separator', () => {
   expect(getRowKinds(messages)).toEqual(['day', 'message', 'message', 'day', 'message']);
 });
 
-it('shows the time only before a pause and on the last message', () => {
+test('shows the time only before a pause and on the last message', () => {
   const messages = [
     buildTimedMessage(1, '2026-03-14T09:00'),
     buildTimedMessage(2, '2026-03-14T09:01'),
@@ -36,7 +36,7 @@ it('shows the time only before a pause and on the last message', () => {
   expect(getMessageRows(messages).map(({ showsTime }) => showsTime)).toEqual([false, true, true]);
 });
 
-it('counts as read what the neighbor read while the app was disconnected', () => {
+test('counts as read what the neighbor read while the app was disconnected', () => {
   const messages = [1, 2].map((sequence) => buildMessage({ sequence, senderId: PROFILE_ID }));
 
   const rows = getMessageRows(messages, buildConversation({ counterpartReadSequence: 1 }));
@@ -44,7 +44,7 @@ it('counts as read what the neighbor read while the app was disconnected', () =>
   expect(rows.map(({ isRead }) => isRead)).toEqual([true, false]);
 });
 
-it('puts the meetup card after the latest message about the meetup', () => {
+test('puts the meetup card after the latest message about the meetup', () => {
   const messages = [
     buildSystemMessage({ sequence: 1, systemCode: 'offer_accepted' }),
     buildSystemMessage({ sequence: 2, systemCode: 'meetup_proposed' }),

@@ -20,7 +20,7 @@ async function renderChats(conversations: ConversationPublic[]): Promise<void> {
   await renderWithProviders(<ChatsScreen />);
 }
 
-it('shows a skeleton while loading', async () => {
+test('shows a skeleton while loading', async () => {
   apiMock.onGet('/conversations').reply(replyNever);
 
   await renderWithProviders(<ChatsScreen />);
@@ -28,7 +28,7 @@ it('shows a skeleton while loading', async () => {
   expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
 
-it('leads from the empty state to Discover', async () => {
+test('leads from the empty state to Discover', async () => {
   await renderChats([]);
 
   await pressButton("See what's nearby");
@@ -36,7 +36,7 @@ it('leads from the empty state to Discover', async () => {
   expect(getCurrentRoute()).toEqual({ name: 'Tabs', params: { screen: 'Discover' } });
 });
 
-it('loads the chats on Retry after an error', async () => {
+test('loads the chats on Retry after an error', async () => {
   apiMock.onGet('/conversations').replyOnce(500, buildErrorResponse('INTERNAL_ERROR'));
   await renderChats([buildConversation()]);
 
@@ -45,7 +45,7 @@ it('loads the chats on Retry after an error', async () => {
   expect(await screen.findByText('Elif A.')).toBeOnTheScreen();
 });
 
-it('keeps the chats under a banner while offline', async () => {
+test('keeps the chats under a banner while offline', async () => {
   await renderChats([buildConversation()]);
   await screen.findByText('Elif A.');
 
@@ -55,19 +55,19 @@ it('keeps the chats under a banner while offline', async () => {
   expect(screen.getByText('Elif A.')).toBeOnTheScreen();
 });
 
-it("shows the item and the offer's status", async () => {
+test("shows the item and the offer's status", async () => {
   await renderChats([buildConversation({ offerStatus: 'accepted' })]);
 
   expect(await screen.findByRole('button', { name: /Reading chair.*Accepted/ })).toBeOnTheScreen();
 });
 
-it('announces the unread count', async () => {
+test('announces the unread count', async () => {
   await renderChats([buildConversation({ unreadCount: 3 })]);
 
   expect(await screen.findByHintText('3 unread messages')).toBeOnTheScreen();
 });
 
-it.each<[string, MessagePublic]>([
+test.each<[string, MessagePublic]>([
   ['See you 👨‍👩‍👧', buildMessage({ body: 'See you 👨‍👩‍👧' })],
   ['You: Hello', buildMessage({ body: 'Hello', senderId: PROFILE_ID })],
   ['Photo', buildMessage({ kind: 'image', body: '' })],
@@ -79,7 +79,7 @@ it.each<[string, MessagePublic]>([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it('names a deleted account "Deleted user"', async () => {
+test('names a deleted account "Deleted user"', async () => {
   const counterpart = buildUserSummary({ displayName: null, isDeleted: true });
 
   await renderChats([buildConversation({ counterpart })]);
@@ -87,7 +87,7 @@ it('names a deleted account "Deleted user"', async () => {
   expect(await screen.findByText('Deleted user')).toBeOnTheScreen();
 });
 
-it('opens a chat', async () => {
+test('opens a chat', async () => {
   await renderChats([buildConversation()]);
 
   await pressButton(/Elif A\./);

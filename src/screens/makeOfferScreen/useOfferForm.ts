@@ -112,7 +112,8 @@ export function useOfferForm({
     selectedIds,
     selectionError: form.submitCount > 0 ? form.getFieldMeta('offeredListingIds').error : undefined,
     message: form.values.message,
-    isSubmitting: form.isSubmitting,
+    // The form is still visible while the chat slides in.
+    isSubmitting: form.isSubmitting || mutation.isSuccess,
     toggleItem,
     setMessage: (message) => changeValues({ message }),
     submit: form.submitForm,
