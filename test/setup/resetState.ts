@@ -33,6 +33,7 @@ beforeEach(async () => {
   onlineManager.setOnline(true);
   useSessionStore.setState(useSessionStore.getInitialState());
   usePreferencesStore.setState({ theme: 'light', locale: 'en' });
-  await clearUserData();
+  queryClient.clear();
+  clearUserData();
   await AsyncStorage.clear();
 });

@@ -58,8 +58,8 @@ describe('after a session expires', () => {
   });
 });
 
-test('a sign-out deletes the draft and its photos', async () => {
-  await closeSession(adapters);
+test('a sign-out deletes the draft and its photos', () => {
+  closeSession(adapters);
 
   expect(findListingDraft(DRAFT.id)).toBeUndefined();
   expect(adapters.photos.deleteAllPhotos).toHaveBeenCalled();

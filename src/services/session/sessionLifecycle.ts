@@ -7,8 +7,8 @@ import { clearUserData } from './clearUserData';
 
 type Session = { token: string; userId: string };
 
-async function removeUserFromDevice({ photos }: Adapters): Promise<void> {
-  await clearUserData();
+function removeUserFromDevice({ photos }: Adapters): void {
+  clearUserData();
   photos.deleteAllPhotos();
 }
 
@@ -22,7 +22,9 @@ export async function restoreSession({ tokenStorage }: Adapters): Promise<void> 
 /** Starts the session of a sign-in. The drafts on the device stay only if they are this user's. */
 export async function openSession(adapters: Adapters, { token, userId }: Session): Promise<void> {
   if (useUserDataStore.getState().ownerId !== userId) {
-    await removeUserFromDevice(adapters);
+    // The cache remains when the previous session's token was lost instead of rejected.
+    await clearQueryCache();
+    removeUserFromDevice(adapters);
     useUserDataStore.setState({ ownerId: userId });
   }
   await adapters.tokenStorage.setToken(token);
@@ -30,9 +32,9 @@ export async function openSession(adapters: Adapters, { token, userId }: Session
 }
 
 /** Ends the session at the user's request, which also deletes their drafts. */
-export async function closeSession(adapters: Adapters): Promise<void> {
+export function closeSession(adapters: Adapters): void {
   useSessionStore.getState().endSession();
-  await removeUserFromDevice(adapters);
+  removeUserFromDevice(adapters);
 }
 
 /**
