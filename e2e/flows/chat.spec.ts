@@ -53,7 +53,7 @@ test("the neighbor's acceptance appears in the open chat", async ({ api, openApp
 
   await acceptOffer(owner, offer);
 
-  await expect(getMessageList(page)).toContainText('Deniz Ö. accepted your request');
+  await expect(getMessageList(page)).toContainText('Deniz accepted your request');
 });
 
 test('the tab badge counts a message that arrives', async ({ api, openApp }) => {
@@ -81,7 +81,7 @@ test('reading a chat opened from a push clears the tab and icon badges', async (
   await page.evaluate(`window.fakePushService.tap(${JSON.stringify(pushData)})`);
 
   await expect.poll(getIconBadgeCount).toBe(0);
-  await page.getByRole('button', { name: t('common.back') }).click();
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
   await expect(page.getByRole('tab', { name: /Chats/ })).toHaveText('Chats');
 });
 
@@ -110,7 +110,7 @@ test('a cached chat catches up when it is reopened', async ({ api, openApp, t })
   const proxy = new SocketProxy();
   const page = await openApp(owner, { beforeLoad: proxy.install });
   await openChat(page, offer);
-  await page.getByRole('button', { name: t('common.back') }).click();
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
   await proxy.disconnect();
   await sendTexts(requester, offer, ['Missed 1', 'Missed 2', 'Missed 3']);
 
