@@ -82,14 +82,23 @@ def encode_bytes(text):
     return text.encode(errors="surrogatepass")
 
 
+def is_flat_form(body):
+    """Schemathesis serializes a nested form value as JSON, which cannot hold bytes."""
+    return isinstance(body, dict) and not any(isinstance(value, dict | list) for value in body.values())
+
+
 def prepare_request(case, *, random, known_values):
     rewrite = partial(rewrite_value, random=random, known_values=known_values)
-    # JSON escapes a surrogate by itself.
-    encode_body_text = str if case.media_type == "application/json" else encode_bytes
+    body = case.body
+    if case.media_type == "application/json":
+        # JSON escapes a surrogate by itself.
+        body = rewrite(body, encode_text=str)
+    elif is_flat_form(body):
+        body = rewrite(body, encode_text=encode_bytes)
     rewritten_case = case.operation.Case(
         path_parameters=rewrite(case.path_parameters, encode_text=partial(quote, errors="surrogatepass")),
         query=rewrite(case.query, encode_text=encode_bytes),
-        body=rewrite(case.body, encode_text=encode_body_text),
+        body=body,
         media_type=case.media_type,
     )
     return requests.Request(**rewritten_case.as_transport_kwargs(base_url="http://komshu.test")).prepare()
