@@ -118,7 +118,7 @@ test('the offer banner from pending to reviewed, with the longest text', async (
     .getByRole('button', { name: t('offers.progress.reserved', { count: 6 }) })
     .last()
     .click();
-  await expect(page.getByText(t('offers.accept.success'))).toBeHidden();
+  await expect(page.getByRole('alert')).toBeHidden();
   await capture(page, 'offer-items');
 
   await getButton(page, t('offers.actions.cancel.swap')).click();
