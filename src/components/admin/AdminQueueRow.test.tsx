@@ -6,7 +6,7 @@ import { getCurrentRoute, renderWithProviders } from '@test/render';
 
 import { AdminQueueRow } from './AdminQueueRow';
 
-it('counts reports and flagged listings together', async () => {
+test('counts reports and flagged listings together', async () => {
   apiMock.onGet('/admin/counts').reply(200, { reportCount: 3, flaggedCount: 5 });
 
   await renderWithProviders(<AdminQueueRow />);
@@ -14,7 +14,7 @@ it('counts reports and flagged listings together', async () => {
   expect(await screen.findByText('8 items are waiting')).toBeOnTheScreen();
 });
 
-it('says when the queue is empty', async () => {
+test('says when the queue is empty', async () => {
   apiMock.onGet('/admin/counts').reply(200, { reportCount: 0, flaggedCount: 0 });
 
   await renderWithProviders(<AdminQueueRow />);
@@ -22,7 +22,7 @@ it('says when the queue is empty', async () => {
   expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
 });
 
-it('opens the queue although the count failed to load', async () => {
+test('opens the queue although the count failed to load', async () => {
   apiMock.onGet('/admin/counts').timeout();
   await renderWithProviders(<AdminQueueRow />);
 

@@ -1,5 +1,5 @@
-import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/buttons/Button';

@@ -22,7 +22,7 @@ async function renderAndDismiss(): Promise<void> {
   await pressButton('Dismiss');
 }
 
-it('shows a skeleton while loading', async () => {
+test('shows a skeleton while loading', async () => {
   apiMock.onGet('/admin/reports').reply(replyNever);
 
   await renderScreen('AdminQueue', AdminQueueScreen);
@@ -30,7 +30,7 @@ it('shows a skeleton while loading', async () => {
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
 });
 
-it('shows an empty state', async () => {
+test('shows an empty state', async () => {
   apiMock.onGet('/admin/reports').reply(200, buildPage([]));
 
   await renderScreen('AdminQueue', AdminQueueScreen);
@@ -38,7 +38,7 @@ it('shows an empty state', async () => {
   expect(await screen.findByText('No open reports')).toBeOnTheScreen();
 });
 
-it('loads again on Retry', async () => {
+test('loads again on Retry', async () => {
   apiMock.onGet('/admin/reports').timeoutOnce();
   apiMock.onGet('/admin/reports').reply(200, buildPage([buildReportGroup()]));
   await renderScreen('AdminQueue', AdminQueueScreen);
@@ -48,7 +48,7 @@ it('loads again on Retry', async () => {
   expect(await screen.findByText('Boxing gloves')).toBeOnTheScreen();
 });
 
-it('says when the phone is offline', async () => {
+test('says when the phone is offline', async () => {
   onlineManager.setOnline(false);
 
   await renderScreen('AdminQueue', AdminQueueScreen);
@@ -56,7 +56,7 @@ it('says when the phone is offline', async () => {
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
 });
 
-it('shows the counts on the tabs', async () => {
+test('shows the counts on the tabs', async () => {
   apiMock.onGet('/admin/counts').reply(200, { reportCount: 3, flaggedCount: 5 });
 
   await renderScreen('AdminQueue', AdminQueueScreen);
@@ -65,7 +65,7 @@ it('shows the counts on the tabs', async () => {
   expect(screen.getByRole('radio', { name: 'Flagged 5' })).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['Flagged', '/admin/flagged-listings'],
   ['Rejected', '/admin/rejected-listings'],
 ])('lists the %s tab from %s', async (tabName, path) => {
@@ -77,7 +77,7 @@ it.each([
   expect(await screen.findByText('Boxing gloves')).toBeOnTheScreen();
 });
 
-it('starts on Flagged when only listings are waiting', async () => {
+test('starts on Flagged when only listings are waiting', async () => {
   queryClient.setQueryData(queryKeys.admin.counts, { reportCount: 0, flaggedCount: 2 });
 
   await renderScreen('AdminQueue', AdminQueueScreen);
@@ -85,7 +85,7 @@ it('starts on Flagged when only listings are waiting', async () => {
   expect(screen.getByRole('radio', { name: 'Flagged 2' })).toBeChecked();
 });
 
-it('drops an item once it is decided', async () => {
+test('drops an item once it is decided', async () => {
   mockReportThenEmptyQueue();
   apiMock.onPost(DECISION_PATH).reply(204);
 
@@ -94,7 +94,7 @@ it('drops an item once it is decided', async () => {
   expect(await screen.findByText('No open reports')).toBeOnTheScreen();
 });
 
-it('drops an item that another moderator has decided', async () => {
+test('drops an item that another moderator has decided', async () => {
   mockReportThenEmptyQueue();
   apiMock.onPost(DECISION_PATH).reply(409, buildErrorResponse('ALREADY_MODERATED'));
 
@@ -104,7 +104,7 @@ it('drops an item that another moderator has decided', async () => {
   expect(await screen.findByText('No open reports')).toBeOnTheScreen();
 });
 
-it('keeps an item whose decision failed', async () => {
+test('keeps an item whose decision failed', async () => {
   mockReportThenEmptyQueue();
   apiMock.onPost(DECISION_PATH).networkError();
 
@@ -114,7 +114,7 @@ it('keeps an item whose decision failed', async () => {
   expect(screen.getByText('Boxing gloves')).toBeOnTheScreen();
 });
 
-it('opens the history', async () => {
+test('opens the history', async () => {
   await renderScreen('AdminQueue', AdminQueueScreen);
 
   await pressButton('Moderation history');

@@ -19,14 +19,14 @@ beforeEach(() => {
   apiMock.onPost(DECISION_PATH).reply(204);
 });
 
-it('shows why and since when the listing waits', async () => {
+test('shows why and since when the listing waits', async () => {
   await renderCard();
 
   expect(screen.getByText('Counterfeits')).toBeOnTheScreen();
   expect(screen.getByText('AI unsure · 3 h ago')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   [0, /no earlier removals/],
   [2, '2 earlier removals'],
 ])("shows the owner's %d earlier removals", async (removalCount, expectedText) => {
@@ -35,7 +35,7 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it('opens a photo as a private one', async () => {
+test('opens a photo as a private one', async () => {
   await renderCard();
 
   await pressButton('Photo 1 of 1');
@@ -46,7 +46,7 @@ it('opens a photo as a private one', async () => {
   });
 });
 
-it('approves the version that it shows', async () => {
+test('approves the version that it shows', async () => {
   await renderCard({ version: 4 });
 
   await pressButton('Approve');
@@ -54,7 +54,7 @@ it('approves the version that it shows', async () => {
   expect(getRequestBodies('post', DECISION_PATH)).toEqual([{ action: 'approve', version: 4 }]);
 });
 
-it("removes with the model's reason preselected", async () => {
+test("removes with the model's reason preselected", async () => {
   await renderCard();
 
   await pressButton('Remove');
@@ -65,7 +65,7 @@ it("removes with the model's reason preselected", async () => {
   ]);
 });
 
-it('sends a flagged listing back with the chosen reason', async () => {
+test('sends a flagged listing back with the chosen reason', async () => {
   await renderCard();
 
   await pressButton('Remove');
@@ -78,7 +78,7 @@ it('sends a flagged listing back with the chosen reason', async () => {
   ]);
 });
 
-it('does not offer to send back a listing that is already rejected', async () => {
+test('does not offer to send back a listing that is already rejected', async () => {
   await renderCard({ flagCause: null });
 
   await pressButton('Remove');
@@ -86,7 +86,7 @@ it('does not offer to send back a listing that is already rejected', async () =>
   expect(screen.queryByText('Send back to the owner')).not.toBeOnTheScreen();
 });
 
-it('requires a reason for a ban', async () => {
+test('requires a reason for a ban', async () => {
   await renderCard();
 
   await pressButton('Ban user');
@@ -94,7 +94,7 @@ it('requires a reason for a ban', async () => {
   expect(screen.getByRole('button', { name: 'Ban user' })).toBeDisabled();
 });
 
-it('bans with the chosen reason', async () => {
+test('bans with the chosen reason', async () => {
   await renderCard();
 
   await pressButton('Ban user');
@@ -106,13 +106,13 @@ it('bans with the chosen reason', async () => {
   ]);
 });
 
-it('does not offer moderators to ban themselves', async () => {
+test('does not offer moderators to ban themselves', async () => {
   await renderCard({ owner: buildQueueUser({ id: PROFILE_ID }) });
 
   expect(screen.queryByRole('button', { name: 'Ban user' })).not.toBeOnTheScreen();
 });
 
-it('disables the other actions while one is pending', async () => {
+test('disables the other actions while one is pending', async () => {
   apiMock.onPost(DECISION_PATH).reply(replyNever);
   await renderCard();
 

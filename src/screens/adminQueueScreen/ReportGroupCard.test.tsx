@@ -12,14 +12,14 @@ async function renderCard(overrides: Partial<ReportGroup> = {}): Promise<void> {
   await renderWithProviders(<ReportGroupCard group={buildReportGroup(overrides)} />);
 }
 
-it('shows the reporter with their reason and note', async () => {
+test('shows the reporter with their reason and note', async () => {
   await renderCard();
 
   expect(screen.getByText('Reported by Elif A. · Scam')).toBeOnTheScreen();
   expect(screen.getByText('Asked for a deposit.')).toBeOnTheScreen();
 });
 
-it('shows the reported message', async () => {
+test('shows the reported message', async () => {
   const snapshot = buildQueueContent({ title: null, text: 'Send 150 TL first.', photos: [] });
 
   await renderCard({ targetType: 'message', snapshots: [snapshot] });
@@ -27,27 +27,27 @@ it('shows the reported message', async () => {
   expect(screen.getByText('Send 150 TL first.')).toBeOnTheScreen();
 });
 
-it('shows each reported version of the content', async () => {
+test('shows each reported version of the content', async () => {
   await renderCard({ snapshots: [buildQueueContent(), buildQueueContent({ title: 'Mittens' })] });
 
   expect(screen.getByText('Boxing gloves')).toBeOnTheScreen();
   expect(screen.getByText('Mittens')).toBeOnTheScreen();
 });
 
-it('counts the reports that are not listed', async () => {
+test('counts the reports that are not listed', async () => {
   await renderCard({ reportCount: 4 });
 
   expect(screen.getByText('and 3 more reports')).toBeOnTheScreen();
 });
 
-it('marks a banned user in place of the ban button', async () => {
+test('marks a banned user in place of the ban button', async () => {
   await renderCard({ targetUser: buildQueueUser({ isBanned: true }) });
 
   expect(screen.getByText('Banned')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Ban user' })).not.toBeOnTheScreen();
 });
 
-it('names what a removal takes from a user', async () => {
+test('names what a removal takes from a user', async () => {
   await renderCard({ targetType: 'user' });
 
   await pressButton('Remove');
@@ -55,7 +55,7 @@ it('names what a removal takes from a user', async () => {
   expect(await screen.findByText('Remove name and photo?')).toBeOnTheScreen();
 });
 
-it('addresses a decision to the last report shown', async () => {
+test('addresses a decision to the last report shown', async () => {
   const decisionPath = '/admin/reports/report-7/decision';
   apiMock.onPost(decisionPath).reply(204);
   await renderCard({ lastReportId: 'report-7' });

@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
 import {
   Carousel,
   type CarouselRef,
@@ -20,6 +21,8 @@ type PhotoCarouselProps = { listing: ListingPublic; width: number; height: numbe
 const SCRIM_HEIGHT = 72;
 /** A smaller horizontal movement leaves the gesture to the vertical scroll view. */
 const SWIPE_THRESHOLD = 10;
+/** How long the release velocity is projected forward to choose the next photo. */
+const SNAP_MOMENTUM_SECONDS = 0.2;
 
 export function PhotoCarousel({ listing, width, height }: PhotoCarouselProps): ReactElement {
   const { photoUrls } = listing;
@@ -36,6 +39,7 @@ export function PhotoCarousel({ listing, width, height }: PhotoCarouselProps): R
   }
 
   function renderPhoto({ item: url, index }: CarouselRenderItemInfo<string>): ReactElement {
+    // Gesture Handler's Pressable is canceled by the carousel's pan, so a swipe is never a press.
     return (
       <Pressable
         role="button"
@@ -45,7 +49,7 @@ export function PhotoCarousel({ listing, width, height }: PhotoCarouselProps): R
           total: photoUrls.length,
         })}
         onPress={() => navigation.navigate('PhotoViewer', { photoUrls, initialIndex: index })}
-        className="flex-1 active:opacity-90"
+        style={({ pressed }) => ({ flex: 1, opacity: pressed ? 0.9 : 1 })}
       >
         <Photo
           url={url}
@@ -66,6 +70,9 @@ export function PhotoCarousel({ listing, width, height }: PhotoCarouselProps): R
           data={photoUrls}
           renderItem={renderPhoto}
           loop={false}
+          // The default mode returns to the same photo when a long drag ends without velocity.
+          snapMode="nearest"
+          snapMomentum={SNAP_MOMENTUM_SECONDS}
           scrollEnabled={photoUrls.length > 1}
           onConfigurePanGesture={(gesture) =>
             gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])

@@ -20,7 +20,7 @@ async function openLiftBanDialog(): Promise<void> {
   await pressButton('Lift ban, Can Y.');
 }
 
-it('shows a skeleton while loading', async () => {
+test('shows a skeleton while loading', async () => {
   apiMock.onGet('/admin/history').reply(replyNever);
 
   await renderHistory();
@@ -28,7 +28,7 @@ it('shows a skeleton while loading', async () => {
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
 });
 
-it('shows an empty state', async () => {
+test('shows an empty state', async () => {
   apiMock.onGet('/admin/history').reply(200, buildPage([]));
 
   await renderHistory();
@@ -36,7 +36,7 @@ it('shows an empty state', async () => {
   expect(await screen.findByText('No decisions yet')).toBeOnTheScreen();
 });
 
-it('offers Retry after a failure', async () => {
+test('offers Retry after a failure', async () => {
   apiMock.onGet('/admin/history').timeout();
 
   await renderHistory();
@@ -44,7 +44,7 @@ it('offers Retry after a failure', async () => {
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
-it('says when the phone is offline', async () => {
+test('says when the phone is offline', async () => {
   onlineManager.setOnline(false);
 
   await renderHistory();
@@ -52,7 +52,7 @@ it('says when the phone is offline', async () => {
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
 });
 
-it('shows who did what to whom', async () => {
+test('shows who did what to whom', async () => {
   apiMock.onGet('/admin/history').reply(200, buildPage([buildModerationAction()]));
 
   await renderHistory();
@@ -62,7 +62,7 @@ it('shows who did what to whom', async () => {
   expect(screen.getByText(/^By Ayşe M\./)).toBeOnTheScreen();
 });
 
-it('drops the button once the ban is lifted', async () => {
+test('drops the button once the ban is lifted', async () => {
   await openLiftBanDialog();
   apiMock.onPost('/admin/bans/ban-1/lift').reply(204);
   apiMock.onGet('/admin/history').reply(200, buildPage([{ ...BAN, canLiftBan: false }]));
@@ -73,7 +73,7 @@ it('drops the button once the ban is lifted', async () => {
   expect(screen.queryByRole('button', { name: 'Lift ban, Can Y.' })).not.toBeOnTheScreen();
 });
 
-it('keeps the ban when the dialog is cancelled', async () => {
+test('keeps the ban when the dialog is cancelled', async () => {
   await openLiftBanDialog();
 
   await pressButton('Cancel');

@@ -17,7 +17,7 @@ async function fillForm(): Promise<void> {
   await fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Asked for a deposit.');
 }
 
-it.each([
+test.each([
   ['listing', 'Report listing'],
   ['user', 'Report neighbor'],
   ['message', 'Report message'],
@@ -27,7 +27,7 @@ it.each([
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });
 
-it('sends the target, reason and note', async () => {
+test('sends the target, reason and note', async () => {
   apiMock.onPost('/reports').reply(201, {});
   await renderReport('message');
   await fillForm();
@@ -39,7 +39,7 @@ it('sends the target, reason and note', async () => {
   ]);
 });
 
-it('thanks the reporter and closes', async () => {
+test('thanks the reporter and closes', async () => {
   apiMock.onPost('/reports').reply(201, {});
   await renderReport();
   await fillForm();
@@ -50,7 +50,7 @@ it('thanks the reporter and closes', async () => {
   expect(getCurrentRoute().name).toBe('Tabs');
 });
 
-it('asks for a reason before sending', async () => {
+test('asks for a reason before sending', async () => {
   await renderReport();
 
   await pressButton('Send report');
@@ -58,7 +58,7 @@ it('asks for a reason before sending', async () => {
   expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
 });
 
-it('ignores a second tap while sending', async () => {
+test('ignores a second tap while sending', async () => {
   apiMock.onPost('/reports').reply(replyNever);
   await renderReport();
   await fillForm();
@@ -69,7 +69,7 @@ it('ignores a second tap while sending', async () => {
   expect(apiMock.history.post).toHaveLength(1);
 });
 
-it('keeps the note when sending fails', async () => {
+test('keeps the note when sending fails', async () => {
   apiMock.onPost('/reports').networkError();
   await renderReport();
   await fillForm();
@@ -80,7 +80,7 @@ it('keeps the note when sending fails', async () => {
   expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Asked for a deposit.');
 });
 
-it('says when the phone is offline', async () => {
+test('says when the phone is offline', async () => {
   onlineManager.setOnline(false);
 
   await renderReport();
@@ -88,7 +88,7 @@ it('says when the phone is offline', async () => {
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
 });
 
-it('asks before discarding a note', async () => {
+test('asks before discarding a note', async () => {
   await renderReport();
   await fillForm();
 
