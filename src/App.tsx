@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { RenderErrorBoundary } from '@/components/feedback/RenderErrorBoundary';
 import { ToastHost } from '@/components/overlays/ToastHost';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { navigationRef } from '@/navigation/navigationRef';
@@ -47,7 +48,9 @@ export function App({ adapters }: AppProps): ReactElement | null {
         <AdaptersContext value={adapters}>
           <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
             <ThemeProvider>
-              <ThemedNavigation />
+              <RenderErrorBoundary>
+                <ThemedNavigation />
+              </RenderErrorBoundary>
             </ThemeProvider>
           </PersistQueryClientProvider>
         </AdaptersContext>

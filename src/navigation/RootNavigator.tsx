@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
 import { ProfileLoadingScreen } from '@/screens/profileLoadingScreen/ProfileLoadingScreen';
-import { useProfileQuery } from '@/services/queries/profileQueries';
+import { useOwnProfileQuery } from '@/services/queries/profileQueries';
 import { useSessionStore } from '@/store/sessionStore';
 
 import { EntryNavigator } from './EntryNavigator';
@@ -17,7 +17,7 @@ export function RootNavigator(): ReactElement | null {
   const hasToken = useSessionStore((state) => state.token !== null);
   const isBanned = useSessionStore((state) => state.ban !== null);
   const hasSession = hasToken && !isBanned;
-  const profileQuery = useProfileQuery();
+  const profileQuery = useOwnProfileQuery();
   const profile = profileQuery.data;
 
   useListingDeepLink({ canOpen: hasSession && profile?.isNew === false });

@@ -1,7 +1,7 @@
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useFavoriteMutation } from '@/services/mutations/favoriteMutations';
@@ -48,7 +48,7 @@ export function FavoriteButton({
   }
 
   return (
-    <IconButton
+    <RoundButton
       icon={Heart}
       accessibilityLabel={t(isFavorite ? 'favorites.remove' : 'favorites.add')}
       onPress={toggleFavorite}

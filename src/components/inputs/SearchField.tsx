@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { Icon } from '@/components/media/Icon';
 import { useTranslation } from '@/i18n/useTranslation';
 import { cn } from '@/utils/cn';
@@ -42,7 +42,7 @@ export function SearchField({ className, ...inputProps }: SearchFieldProps): Rea
         {...inputProps}
       />
       {inputProps.value !== '' && (
-        <IconButton
+        <RoundButton
           icon={X}
           variant="plain"
           size="small"

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { AppText } from '@/components/text/AppText';
 import { useTranslation } from '@/i18n/useTranslation';
 
@@ -37,7 +37,7 @@ export function ScreenHeader({
   return (
     <View className="min-h-16 flex-row items-center gap-3 px-4 pb-3 pt-2">
       {hasNavigationButton && (
-        <IconButton
+        <RoundButton
           icon={NAVIGATION_ICONS[navigationIcon]}
           accessibilityLabel={t(`common.${navigationIcon}`)}
           onPress={onNavigationPress ?? navigation.goBack}

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/badges/Badge';
-import { IconButton } from '@/components/buttons/IconButton';
 import { PressableSurface } from '@/components/buttons/PressableSurface';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { Icon } from '@/components/media/Icon';
 import { Photo } from '@/components/media/Photo';
 import { AppText } from '@/components/text/AppText';
@@ -95,7 +95,7 @@ export function ListingPhotoTile({
           </AppText>
         </PressableSurface>
       )}
-      <IconButton
+      <RoundButton
         icon={X}
         size="small"
         accessibilityLabel={t('listingForm.photos.remove', { number })}

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useToast } from '@/components/overlays/useToast';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
@@ -111,7 +111,7 @@ export function ListingOwnerActions({ listing }: ListingOwnerActionsProps): Reac
         onPress={() => navigation.navigate('EditListing', { listingId: listing.id })}
       />
       {['active', 'paused'].includes(listing.status) && <VisibilityButton listing={listing} />}
-      <IconButton
+      <RoundButton
         icon={Trash}
         color="danger"
         accessibilityLabel={t('common.delete')}

@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { useToast } from '@/components/overlays/useToast';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { ListingPublic } from '@/services/apis/schema.generated';
@@ -27,7 +27,7 @@ export function ShareListingButton({ listing }: { listing: ListingPublic }): Rea
   if (listing.status !== 'active') return null;
 
   return (
-    <IconButton
+    <RoundButton
       icon={Share}
       accessibilityLabel={t('sharing.share')}
       onPress={() => void shareListing()}

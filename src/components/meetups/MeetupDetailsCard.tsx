@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { Card } from '@/components/layout/Card';
 import { hasAnyoneConfirmed } from '@/components/offers/offerDetails';
 import { useToast } from '@/components/overlays/useToast';
@@ -52,7 +52,7 @@ export function MeetupDetailsCard({
           className="flex-1"
         />
         {canChange && (
-          <IconButton
+          <RoundButton
             icon={Pencil}
             variant="plain"
             accessibilityLabel={t('meetups.change')}

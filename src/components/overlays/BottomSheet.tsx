@@ -14,7 +14,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { AppText } from '@/components/text/AppText';
 import { useTranslation } from '@/i18n/useTranslation';
 
@@ -88,7 +88,7 @@ function SheetPanel({
                     {title}
                   </AppText>
                   {headerAction}
-                  <IconButton
+                  <RoundButton
                     icon={X}
                     size="small"
                     accessibilityLabel={t('common.close')}

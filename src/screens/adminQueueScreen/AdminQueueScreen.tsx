@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactElement } from 'react';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { SegmentedControl } from '@/components/inputs/SegmentedControl';
 import { Screen } from '@/components/layout/Screen';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -28,7 +28,7 @@ export function AdminQueueScreen(): ReactElement {
     <Screen
       title={t('admin.title')}
       headerActions={
-        <IconButton
+        <RoundButton
           icon={History}
           accessibilityLabel={t('admin.history.title')}
           onPress={() => navigation.navigate('ModerationHistory')}

@@ -6,7 +6,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { CancelReasonSheet } from '@/components/offers/CancelReasonSheet';
 import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet';
 import { useUserBlocking } from '@/hooks/useUserBlocking';
@@ -69,7 +69,7 @@ export function ChatMenu({ conversation }: ChatMenuProps): ReactElement | null {
 
   return (
     <>
-      <IconButton
+      <RoundButton
         icon={Ellipsis}
         accessibilityLabel={t('common.more')}
         onPress={() => setIsMenuVisible(true)}

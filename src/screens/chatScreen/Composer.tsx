@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { AppTextInput } from '@/components/inputs/AppTextInput';
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
 import { AppText } from '@/components/text/AppText';
@@ -32,7 +32,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
         </AppText>
       )}
       <View className="flex-row items-end gap-2">
-        <IconButton
+        <RoundButton
           icon={Plus}
           accessibilityLabel={t('chat.composer.addPhoto')}
           onPress={() => setIsPhotoSheetVisible(true)}
@@ -48,7 +48,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
             onChangeText={(text) => setDraft(conversationId, text)}
           />
         </View>
-        <IconButton
+        <RoundButton
           icon={ArrowUp}
           variant="primary"
           accessibilityLabel={t('chat.composer.send')}

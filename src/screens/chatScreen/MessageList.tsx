@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { Notice } from '@/components/feedback/Notice';
 import { Spinner } from '@/components/feedback/Spinner';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -96,7 +96,7 @@ export function MessageList({ conversation, messages }: MessageListProps): React
         }
       />
       {isScrolledUp && (
-        <IconButton
+        <RoundButton
           icon={ChevronDown}
           accessibilityLabel={t('chat.latestMessages')}
           onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}

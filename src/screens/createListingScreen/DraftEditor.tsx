@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { Notice } from '@/components/feedback/Notice';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { Screen } from '@/components/layout/Screen';
@@ -119,7 +119,7 @@ export function DraftEditor({
         navigationIcon="close"
         isScrollable
         headerActions={
-          <IconButton
+          <RoundButton
             icon={Trash}
             accessibilityLabel={t('listingForm.drafts.discard.label')}
             isDisabled={form.isSubmitting}

@@ -2,7 +2,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { Chip } from '@/components/inputs/Chip';
 import { ChipRow } from '@/components/inputs/ChipRow';
 import { SearchField } from '@/components/inputs/SearchField';
@@ -33,7 +33,7 @@ export function FilterBar(): ReactElement {
           maxLength={MAX_SEARCH_TEXT_LENGTH}
           className="flex-1"
         />
-        <IconButton
+        <RoundButton
           icon={SlidersHorizontal}
           badgeCount={filterCount}
           accessibilityLabel={

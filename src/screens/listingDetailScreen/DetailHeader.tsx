@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { FocusedStatusBar } from '@/components/layout/FocusedStatusBar';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -38,7 +38,7 @@ export function DetailHeader({ listing, isOverPhoto }: DetailHeaderProps): React
             )}
             <ShareListingButton listing={listing} />
             {!listing.isOwn && (
-              <IconButton
+              <RoundButton
                 icon={Flag}
                 accessibilityLabel={t('listing.detail.report')}
                 onPress={() =>

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useToast } from '@/components/overlays/useToast';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -25,7 +25,7 @@ export function DismissMatchButton({ match }: { match: MatchPublic }): ReactElem
   }
 
   return (
-    <IconButton
+    <RoundButton
       icon={X}
       variant="plain"
       accessibilityLabel={t('matches.dismiss.label')}

@@ -5,7 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
 
 import { AdminQueueRow } from '@/components/admin/AdminQueueRow';
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { Notice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/lists/ListGroup';
@@ -41,7 +41,7 @@ export function MyProfileScreen(): ReactElement {
       <ProfileCard
         user={profile}
         action={
-          <IconButton
+          <RoundButton
             icon={Pencil}
             accessibilityLabel={t('profile.edit')}
             onPress={() => navigate('EditProfile')}
@@ -70,17 +70,17 @@ export function MyProfileScreen(): ReactElement {
       navigationIcon="none"
       headerActions={
         <>
-          <IconButton
+          <RoundButton
             icon={Bookmark}
             accessibilityLabel={t('savedSearches.title')}
             onPress={() => navigate('SavedSearches')}
           />
-          <IconButton
+          <RoundButton
             icon={Heart}
             accessibilityLabel={t('favorites.title')}
             onPress={() => navigate('Favorites')}
           />
-          <IconButton
+          <RoundButton
             icon={Settings}
             accessibilityLabel={t('settings.title')}
             onPress={() => navigate('Settings')}

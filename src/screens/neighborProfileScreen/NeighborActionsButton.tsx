@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { ActionSheet } from '@/components/overlays/ActionSheet';
 import { useUserBlocking } from '@/hooks/useUserBlocking';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -31,7 +31,7 @@ export function NeighborActionsButton({ user }: { user: UserPublic }): ReactElem
 
   return (
     <>
-      <IconButton
+      <RoundButton
         icon={Ellipsis}
         accessibilityLabel={t('common.more')}
         isLoading={isPending}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { FocusedStatusBar } from '@/components/layout/FocusedStatusBar';
 import { Photo } from '@/components/media/Photo';
 import { PhotoCounter } from '@/components/media/PhotoCounter';
@@ -64,7 +64,7 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): Re
         className="absolute inset-x-4 flex-row items-center justify-between"
         style={{ top: insets.top + 8 }}
       >
-        <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={navigation.goBack} />
+        <RoundButton icon={X} accessibilityLabel={t('common.close')} onPress={navigation.goBack} />
         <PhotoCounter index={activeIndex} photoCount={photoUrls.length} onIndexChange={showPhoto} />
       </View>
     </View>

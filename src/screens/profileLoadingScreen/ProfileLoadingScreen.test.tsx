@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { screen, userEvent } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
-import { useProfileQuery } from '@/services/queries/profileQueries';
+import { useOwnProfileQuery } from '@/services/queries/profileQueries';
 import { useSessionStore } from '@/store/sessionStore';
 import { apiMock, buildErrorResponse, replyNever } from '@test/apiMock';
 import { renderWithProviders, TEST_SESSION_TOKEN } from '@test/render';
@@ -10,7 +10,7 @@ import { renderWithProviders, TEST_SESSION_TOKEN } from '@test/render';
 import { ProfileLoadingScreen } from './ProfileLoadingScreen';
 
 function ConnectedScreen(): ReactElement {
-  return <ProfileLoadingScreen query={useProfileQuery()} />;
+  return <ProfileLoadingScreen query={useOwnProfileQuery()} />;
 }
 
 async function renderWithoutCachedProfile(): Promise<void> {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { CITY_RESULTS_HEIGHT } from '@/components/areas/CitySearch';
 import { Button } from '@/components/buttons/Button';
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { Screen } from '@/components/layout/Screen';
 import { ProfileFormFields } from '@/components/profile/ProfileFormFields';
 import { useProfileForm } from '@/components/profile/useProfileForm';
@@ -24,7 +24,7 @@ export function ProfileSetupScreen(): ReactElement {
       title={t('profileSetup.title')}
       focusedFieldMargin={CITY_RESULTS_HEIGHT}
       headerActions={
-        <IconButton
+        <RoundButton
           icon={LogOut}
           accessibilityLabel={t('settings.signOut.action')}
           isLoading={signOutMutation.isPending}

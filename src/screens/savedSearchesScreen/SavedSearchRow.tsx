@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { ListRow } from '@/components/lists/ListRow';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useToast } from '@/components/overlays/useToast';
@@ -60,7 +60,7 @@ export function SavedSearchRow({ search }: { search: SavedSearchPublic }): React
           onPress={openInDiscover}
         />
       </View>
-      <IconButton
+      <RoundButton
         icon={Trash}
         variant="plain"
         accessibilityLabel={t('savedSearches.delete.label', { title })}

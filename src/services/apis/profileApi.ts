@@ -13,12 +13,12 @@ export async function fetchProfile(): Promise<ProfilePublic> {
   return data;
 }
 
-export async function updateProfile(changes: ProfileUpdate): Promise<ProfilePublic> {
+export async function updateOwnProfile(changes: ProfileUpdate): Promise<ProfilePublic> {
   const { data } = await apiClient.patch<ProfilePublic>('/profile', changes);
   return data;
 }
 
-export async function deleteAccount(): Promise<void> {
+export async function deleteOwnAccount(): Promise<void> {
   await apiClient.delete('/profile');
 }
 

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { fetchDataExport, updateProfile } from '@/services/apis/profileApi';
+import { fetchDataExport, updateOwnProfile } from '@/services/apis/profileApi';
 import type { ProfilePublic, ProfileUpdate } from '@/services/apis/schema.generated';
 import { useAdapters } from '@/services/device';
 import { invalidateQueries, queryClient } from '@/services/queries/queryClient';
@@ -15,7 +15,7 @@ const EXPORT_FILE_NAME = 'komshu-data.json';
 /** Saves what neighbors see: the name, the avatar and the home area. */
 export function useProfileEditMutation(): UseMutationResult<ProfilePublic, Error, ProfileUpdate> {
   return useMutation({
-    mutationFn: updateProfile,
+    mutationFn: updateOwnProfile,
     onSuccess: (profile) => {
       queryClient.setQueryData(queryKeys.profile, profile);
       void invalidateQueries(queryKeys.listings.all, queryKeys.matches.all);
@@ -40,7 +40,7 @@ export function useUpdateSettingsMutation(): UseMutationResult<
   return useMutation({
     // Mutations with one scope run in order, so the last tap wins on the server too.
     scope: { id: 'profileSettings' },
-    mutationFn: (settings: ProfileSettings) => updateProfile(settings),
+    mutationFn: (settings: ProfileSettings) => updateOwnProfile(settings),
     onMutate: async (settings): Promise<ProfileSettings> => {
       await queryClient.cancelQueries({ queryKey: queryKeys.profile });
       const profile = queryClient.getQueryData<ProfilePublic>(queryKeys.profile);

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { revokeSession, signInWithGoogle } from '@/services/apis/authApi';
-import { deleteAccount } from '@/services/apis/profileApi';
+import { deleteOwnAccount } from '@/services/apis/profileApi';
 import { useAdapters, type GoogleSignInResult } from '@/services/device';
 import { closeSession, openSession } from '@/services/session/sessionLifecycle';
 
@@ -33,5 +33,5 @@ export function useSignOutMutation(): UseMutationResult<void, Error, void> {
 export function useAccountDeletionMutation(): UseMutationResult<void, Error, void> {
   const adapters = useAdapters();
 
-  return useMutation({ mutationFn: deleteAccount, onSuccess: () => closeSession(adapters) });
+  return useMutation({ mutationFn: deleteOwnAccount, onSuccess: () => closeSession(adapters) });
 }

@@ -12,14 +12,14 @@ import { useSessionStore } from '@/store/sessionStore';
 import { queryKeys } from './queryKeys';
 import { usePagedQuery } from './usePagedQuery';
 
-export function useProfileQuery(): UseQueryResult<ProfilePublic> {
+export function useOwnProfileQuery(): UseQueryResult<ProfilePublic> {
   const hasSession = useSessionStore((state) => state.token !== null && state.ban === null);
   return useQuery({ queryKey: queryKeys.profile, queryFn: fetchProfile, enabled: hasSession });
 }
 
 /** The signed-in user. `RootNavigator` mounts the screens that need it only after it has loaded. */
 export function useProfile(): ProfilePublic {
-  const { data: profile } = useProfileQuery();
+  const { data: profile } = useOwnProfileQuery();
   if (!profile) throw new Error('useProfile was called before the profile query had data');
   return profile;
 }

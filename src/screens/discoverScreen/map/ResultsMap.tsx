@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, useState, type ComponentType, type ReactEle
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -129,7 +129,7 @@ export function ResultsMap({
         className="absolute inset-x-0 gap-3"
         style={{ bottom: TAB_BAR_OVERHANG + CARD_GAP }}
       >
-        <IconButton
+        <RoundButton
           icon={LocateFixed}
           accessibilityLabel={t('discover.map.recenter')}
           onPress={() => mapRef.current?.animateToRegion(radiusRegion)}

@@ -21,7 +21,7 @@ const SIZES = {
   small: { className: 'h-8 w-8', iconSize: 17 },
 };
 
-type IconButtonProps = {
+type RoundButtonProps = {
   icon: LucideIcon;
   accessibilityLabel: string;
   onPress: () => void;
@@ -36,7 +36,7 @@ type IconButtonProps = {
   className?: string;
 };
 
-export function IconButton({
+export function RoundButton({
   icon,
   accessibilityLabel,
   onPress,
@@ -48,7 +48,7 @@ export function IconButton({
   isLoading = false,
   isDisabled = false,
   className,
-}: IconButtonProps): ReactElement {
+}: RoundButtonProps): ReactElement {
   return (
     <PressableSurface
       accessibilityLabel={accessibilityLabel}
