@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/chromium';
-import type { ServerOptions } from './e2e/support/fixtures';
+import type { DeviceOptions, ServerOptions } from './e2e/support/fixtures';
 
 const PREVIEW_PORT = 8091;
 /** Set E2E_PREVIEW_URL to test a preview that is already running. */
@@ -20,7 +20,14 @@ const DARK_TURKISH_SMALL_PHONE = {
   locale: 'tr-TR',
 } as const;
 
-export default defineConfig<object, ServerOptions>({
+const LARGE_TEXT_TURKISH_PHONE = {
+  viewport: { width: 360, height: 740 },
+  colorScheme: 'light',
+  locale: 'tr-TR',
+  fontScale: 1.3,
+} as const;
+
+export default defineConfig<DeviceOptions, ServerOptions>({
   testDir: 'e2e',
   outputDir: process.env.E2E_OUTPUT_DIR ?? 'test-results',
   globalSetup: './e2e/support/compilePreview.ts',
@@ -49,6 +56,11 @@ export default defineConfig<object, ServerOptions>({
       name: 'dark-tr',
       testDir: 'e2e/screenshots',
       use: { ...DARK_TURKISH_SMALL_PHONE, deviceScaleFactor: 2, isSeeded: true },
+    },
+    {
+      name: 'large-text',
+      testDir: 'e2e/screenshots',
+      use: { ...LARGE_TEXT_TURKISH_PHONE, deviceScaleFactor: 2, isSeeded: true },
     },
   ],
   webServer: runningPreviewUrl

@@ -14,9 +14,13 @@ import { createDevAdapters } from './adapters/createDevAdapters';
 import { DevChooserHost } from './adapters/DevChooserHost';
 import { getApiUrl } from './apiUrl';
 import { BrowserPreview } from './preview/BrowserPreview';
+import { simulateFontScale } from './preview/simulateFontScale';
 
 // On by default on a phone. Without it, a browser keeps inactive tabs visible behind the active one.
 enableScreens();
+
+const fontScale = Platform.OS === 'web' && sessionStorage.getItem('komshu.dev.fontScale');
+if (fontScale) simulateFontScale(Number(fontScale));
 
 const adapters = createDevAdapters(getApiUrl());
 const SafeAreaSource = Platform.OS === 'web' ? BrowserPreview : SafeAreaProvider;

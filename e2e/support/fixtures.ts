@@ -9,6 +9,13 @@ import { SERVER_START_TIMEOUT_MS } from './serverProcess';
 
 export type ServerOptions = { isSeeded: boolean };
 
+export type DeviceOptions = {
+  /** The system text size, where 1.3 is 130%. */
+  fontScale: number;
+};
+
+type PreviewSettings = DeviceOptions & { apiUrl: string; token?: string };
+
 type OpenAppOptions = {
   /** A deep link's path, such as `/listings/<id>`. */
   path?: string;
@@ -16,7 +23,7 @@ type OpenAppOptions = {
   beforeLoad?: (page: Page) => Promise<unknown>;
 };
 
-type TestFixtures = {
+type TestFixtures = DeviceOptions & {
   api: TestApi;
   /** Opens the app in a new browser context, like a new phone: signed in as `user`, or on Welcome. */
   openApp: (user?: TestUser | null, options?: OpenAppOptions) => Promise<Page>;
@@ -35,14 +42,16 @@ function allocateHome(): Coordinates {
 }
 
 /** Fills the session storage that the dev entry reads, once, so that a reload keeps a sign-out. */
-function initializeSessionStorage({ apiUrl, token }: { apiUrl: string; token?: string }): void {
+function initializeSessionStorage({ apiUrl, fontScale, token }: PreviewSettings): void {
   if (sessionStorage.getItem('komshu.dev.apiUrl')) return;
   sessionStorage.setItem('komshu.dev.apiUrl', apiUrl);
+  if (fontScale !== 1) sessionStorage.setItem('komshu.dev.fontScale', String(fontScale));
   if (token) sessionStorage.setItem('komshu.sessionToken', token);
 }
 
 export const test = baseTest.extend<TestFixtures, ServerOptions & { apiUrl: string }>({
   isSeeded: [false, { scope: 'worker', option: true }],
+  fontScale: [1, { option: true }],
 
   apiUrl: [
     async ({ isSeeded }, use) => {
@@ -59,7 +68,7 @@ export const test = baseTest.extend<TestFixtures, ServerOptions & { apiUrl: stri
     await api.request('DELETE', '/dev/model');
   },
 
-  openApp: async ({ browser, apiUrl }, use) => {
+  openApp: async ({ browser, apiUrl, fontScale }, use) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: string[] = [];
 
@@ -68,7 +77,11 @@ export const test = baseTest.extend<TestFixtures, ServerOptions & { apiUrl: stri
       contexts.push(context);
       // A running preview would otherwise hot-reload the page when a file is saved.
       await context.routeWebSocket(METRO_SOCKET_PATTERN, () => {});
-      await context.addInitScript(initializeSessionStorage, { apiUrl, token: user?.token });
+      await context.addInitScript(initializeSessionStorage, {
+        apiUrl,
+        fontScale,
+        token: user?.token,
+      });
 
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
