@@ -25,7 +25,7 @@ export function moveNorth({ lat, lng }: Coordinates, distanceKm: number): Coordi
 }
 
 /** Calls the API, as the owner of `token` when there is one. */
-export class ApiCaller {
+class ApiCaller {
   constructor(
     readonly apiUrl: string,
     readonly token?: string,

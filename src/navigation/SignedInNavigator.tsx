@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AboutScreen } from '@/screens/aboutScreen/AboutScreen';
 import { AccountDeletionScreen } from '@/screens/accountDeletionScreen/AccountDeletionScreen';
 import { AdminQueueScreen } from '@/screens/adminQueueScreen/AdminQueueScreen';
+import { AppSettingsScreen } from '@/screens/appSettingsScreen/AppSettingsScreen';
 import { BlockedUsersScreen } from '@/screens/blockedUsersScreen/BlockedUsersScreen';
 import { ChatScreen } from '@/screens/chatScreen/ChatScreen';
 import { CounterOfferScreen } from '@/screens/counterOfferScreen/CounterOfferScreen';
@@ -23,25 +24,24 @@ import { ProposeMeetupScreen } from '@/screens/proposeMeetupScreen/ProposeMeetup
 import { ReportScreen } from '@/screens/reportScreen/ReportScreen';
 import { ReviewScreen } from '@/screens/reviewScreen/ReviewScreen';
 import { SavedSearchesScreen } from '@/screens/savedSearchesScreen/SavedSearchesScreen';
-import { SettingsScreen } from '@/screens/settingsScreen/SettingsScreen';
 import { TermsScreen } from '@/screens/termsScreen/TermsScreen';
 
 import { SignedInEffects } from './SignedInEffects';
+import { SignedInTabs } from './SignedInTabs';
 import { Stack, STACK_OPTIONS } from './Stack';
-import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator(): ReactElement {
   return (
     <>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Tabs" component={SignedInTabs} />
         <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
         <Stack.Screen name="ListingOffers" component={ListingOffersScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="NeighborProfile" component={NeighborProfileScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="EditListing" component={EditListingScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Settings" component={AppSettingsScreen} />
         <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
         <Stack.Screen name="Help" component={HelpScreen} />
         <Stack.Screen name="Terms" component={TermsScreen} />

@@ -18,9 +18,9 @@ const TOAST_ICONS = {
   error: { icon: CircleAlert, color: 'danger' },
 } as const;
 
-export type ToastType = keyof typeof TOAST_ICONS;
+export type ToastTone = keyof typeof TOAST_ICONS;
 
-function renderToast(type: ToastType, params: ToastConfigParams<unknown>): ReactElement | null {
+function renderToast(type: ToastTone, params: ToastConfigParams<unknown>): ReactElement | null {
   if (!params.text1) return null;
 
   // The library keeps a dismissed toast mounted above the top edge of the screen.

@@ -6,7 +6,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { getErrorTranslationKey } from '@/services/apis/apiError';
 import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
 
-import type { ToastType } from './ToastHost';
+import type { ToastTone } from './ToastHost';
 
 type ToastActions = {
   showSuccess: (message: string) => void;
@@ -16,11 +16,11 @@ type ToastActions = {
   showApiError: (error: unknown) => void;
 };
 
-function showToast(type: ToastType, message: string): void {
-  Toast.show({ type, text1: message });
+function presentToast(tone: ToastTone, message: string): void {
+  Toast.show({ type: tone, text1: message });
   AccessibilityInfo.announceForAccessibility(message);
-  if (type === 'success') playSuccessHaptic();
-  if (type === 'error') playErrorHaptic();
+  if (tone === 'success') playSuccessHaptic();
+  if (tone === 'error') playErrorHaptic();
 }
 
 export function useToast(): ToastActions {
@@ -28,10 +28,10 @@ export function useToast(): ToastActions {
 
   return useMemo(
     () => ({
-      showSuccess: (message) => showToast('success', message),
-      showInfo: (message) => showToast('info', message),
-      showError: (message) => showToast('error', message),
-      showApiError: (error) => showToast('error', t(getErrorTranslationKey(error))),
+      showSuccess: (message) => presentToast('success', message),
+      showInfo: (message) => presentToast('info', message),
+      showError: (message) => presentToast('error', message),
+      showApiError: (error) => presentToast('error', t(getErrorTranslationKey(error))),
     }),
     [t],
   );

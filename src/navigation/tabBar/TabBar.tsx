@@ -8,7 +8,7 @@ import { TAB_BAR_HEIGHT, TAB_BAR_OVERHANG } from '@/theme/layout';
 import type { TabParamList } from '../types';
 import { useAppNavigation } from '../useAppNavigation';
 import { CenterButton } from './CenterButton';
-import { TabButton } from './TabButton';
+import { TabBarItem } from './TabBarItem';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const rootNavigation = useAppNavigation();
@@ -28,7 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     }
 
     return (
-      <TabButton
+      <TabBarItem
         name={name}
         isSelected={state.routes[state.index] === route}
         badgeCount={badgeCounts[name] ?? 0}

@@ -7,7 +7,7 @@ import type { ErrorCode, ErrorResponse } from './schema.generated';
 
 type ClientErrorCode = 'OFFLINE' | 'TIMEOUT' | 'SERVER_UNREACHABLE' | 'UNKNOWN';
 
-export type ApiErrorCode = ErrorCode | ClientErrorCode;
+type ApiErrorCode = ErrorCode | ClientErrorCode;
 
 /** Every failed request rejects with this error. `status` is `null` when no response arrived. */
 export class ApiError extends Error {

@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { blockUser, unblockUser } from '@/services/apis/usersApi';
 import { queryClient } from '@/services/queries/queryClient';
 
-export type BlockChange = { userId: string; isBlocked: boolean };
+type BlockChange = { userId: string; isBlocked: boolean };
 
 export function useBlockMutation(): UseMutationResult<void, Error, BlockChange> {
   return useMutation({

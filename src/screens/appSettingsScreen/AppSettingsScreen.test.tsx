@@ -8,12 +8,12 @@ import { createTestAdapters } from '@test/createTestAdapters';
 import { pressButton, selectRadio } from '@test/interactions';
 import { getCurrentRoute, renderScreen } from '@test/render';
 
-import { SettingsScreen } from './SettingsScreen';
+import { AppSettingsScreen } from './AppSettingsScreen';
 
 async function renderSettings(pushPermission: PushPermissionStatus = 'granted'): Promise<Adapters> {
   const adapters = createTestAdapters();
   jest.mocked(adapters.push.getPermissionStatus).mockResolvedValue(pushPermission);
-  await renderScreen('Settings', SettingsScreen, { adapters });
+  await renderScreen('Settings', AppSettingsScreen, { adapters });
   return adapters;
 }
 

@@ -20,14 +20,19 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   MyProfile: User,
 };
 
-type TabButtonProps = {
+type TabBarItemProps = {
   name: keyof TabParamList;
   isSelected: boolean;
   badgeCount: number;
   onPress: () => void;
 };
 
-export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps): ReactElement {
+export function TabBarItem({
+  name,
+  isSelected,
+  badgeCount,
+  onPress,
+}: TabBarItemProps): ReactElement {
   const { t } = useTranslation();
   const label = t(`navigation.tabs.${name}`);
   const color = isSelected ? 'tabActive' : 'tabInactive';

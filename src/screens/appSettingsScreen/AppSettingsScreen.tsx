@@ -20,7 +20,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { NotificationSettings } from './NotificationSettings';
 import { ThemePicker } from './ThemePicker';
 
-export function SettingsScreen(): ReactElement {
+export function AppSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
 
