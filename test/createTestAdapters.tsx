@@ -87,6 +87,7 @@ export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters 
       shareJsonFile: jest.fn(async () => {}),
       deleteSharedFiles: jest.fn(async () => {}),
     },
+    clipboard: { hasSystemConfirmation: false, copyText: jest.fn(async () => {}) },
     system: { openSettings: jest.fn(async () => {}), setColorScheme: jest.fn() },
     createSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() }) as unknown as WebSocket),
     MapView: TestMapView,

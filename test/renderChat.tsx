@@ -9,6 +9,7 @@ import type {
   MessagePublic,
   ServerEvent,
 } from '@/services/apis/schema.generated';
+import type { Adapters } from '@/services/device';
 
 import { apiMock, buildPage } from './apiMock';
 import { createTestAdapters } from './createTestAdapters';
@@ -35,11 +36,11 @@ export function mockChat({ conversation, messages = [buildMessage()] }: ChatData
 }
 
 /** Renders the Chat screen with a socket that is not ready yet. */
-export async function renderChat(): Promise<FakeSocketServer> {
+export async function renderChat(adapters: Partial<Adapters> = {}): Promise<FakeSocketServer> {
   const server = new FakeSocketServer();
   await renderScreen('Chat', ConnectedChatScreen, {
     params: { conversationId: CONVERSATION_ID },
-    adapters: createTestAdapters({ createSocket: server.createSocket }),
+    adapters: createTestAdapters({ ...adapters, createSocket: server.createSocket }),
   });
   return server;
 }
@@ -49,9 +50,12 @@ export async function receiveEvent(server: FakeSocketServer, event: ServerEvent)
 }
 
 /** Renders the Chat screen, connects it, and waits for its messages. */
-export async function openChat(data?: ChatData): Promise<FakeSocketServer> {
+export async function openChat(
+  data?: ChatData,
+  adapters?: Partial<Adapters>,
+): Promise<FakeSocketServer> {
   mockChat(data);
-  const server = await renderChat();
+  const server = await renderChat(adapters);
   await receiveEvent(server, { type: 'ready' });
   await screen.findByTestId('message-list');
   return server;

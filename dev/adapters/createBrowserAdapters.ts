@@ -1,6 +1,7 @@
 import type { Adapters, AppConfig } from '@/services/device';
 
 import { createFakeSocket } from './createFakeSocket';
+import { FakeClipboardService } from './FakeClipboardService';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeGoogleSignInService } from './FakeGoogleSignInService';
 import { FakeLocationService } from './FakeLocationService';
@@ -43,6 +44,7 @@ export function createBrowserAdapters(config: AppConfig): Adapters {
     photos: new FakePhotoService(config.apiUrl),
     push: window.fakePushService,
     share: new FakeShareService(),
+    clipboard: new FakeClipboardService(),
     system: new FakeSystemService(),
     createSocket: createFakeSocket,
     MapView: FakeMapView,

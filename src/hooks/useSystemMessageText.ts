@@ -22,6 +22,10 @@ export function useSystemMessageText(
   if (code === 'offer_declined' && systemParameters?.closeReason === 'countered') {
     return t(`chat.system.countered.${actor}`, { name });
   }
+  // Deleting a listing also cancels its pending offers, which had no swap or handover to cancel.
+  if (code === 'offer_cancelled' && systemParameters?.closeReason === 'listing_removed') {
+    return t(`chat.system.${mode}.closedAutomatically`);
+  }
   switch (code) {
     case null:
       return null;

@@ -14,7 +14,7 @@ export type Formatters = {
   /** "2 h ago" */
   formatShortRelativeTime: (date: DateInput) => string;
   /** "09:38" */
-  formatTime: (date: DateInput) => string;
+  formatClockTime: (date: DateInput) => string;
   /** "March 2026" */
   formatMonthYear: (date: DateInput) => string;
   /** "Sat 16 Jan, 11:00" */
@@ -70,8 +70,8 @@ export function createFormatters(locale: Locale): Formatters {
     minimumFractionDigits: 1,
     maximumFractionDigits: 1,
   });
-  const formatTime = createDateFormatter(locale, { hour: '2-digit', minute: '2-digit' });
-  const formatDate = createDateFormatter(locale, {
+  const formatClockTime = createDateFormatter(locale, { hour: '2-digit', minute: '2-digit' });
+  const formatFullDate = createDateFormatter(locale, {
     day: 'numeric',
     month: 'long',
     year: 'numeric',
@@ -97,12 +97,12 @@ export function createFormatters(locale: Locale): Formatters {
     if (elapsedDays === 0) return translate(locale, 'common.today');
     if (elapsedDays === 1) return translate(locale, 'common.yesterday');
     const isCurrentYear = new Date(date).getFullYear() === now.getFullYear();
-    return isCurrentYear ? formatWeekdayDayMonth(date) : formatDate(date);
+    return isCurrentYear ? formatWeekdayDayMonth(date) : formatFullDate(date);
   }
 
   function formatTimestamp(date: DateInput): string {
     const elapsedDays = differenceInCalendarDays(new Date(), date);
-    if (elapsedDays <= 0) return formatTime(date);
+    if (elapsedDays <= 0) return formatClockTime(date);
     if (elapsedDays === 1) return translate(locale, 'common.yesterday');
     return elapsedDays < DAYS_PER_WEEK ? formatWeekday(date) : formatDayMonth(date);
   }
@@ -112,9 +112,9 @@ export function createFormatters(locale: Locale): Formatters {
     formatRating: (rating) => ratingFormat.format(rating),
     formatRelativeTime: createRelativeTimeFormatter(locale, 'relativeTime'),
     formatShortRelativeTime: createRelativeTimeFormatter(locale, 'shortRelativeTime'),
-    formatTime,
+    formatClockTime,
     formatMonthYear: createDateFormatter(locale, { month: 'long', year: 'numeric' }),
-    formatDateTime: (date) => `${formatWeekdayDayMonth(date)}, ${formatTime(date)}`,
+    formatDateTime: (date) => `${formatWeekdayDayMonth(date)}, ${formatClockTime(date)}`,
     formatDay,
     formatTimestamp,
   };

@@ -21,7 +21,14 @@ export const chat = {
     listing_removed: 'This listing was removed, so the chat is closed.',
   },
   menu: { viewProfile: 'View profile', reportUser: 'Report this neighbor', block: 'Block' },
-  messageMenu: { title: 'Message', report: 'Report message' },
+  messageMenu: {
+    open: 'Message options',
+    you: 'You',
+    copy: 'Copy text',
+    copied: 'Copied',
+    copyError: "We couldn't copy the text.",
+    report: 'Report message',
+  },
   system: {
     swap: {
       offer_created: { own: 'You made an offer', counterpart: '{{name}} made an offer' },

@@ -23,7 +23,14 @@ export const chat: typeof english = {
     listing_removed: 'İlan kaldırıldığı için bu sohbet yeni mesajlara kapalı.',
   },
   menu: { viewProfile: 'Profili gör', reportUser: 'Komşuyu şikâyet et', block: 'Engelle' },
-  messageMenu: { title: 'Mesaj', report: 'Mesajı şikâyet et' },
+  messageMenu: {
+    open: 'Mesaj seçenekleri',
+    you: 'Sen',
+    copy: 'Metni kopyala',
+    copied: 'Kopyalandı',
+    copyError: 'Metni kopyalayamadık.',
+    report: 'Mesajı şikâyet et',
+  },
   system: {
     swap: {
       offer_created: { own: 'Teklif verdin', counterpart: '{{name}} teklif verdi' },

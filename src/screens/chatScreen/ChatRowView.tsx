@@ -4,7 +4,7 @@ import { MeetupCard } from '@/components/meetups/MeetupCard';
 import { AppText } from '@/components/text/AppText';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useTranslation } from '@/i18n/useTranslation';
-import type { ConversationPublic } from '@/services/apis/schema.generated';
+import type { ConversationPublic, MessagePublic } from '@/services/apis/schema.generated';
 import { getFirstName } from '@/utils/users';
 
 import type { ChatRow } from './chatRows';
@@ -15,7 +15,7 @@ import { SystemMessageRow } from './SystemMessageRow';
 type ChatRowViewProps = {
   row: ChatRow;
   conversation: ConversationPublic;
-  onOpenMenu: (messageId: string) => void;
+  onOpenMenu: (message: MessagePublic) => void;
 };
 
 /** Hands the memoized rows only values that stay equal when another message arrives. */

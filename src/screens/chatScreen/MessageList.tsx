@@ -34,7 +34,7 @@ const CONTENT_STYLE = {
 export function MessageList({ conversation, messages }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlatList<ChatRow>>(null);
-  const [menuMessageId, setMenuMessageId] = useState<string | null>(null);
+  const [menuMessage, setMenuMessage] = useState<MessagePublic | null>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const olderMessages = useOlderMessagesMutation(conversation.id);
   const outgoingMessages = useOutgoingMessages(conversation.id, messages);
@@ -65,7 +65,7 @@ export function MessageList({ conversation, messages }: MessageListProps): React
         data={rows}
         renderItem={({ item }) => (
           <View className="py-1">
-            <ChatRowView row={item} conversation={conversation} onOpenMenu={setMenuMessageId} />
+            <ChatRowView row={item} conversation={conversation} onOpenMenu={setMenuMessage} />
           </View>
         )}
         initialNumToRender={15}
@@ -103,7 +103,13 @@ export function MessageList({ conversation, messages }: MessageListProps): React
           className="absolute bottom-3 right-4"
         />
       )}
-      <MessageMenu messageId={menuMessageId} onClose={() => setMenuMessageId(null)} />
+      {menuMessage && (
+        <MessageMenu
+          message={menuMessage}
+          counterpart={conversation.counterpart}
+          onClose={() => setMenuMessage(null)}
+        />
+      )}
     </View>
   );
 }

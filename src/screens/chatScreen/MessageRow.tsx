@@ -13,6 +13,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { MessagePublic } from '@/services/apis/schema.generated';
 import { cn } from '@/utils/cn';
+import { playSelectionHaptic } from '@/utils/haptics';
 
 import { PhotoBubble, RemovedBubble, TextBubble } from './Bubble';
 
@@ -23,8 +24,7 @@ type MessageRowProps = {
   isRead: boolean;
   isRemoved: boolean;
   showsTime: boolean;
-  /** Called for a long press on a received message. */
-  onOpenMenu: (messageId: string) => void;
+  onOpenMenu: (message: MessagePublic) => void;
 };
 
 function MessageBubble(props: MessageRowProps): ReactElement {
@@ -37,7 +37,13 @@ function MessageBubble(props: MessageRowProps): ReactElement {
 
   const isPhoto = message.kind === 'image';
   const text = isPhoto ? t('chat.photo') : message.body;
-  const openMenu = isOwn ? undefined : () => onOpenMenu(message.id);
+  // An own photo can be neither copied nor reported.
+  const hasMenu = !(isOwn && isPhoto);
+
+  function openMenu(): void {
+    playSelectionHaptic();
+    onOpenMenu(message);
+  }
 
   function openPhoto(): void {
     if (!imageUrl) return;
@@ -52,9 +58,9 @@ function MessageBubble(props: MessageRowProps): ReactElement {
           : t('chat.messageFrom', { name: counterpartName, text })
       }
       onPress={openPhoto}
-      onLongPress={openMenu}
+      onLongPress={hasMenu ? openMenu : undefined}
       accessibilityActions={
-        isOwn ? [] : [{ name: 'longpress', label: t('chat.messageMenu.report') }]
+        hasMenu ? [{ name: 'longpress', label: t('chat.messageMenu.open') }] : []
       }
       onAccessibilityAction={openMenu}
       className="max-w-[80%]"
@@ -71,23 +77,15 @@ function MessageBubble(props: MessageRowProps): ReactElement {
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactElement {
   const { message, isOwn, isRead, isRemoved, showsTime } = props;
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { formatClockTime } = useFormatters();
 
   return (
     <View className={cn('gap-1.5', isOwn ? 'items-end' : 'items-start')}>
       <MessageBubble {...props} />
-      {message.mentionsPayment && !isOwn && !isRemoved && (
-        <Notice
-          tone="warning"
-          icon={ShieldAlert}
-          message={t('chat.paymentReminder')}
-          className="w-[90%]"
-        />
-      )}
       {showsTime && (
         <View className="flex-row items-center gap-1 px-1">
           <AppText variant="caption" color="muted">
-            {formatTime(message.sentAt)}
+            {formatClockTime(message.sentAt)}
             {isOwn && ` · ${t(isRead ? 'chat.status.read' : 'chat.status.sent')}`}
           </AppText>
           {isOwn && (
@@ -98,6 +96,14 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
             />
           )}
         </View>
+      )}
+      {message.mentionsPayment && !isOwn && !isRemoved && (
+        <Notice
+          tone="warning"
+          icon={ShieldAlert}
+          message={t('chat.paymentReminder')}
+          className="w-full"
+        />
       )}
     </View>
   );

@@ -17,7 +17,7 @@ export const SystemMessageRow = memo(function SystemMessageRow({
   ...context
 }: SystemMessageRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { formatClockTime } = useFormatters();
   const text = useSystemMessageText(message, context);
   const isClosing = message.systemCode !== 'item_available_again';
   const closeReason = isClosing ? message.systemParameters?.closeReason : null;
@@ -27,7 +27,7 @@ export const SystemMessageRow = memo(function SystemMessageRow({
   return (
     <View className="px-2 py-1.5">
       <AppText variant="caption" color="muted" className="text-center">
-        {showsSentTime ? `${text} · ${formatTime(message.sentAt)}` : text}
+        {showsSentTime ? `${text} · ${formatClockTime(message.sentAt)}` : text}
       </AppText>
       {closeReason && !IMPLIED_CLOSE_REASONS.includes(closeReason) && (
         <AppText variant="captionStrong" color="muted" className="text-center">

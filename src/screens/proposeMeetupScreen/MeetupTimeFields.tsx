@@ -16,7 +16,7 @@ type PickerOptions = Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximum
 /** Two fields over the form's one `scheduledAt` value, both in the device's time zone. */
 export function MeetupTimeFields(): ReactElement {
   const { t } = useTranslation();
-  const { formatDay, formatTime } = useFormatters();
+  const { formatDay, formatClockTime } = useFormatters();
   const { DateTimePicker } = useAdapters();
   const [field, meta, helpers] = useField<Date>('scheduledAt');
   const [pickerOptions, setPickerOptions] = useState<PickerOptions | null>(null);
@@ -45,7 +45,7 @@ export function MeetupTimeFields(): ReactElement {
       <SelectField
         label={t('meetups.form.time')}
         placeholder={t('meetups.form.time')}
-        valueLabel={formatTime(field.value)}
+        valueLabel={formatClockTime(field.value)}
         icon={Clock}
         error={meta.error}
         onPress={() => openPicker({ mode: 'time' })}

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { ClipboardService } from './clipboardService';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { GoogleSignInService } from './googleSignInService';
 import type { LocationService } from './locationService';
@@ -27,6 +28,7 @@ export interface Adapters {
   photos: PhotoService;
   push: PushService;
   share: ShareService;
+  clipboard: ClipboardService;
   system: SystemService;
   createSocket: SocketFactory;
   /** `null` when the build cannot draw a map: Android without a maps key. */

@@ -1,5 +1,6 @@
 export type * from './adapters';
 export { AdaptersContext, useAdapters } from './AdaptersContext';
+export type * from './clipboardService';
 export type * from './dateTimePicker';
 export type * from './googleSignInService';
 export type * from './locationService';

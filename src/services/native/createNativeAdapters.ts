@@ -4,6 +4,7 @@ import type { Adapters, AppConfig } from '@/services/device';
 
 import { getAppConfig, getBuildSettings } from './buildSettings';
 import { createNativeSocket } from './createNativeSocket';
+import { createNativeClipboardService } from './nativeClipboardService';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { createNativeGoogleSignInService } from './nativeGoogleSignInService';
 import { nativeLocationService } from './nativeLocationService';
@@ -30,6 +31,7 @@ export function createNativeAdapters(config: AppConfig = getAppConfig()): Adapte
     photos: nativePhotoService,
     push: createNativePushService(settings.eas?.projectId),
     share: nativeShareService,
+    clipboard: createNativeClipboardService(),
     system: nativeSystemService,
     createSocket: createNativeSocket,
     MapView: canDrawMap ? NativeMapView : null,

@@ -1,0 +1,9 @@
+import type { ClipboardService } from '@/services/device';
+
+export class FakeClipboardService implements ClipboardService {
+  readonly hasSystemConfirmation = false;
+
+  copyText(text: string): Promise<void> {
+    return navigator.clipboard.writeText(text);
+  }
+}
