@@ -2,7 +2,7 @@ import { isPast } from 'date-fns/isPast';
 
 import type { MeetupPublic } from '@/services/apis/schema.generated';
 
-export type MeetupStage = 'awaitingViewer' | 'awaitingCounterpart' | 'expired' | 'confirmed';
+type MeetupStage = 'awaitingViewer' | 'awaitingCounterpart' | 'expired' | 'confirmed';
 
 export function getMeetupStage(meetup: MeetupPublic, viewerId: string): MeetupStage {
   if (meetup.status === 'confirmed') return 'confirmed';

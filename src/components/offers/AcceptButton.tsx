@@ -15,17 +15,27 @@ import { useConfirmedOfferAction } from './useConfirmedOfferAction';
 
 type AcceptButtonProps = { offerId: string; onAccepted?: () => void };
 
+/** `competingOfferCount` covers only the viewer's listing, but a swap closes offers on every item. */
+function describeOtherOffers(
+  { mode, competingOfferCount: count }: OfferPublic,
+  t: Translate,
+): string {
+  if (mode === 'donation') return count > 0 ? t('offers.accept.otherRequests', { count }) : '';
+  return count > 0
+    ? t('offers.accept.otherOffersWithCount', { count })
+    : t('offers.accept.otherOffers');
+}
+
 function buildDialog(offer: OfferPublic, t: Translate): ConfirmOptions {
-  const { mode, competingOfferCount } = offer;
+  const { mode } = offer;
   const terms = t(`offers.accept.message.${mode}`, {
     given: offer.listing.title,
     received: offer.offeredListings.map((item) => item.title).join(', '),
   });
-  const othersDeclined = t(`offers.accept.othersDeclined.${mode}`, { count: competingOfferCount });
 
   return {
     title: t(`offers.accept.title.${mode}`, { name: getFirstName(offer.counterpart, t) }),
-    message: competingOfferCount > 0 ? `${terms} ${othersDeclined}` : terms,
+    message: `${terms} ${describeOtherOffers(offer, t)}`.trim(),
     confirmLabel: t(`offers.accept.action.${mode}`),
     cancelLabel: t('common.notNow'),
     icon: MODE_ICONS[mode],

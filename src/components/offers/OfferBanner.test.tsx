@@ -9,6 +9,7 @@ import {
   buildSentOffer,
   NEIGHBOR_SKATEBOARD,
   OWN_BONSAI,
+  REMOVED_LISTING,
 } from '@test/fixtures/offers';
 import { NEIGHBOR_ID } from '@test/fixtures/users';
 import { pressButton } from '@test/interactions';
@@ -124,6 +125,20 @@ test('a request names its item', async () => {
   expect(screen.getByText('Wooden stool')).toBeOnTheScreen();
 });
 
+test('a request for a listing that a moderator removed says so', async () => {
+  await renderBanner(buildRequest({ listing: { ...REMOVED_LISTING, mode: 'donation' } }));
+
+  expect(screen.getByText('Removed listing')).toBeOnTheScreen();
+});
+
+test('the sheet names an item that a moderator removed', async () => {
+  await renderBanner(buildOffer({ status: 'completed', offeredListings: [REMOVED_LISTING] }));
+
+  await pressButton(/Completed/);
+
+  expect(await screen.findByText('Removed listing')).toBeOnTheScreen();
+});
+
 describe('Accept', () => {
   const editedOffer = buildOffer({
     offeredListings: [{ ...NEIGHBOR_SKATEBOARD, title: 'Cracked skateboard', version: 2 }],
@@ -137,6 +152,30 @@ describe('Accept', () => {
 
     expect(
       await screen.findByText(/You give Bonsai and get Cracked skateboard\./),
+    ).toBeOnTheScreen();
+  });
+
+  test.each([
+    [0, /Any other offers involving these items will close\.$/],
+    [2, /Any other offers involving these items will close, including 2 you received\.$/],
+  ])(
+    'warns that other offers close, with competingOfferCount=%i',
+    async (competingOfferCount, expectedText) => {
+      await renderBanner(buildOffer({ competingOfferCount }));
+
+      await pressButton('Accept');
+
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  test('mentions no other requests for the only request', async () => {
+    await renderBanner(buildRequest());
+
+    await pressButton('Accept');
+
+    expect(
+      await screen.findByText('Wooden stool will be reserved until you meet.'),
     ).toBeOnTheScreen();
   });
 

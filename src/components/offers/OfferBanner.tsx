@@ -14,6 +14,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { OfferPublic } from '@/services/apis/schema.generated';
 import { useOfferQuery } from '@/services/queries/offerQueries';
+import { getListingTitle } from '@/utils/listings';
 
 import { CancelReasonSheet } from './CancelReasonSheet';
 import { OfferActions } from './OfferActions';
@@ -97,7 +98,7 @@ function LoadedBanner({ offer }: { offer: OfferPublic }): ReactElement {
               {/* The second photo of a swap leaves no room for a title. */}
               {offer.mode === 'donation' && (
                 <AppText variant="captionStrong" numberOfLines={1} className="flex-1">
-                  {offer.listing.title}
+                  {getListingTitle(offer.listing, t)}
                 </AppText>
               )}
             </View>

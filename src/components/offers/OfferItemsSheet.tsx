@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { ListingRow } from '@/components/listings/ListingRow';
+import { OfferItemRow } from './OfferItemRow';
 import { ListingStatusBadge } from '@/components/listings/ListingStatusBadge';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
@@ -35,13 +35,13 @@ export function OfferItemsSheet({ offer, ...sheetProps }: OfferItemsSheetProps):
       {sections.map(({ title, items }) => (
         <ListGroup key={title} title={title}>
           {items.map((item) => (
-            <ListingRow
+            <OfferItemRow
               key={item.id}
               listing={item}
               onPress={item.status === 'removed' ? undefined : () => openListing(item)}
             >
               <ListingStatusBadge status={item.status} />
-            </ListingRow>
+            </OfferItemRow>
           ))}
         </ListGroup>
       ))}

@@ -5,6 +5,7 @@ import { AppText } from '@/components/text/AppText';
 import type { Translate } from '@/i18n/translate';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { OfferPublic } from '@/services/apis/schema.generated';
+import { hasTitle } from '@/utils/listings';
 
 import { describeProgress, getGivenItems, getReceivedItems, summarizeTitles } from './offerDetails';
 import { OfferPhotos } from './OfferPhotos';
@@ -12,25 +13,32 @@ import { OfferPhotos } from './OfferPhotos';
 /** Below this width, two medium photos leave too little room for the text beside them. */
 const NARROW_WINDOW_WIDTH = 370;
 
-function describeItems(offer: OfferPublic, t: Translate): { headline: string; detail?: string } {
-  if (offer.mode === 'swap') {
-    return {
-      headline: summarizeTitles(getReceivedItems(offer), t),
-      detail: t('offers.summary.forYour', { title: summarizeTitles(getGivenItems(offer), t) }),
-    };
-  }
+type ItemsText = { headline: string; detail?: string };
+
+function describeSwap(offer: OfferPublic, t: Translate): ItemsText {
+  const givenItems = getGivenItems(offer);
   return {
-    headline: t(`offers.summary.${offer.direction}Request`, { title: offer.listing.title }),
-    detail: offer.message
-      ? t('offers.summary.quotedMessage', { message: offer.message })
-      : undefined,
+    headline: summarizeTitles(getReceivedItems(offer), t),
+    detail: givenItems.some(hasTitle)
+      ? t('offers.summary.forYour', { title: summarizeTitles(givenItems, t) })
+      : t('offers.summary.forRemoved'),
+  };
+}
+
+function describeRequest({ listing, direction, message }: OfferPublic, t: Translate): ItemsText {
+  return {
+    headline: hasTitle(listing)
+      ? t(`offers.summary.${direction}Request`, { title: listing.title })
+      : t('offers.removedListing'),
+    detail: message ? t('offers.summary.quotedMessage', { message }) : undefined,
   };
 }
 
 /** What is exchanged, and where the offer stands. */
 export function OfferSummary({ offer }: { offer: OfferPublic }): ReactElement {
   const { t } = useTranslation();
-  const { headline, detail } = describeItems(offer, t);
+  const { headline, detail } =
+    offer.mode === 'swap' ? describeSwap(offer, t) : describeRequest(offer, t);
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 
   return (

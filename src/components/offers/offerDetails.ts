@@ -2,6 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Translate } from '@/i18n/translate';
 import type { ListingSummary, OfferPublic } from '@/services/apis/schema.generated';
+import { hasTitle } from '@/utils/listings';
 import { getFirstName } from '@/utils/users';
 
 export function getAllItems(offer: OfferPublic): ListingSummary[] {
@@ -32,9 +33,9 @@ export function hasAnyoneConfirmed(offer: OfferPublic): boolean {
   return offer.completedByFrom || offer.completedByTo;
 }
 
-/** The first title, followed by the number of further items. */
+/** The first available title, followed by the number of further items. */
 export function summarizeTitles(items: ListingSummary[], t: Translate): string {
-  const title = items[0]?.title ?? '';
+  const title = items.find(hasTitle)?.title ?? t('offers.removedListing');
   return items.length > 1
     ? t('offers.summary.moreItems', { title, count: items.length - 1 })
     : title;

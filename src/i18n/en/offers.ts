@@ -2,6 +2,7 @@ export const offers = {
   title: 'Offers',
   youGet: 'You get',
   youGive: 'You give',
+  removedListing: 'Removed listing',
   messageLabel: 'Message (optional)',
   directions: { received: 'Received', sent: 'Sent' },
   statuses: {
@@ -43,6 +44,7 @@ export const offers = {
   summary: {
     moreItems: '{{title}} + {{count}} more',
     forYour: 'for your {{title}}',
+    forRemoved: 'for a removed listing',
     receivedRequest: 'Asked for your {{title}}',
     sentRequest: 'You asked for {{title}}',
     quotedMessage: '“{{message}}”',
@@ -94,15 +96,12 @@ export const offers = {
       swap: 'You give {{given}} and get {{received}}. Everything is reserved until you meet.',
       donation: '{{given}} will be reserved until you meet.',
     },
-    othersDeclined: {
-      swap: {
-        one: '1 other offer will be declined.',
-        other: '{{count}} other offers will be declined.',
-      },
-      donation: {
-        one: '1 other request will be declined.',
-        other: '{{count}} other requests will be declined.',
-      },
+    otherOffers: 'Any other offers involving these items will close.',
+    otherOffersWithCount:
+      'Any other offers involving these items will close, including {{count}} you received.',
+    otherRequests: {
+      one: '1 other request will be declined.',
+      other: '{{count}} other requests will be declined.',
     },
     action: { swap: 'Accept offer', donation: 'Accept request' },
     success: 'Accepted. Now agree on a time and place.',

@@ -4,6 +4,7 @@ export const offers: typeof english = {
   title: 'Teklifler',
   youGet: 'Alacağın',
   youGive: 'Vereceğin',
+  removedListing: 'Kaldırılan ilan',
   messageLabel: 'Mesaj (isteğe bağlı)',
   directions: { received: 'Gelen', sent: 'Giden' },
   statuses: {
@@ -48,6 +49,7 @@ export const offers: typeof english = {
   summary: {
     moreItems: '{{title}} + {{count}} eşya',
     forYour: 'Karşılığında: {{title}}',
+    forRemoved: 'Kaldırılan bir ilan karşılığında',
     receivedRequest: '{{title}} için istek',
     sentRequest: '{{title}} için isteğin',
     quotedMessage: '“{{message}}”',
@@ -99,9 +101,12 @@ export const offers: typeof english = {
       swap: 'Vereceğin: {{given}}\nAlacağın: {{received}}\n\nSiz buluşana kadar hepsi rezerve edilecek.',
       donation: '“{{given}}” siz buluşana kadar rezerve edilecek.',
     },
-    othersDeclined: {
-      swap: { one: 'Diğer teklif reddedilecek.', other: 'Diğer {{count}} teklif reddedilecek.' },
-      donation: { one: 'Diğer istek reddedilecek.', other: 'Diğer {{count}} istek reddedilecek.' },
+    otherOffers: 'Bu eşyaları içeren başka teklif varsa kapanacak.',
+    otherOffersWithCount:
+      'Sana gelen {{count}} teklif dahil, bu eşyaları içeren diğer teklifler kapanacak.',
+    otherRequests: {
+      one: 'Diğer istek reddedilecek.',
+      other: 'Diğer {{count}} istek reddedilecek.',
     },
     action: { swap: 'Teklifi kabul et', donation: 'İsteği kabul et' },
     success: 'Kabul ettin. Şimdi yeri ve saati kararlaştırın.',

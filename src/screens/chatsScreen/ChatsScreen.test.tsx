@@ -9,6 +9,7 @@ import {
   buildSystemMessage,
   CONVERSATION_ID,
 } from '@test/fixtures/chat';
+import { REMOVED_LISTING } from '@test/fixtures/offers';
 import { buildUserSummary, PROFILE_ID } from '@test/fixtures/users';
 import { pressButton } from '@test/interactions';
 import { getCurrentRoute, renderWithProviders } from '@test/render';
@@ -59,6 +60,12 @@ test("shows the item and the offer's status", async () => {
   await renderChats([buildConversation({ offerStatus: 'accepted' })]);
 
   expect(await screen.findByRole('button', { name: /Reading chair.*Accepted/ })).toBeOnTheScreen();
+});
+
+test('names a listing that a moderator removed', async () => {
+  await renderChats([buildConversation({ listing: REMOVED_LISTING })]);
+
+  expect(await screen.findByText('Removed listing')).toBeOnTheScreen();
 });
 
 test('announces the unread count', async () => {

@@ -11,6 +11,7 @@ import { useFormatters } from '@/i18n/useFormatters';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ConversationPublic } from '@/services/apis/schema.generated';
+import { getListingTitle } from '@/utils/listings';
 import { getDisplayName, getFirstName } from '@/utils/users';
 
 function usePreviewText(conversation: ConversationPublic): string {
@@ -67,7 +68,7 @@ export function ConversationRow({
         </View>
         <View className="flex-row">
           <AppText variant="caption" color={offerColor} numberOfLines={1} className="shrink">
-            {listing.title}
+            {getListingTitle(listing, t)}
           </AppText>
           <AppText variant="caption" color={offerColor} className="shrink-0">
             {` · ${t(`offers.statuses.${conversation.offerStatus}`)}`}

@@ -10,7 +10,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { FieldError } from '@/components/inputs/FieldError';
 import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
-import { ListingRow } from '@/components/listings/ListingRow';
+import { OfferItemRow } from '@/components/offers/OfferItemRow';
 import { CandidateGrid } from '@/components/offers/CandidateGrid';
 import { OfferMessageField } from '@/components/offers/OfferMessageField';
 import { useToast } from '@/components/overlays/useToast';
@@ -68,7 +68,7 @@ export function CounterOfferForm({ offer, candidatesQuery }: CounterOfferFormPro
       }
     >
       <Card>
-        <ListingRow listing={offer.listing} overline={t('offers.youGive')} />
+        <OfferItemRow listing={offer.listing} overline={t('offers.youGive')} />
       </Card>
       <Notice
         icon={Info}

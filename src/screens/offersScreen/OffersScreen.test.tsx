@@ -9,6 +9,7 @@ import {
   buildRequest,
   buildSentOffer,
   NEIGHBOR_SKATEBOARD,
+  REMOVED_LISTING,
 } from '@test/fixtures/offers';
 import { pressButton, selectRadio } from '@test/interactions';
 import { getCurrentRoute, renderWithProviders } from '@test/render';
@@ -72,6 +73,25 @@ test('a received offer shows its items, counterpart, status and remaining time',
   expect(await screen.findByRole('button', { name: /Elif A\./ })).toHaveTextContent(
     /Pending.*Skateboard.*for your Bonsai.*12 days left/,
   );
+});
+
+test.each([
+  ['the offered item', buildOffer({ offeredListings: [REMOVED_LISTING] }), 'Removed listing'],
+  ['the own item', buildOffer({ listing: REMOVED_LISTING }), 'for a removed listing'],
+  [
+    'one of two offered items',
+    buildOffer({ offeredListings: [REMOVED_LISTING, NEIGHBOR_SKATEBOARD] }),
+    'Skateboard + 1 more',
+  ],
+  [
+    'a free item',
+    buildRequest({ listing: { ...REMOVED_LISTING, mode: 'donation' } }),
+    'Removed listing',
+  ],
+])('describes an offer after a moderator removed %s', async (_name, offer, expectedText) => {
+  await renderOffers([offer]);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('the Received tab counts the pending offers', async () => {

@@ -11,7 +11,7 @@ import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { FormTextField } from '@/components/inputs/FormTextField';
 import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
-import { ListingRow } from '@/components/listings/ListingRow';
+import { OfferItemRow } from '@/components/offers/OfferItemRow';
 import { Hint } from '@/components/text/Hint';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { MeetupPublic, OfferPublic } from '@/services/apis/schema.generated';
@@ -42,7 +42,7 @@ export function MeetupForm({ offer, meetup }: MeetupFormProps): ReactElement {
       >
         <OfflineBanner message={t('meetups.form.offline')} />
         <Card>
-          <ListingRow
+          <OfferItemRow
             listing={offer.listing}
             subtitle={t('meetups.form.counterpart', { name: getDisplayName(offer.counterpart, t) })}
           />

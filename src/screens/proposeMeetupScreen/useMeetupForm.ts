@@ -15,7 +15,7 @@ import type { MeetupPublic } from '@/services/apis/schema.generated';
 import { useProposeMeetupMutation } from '@/services/mutations/meetupMutations';
 import { playSuccessHaptic } from '@/utils/haptics';
 
-export type MeetupFormValues = { scheduledAt: Date; placeName: string };
+type MeetupFormValues = { scheduledAt: Date; placeName: string };
 
 export const MAX_PLACE_NAME_LENGTH = 100;
 const MIN_PLACE_NAME_LENGTH = 2;
