@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { Adapters } from '@/services/device';
 import { useSessionStore } from '@/store/sessionStore';
+import { TAB_BAR_HEIGHT, TAB_BAR_OVERHANG } from '@/theme/layout';
 import { apiMock, buildErrorResponse } from '@test/apiMock';
 import { createTestAdapters } from '@test/createTestAdapters';
 import { buildNewProfile, buildProfile, PROFILE_ID } from '@test/fixtures/users';
@@ -118,6 +119,16 @@ describe('the tab bar', () => {
     await startApp({ storedToken: 'token' });
 
     expect(await screen.findByRole('tab', { name })).toBeOnTheScreen();
+  });
+
+  test('keeps toasts above its center button', async () => {
+    await startApp({ storedToken: 'token' });
+
+    await waitForRoute('Discover');
+
+    expect(screen.getByTestId('toast-area')).toHaveStyle({
+      bottom: SAFE_AREA_METRICS.insets.bottom + TAB_BAR_HEIGHT + TAB_BAR_OVERHANG,
+    });
   });
 
   test('starts a listing from the center button', async () => {

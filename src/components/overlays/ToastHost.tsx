@@ -4,38 +4,38 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { Icon } from '@/components/media/Icon';
 import { AppText } from '@/components/text/AppText';
+import { CARD_GAP } from '@/theme/layout';
 import { FLOATING_SHADOW } from '@/theme/tokens';
 import { cn } from '@/utils/cn';
 
-const TOAST_ICONS = {
-  success: { icon: CircleCheck, color: 'primary' },
-  info: { icon: Info, color: 'primary' },
-  error: { icon: CircleAlert, color: 'danger' },
+import { useToastClearance } from './toastClearance';
+
+const TONES = {
+  success: { icon: CircleCheck, className: 'bg-foreground', color: 'background' },
+  info: { icon: Info, className: 'bg-foreground', color: 'background' },
+  error: { icon: CircleAlert, className: 'bg-danger', color: 'onPrimary' },
 } as const;
 
-export type ToastTone = keyof typeof TOAST_ICONS;
+export type ToastTone = keyof typeof TONES;
 
-function renderToast(type: ToastTone, params: ToastConfigParams<unknown>): ReactElement | null {
+function renderToast(tone: ToastTone, params: ToastConfigParams<unknown>): ReactElement | null {
   if (!params.text1) return null;
+  const { icon, className, color } = TONES[tone];
 
-  // The library keeps a dismissed toast mounted above the top edge of the screen.
+  // The library keeps a dismissed toast mounted, out of view.
   return (
-    <View aria-hidden={!params.isVisible} pointerEvents="none" className="w-full px-4">
+    <View aria-hidden={!params.isVisible} className="max-w-full px-4">
       <View
         role="alert"
-        className={cn(
-          'flex-row items-center gap-3 rounded-input border-[1.5px] bg-surface px-4 py-3.5',
-          type === 'error' ? 'border-danger' : 'border-primary',
-        )}
+        className={cn('flex-row items-center gap-2.5 rounded-card py-3 pl-4 pr-5', className)}
         style={{ boxShadow: FLOATING_SHADOW }}
       >
-        <Icon {...TOAST_ICONS[type]} size={22} />
-        <AppText weight="semibold" className="flex-1">
+        <Icon icon={icon} color={color} />
+        <AppText weight="semibold" color={color} className="shrink">
           {params.text1}
         </AppText>
       </View>
@@ -49,15 +49,26 @@ const TOAST_CONFIG: ToastConfig = {
   error: (params) => renderToast('error', params),
 };
 
+/** Shows toasts above the keyboard and any bottom bar. Touches pass through them. */
 export function ToastHost(): ReactElement {
-  const insets = useSafeAreaInsets();
+  const clearance = useToastClearance();
   const isReducedMotion = useReducedMotion();
 
+  // The library reads its offsets once for each toast, and a toast can outlast its screen.
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      topOffset={insets.top + 8}
-      animationConfig={{ type: 'timing', duration: isReducedMotion ? 0 : 200 }}
-    />
+    <View
+      testID="toast-area"
+      pointerEvents="none"
+      className="absolute inset-x-0 top-0 overflow-hidden"
+      style={{ bottom: clearance }}
+    >
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={CARD_GAP}
+        avoidKeyboard={false}
+        animationConfig={{ type: 'timing', duration: isReducedMotion ? 0 : 200 }}
+      />
+    </View>
   );
 }

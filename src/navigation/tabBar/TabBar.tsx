@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useBottomBarRegistration } from '@/components/overlays/toastClearance';
 import { useUnreadCountsQuery } from '@/services/queries/conversationQueries';
 import { TAB_BAR_HEIGHT, TAB_BAR_OVERHANG } from '@/theme/layout';
 
@@ -17,6 +18,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     Offers: unreadCounts?.pendingOfferCount,
     Chats: unreadCounts?.unreadMessageCount,
   };
+  useBottomBarRegistration(TAB_BAR_HEIGHT + TAB_BAR_OVERHANG);
 
   function renderTab(name: keyof TabParamList): ReactElement {
     const route = state.routes.find((candidate) => candidate.name === name);
