@@ -37,3 +37,9 @@ test('a compact segment does not grow, which would take the whole header on a ph
 
   expect(screen.getByRole('radio', { name: 'Map' }).props.className).not.toMatch(/grow|flex-1/);
 });
+
+test('the label of a filling segment wraps instead of ending in an ellipsis', async () => {
+  await renderControl();
+
+  expect(screen.getByText('Map').props.numberOfLines).toBeUndefined();
+});

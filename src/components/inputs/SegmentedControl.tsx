@@ -6,6 +6,7 @@ import { CountBadge } from '@/components/badges/CountBadge';
 import { PressableSurface } from '@/components/buttons/PressableSurface';
 import { Icon } from '@/components/media/Icon';
 import { AppText } from '@/components/text/AppText';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { cn } from '@/utils/cn';
 import { playSelectionHaptic } from '@/utils/haptics';
 
@@ -33,13 +34,24 @@ type SegmentedControlProps<Value> = {
 
 type SegmentProps = {
   option: SegmentOption<unknown>;
+  layout: keyof typeof LAYOUTS;
   isSelected: boolean;
   onPress: () => void;
-  className: string;
 };
 
-function Segment({ option, isSelected, onPress, className }: SegmentProps): ReactElement {
+const LAYOUTS = {
+  /** On a phone, a segment with flexGrow would stretch the control to the available width. */
+  compact: { control: '', segment: 'shrink', pill: 'px-2.5' },
+  /** Two equal segments, in which a long label takes a second line. */
+  halves: { control: '', segment: 'flex-1', pill: 'px-2.5 py-1' },
+  /** A long label takes width from the short ones, and a segment that does not fit starts a row. */
+  flow: { control: 'flex-wrap', segment: 'grow', pill: 'px-1.5' },
+};
+
+function Segment({ option, layout, isSelected, onPress }: SegmentProps): ReactElement {
   const { label, icon, count, badgeCount = 0 } = option;
+  const hasLargeText = useHasLargeText();
+  const isCompact = layout === 'compact';
   const text = count ? `${label} ${count}` : label;
   const defaultAccessibilityLabel = badgeCount > 0 ? `${text} ${badgeCount}` : text;
   const color = isSelected ? 'onPrimary' : 'muted';
@@ -50,21 +62,22 @@ function Segment({ option, isSelected, onPress, className }: SegmentProps): Reac
       accessibilityLabel={option.accessibilityLabel ?? defaultAccessibilityLabel}
       aria-checked={isSelected}
       onPress={onPress}
-      className={cn('min-w-11 py-[3px]', className)}
+      className={cn('min-w-11 justify-center py-[3px]', LAYOUTS[layout].segment)}
     >
       <View
         className={cn(
-          'min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-full px-2.5',
+          'min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-card',
+          LAYOUTS[layout].pill,
           isSelected ? 'bg-primary' : 'bg-transparent',
         )}
       >
-        {icon && <Icon icon={icon} color={color} size={16} />}
+        {icon && (isCompact || !hasLargeText) && <Icon icon={icon} color={color} size={16} />}
         <AppText
           variant="label"
           color={color}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          className="shrink"
+          numberOfLines={isCompact ? 1 : undefined}
+          adjustsFontSizeToFit={isCompact}
+          className="shrink text-center"
           style={{ fontSize: 14 }}
         >
           {text}
@@ -89,24 +102,26 @@ export function SegmentedControl<Value extends string | number>({
     onChange(selectedValue);
   }
 
-  // With three or more segments, a long label takes width from the short ones.
-  const fillingClassName = options.length > 2 ? 'shrink grow' : 'flex-1';
-  // On a phone, a segment with flexGrow would stretch a compact control to the available width.
-  const segmentClassName = isCompact ? 'shrink' : fillingClassName;
+  const fillingLayout = options.length > 2 ? 'flow' : 'halves';
+  const layout = isCompact ? 'compact' : fillingLayout;
 
   return (
     <View
       role="radiogroup"
       accessibilityLabel={accessibilityLabel}
-      className={cn('flex-row rounded-full border border-border bg-surface px-[3px]', className)}
+      className={cn(
+        'flex-row rounded-3xl border border-border bg-surface px-[3px]',
+        LAYOUTS[layout].control,
+        className,
+      )}
     >
       {options.map((option) => (
         <Segment
           key={option.value}
           option={option}
+          layout={layout}
           isSelected={option.value === value}
           onPress={() => selectValue(option.value)}
-          className={segmentClassName}
         />
       ))}
     </View>
