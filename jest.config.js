@@ -50,6 +50,8 @@ function createProject(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   maxWorkers: '100%',
+  // A worker with no open handle can need more than the default 500 ms to free its heap.
+  workerGracefulExitTimeout: 5_000,
   // The first test of a run waits for Babel to compile React Native.
   testTimeout: 120_000,
 };
