@@ -8,7 +8,8 @@ import { Hint } from '@/components/text/Hint';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { Coordinates, MapMarker, MapViewProps } from '@/services/device';
 import { useTheme } from '@/theme/useTheme';
-import { findNearestArea, type Area } from '@/utils/localities';
+import type { Area } from '@/utils/localities';
+import { findNearestArea } from '@/utils/nearestArea';
 
 import { DistrictChips } from './DistrictChips';
 

@@ -19,6 +19,8 @@ type AreaPickerProps = {
   onCitySelect?: (area: Area) => void;
   /** Where the map opens while `value` is `null`. */
   initialCenter?: Coordinates;
+  /** Focuses the search field when it appears. */
+  autoFocus?: boolean;
 };
 
 /** Chooses an area by city name or on a map. The parent scrolls. */
@@ -27,6 +29,7 @@ export function AreaPicker({
   onChange,
   onCitySelect = onChange,
   initialCenter,
+  autoFocus,
 }: AreaPickerProps): ReactElement {
   const { t } = useTranslation();
   const { MapView } = useAdapters();
@@ -53,7 +56,7 @@ export function AreaPicker({
           initialCenter={initialCenter}
         />
       ) : (
-        <CitySearch value={value} onChange={onCitySelect} />
+        <CitySearch value={value} onChange={onCitySelect} autoFocus={autoFocus} />
       )}
     </View>
   );

@@ -7,16 +7,17 @@ import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { AppText } from '@/components/text/AppText';
 import { useTranslation } from '@/i18n/useTranslation';
-import { searchLocalities, type Area, type Locality } from '@/utils/localities';
+import type { Area, Locality } from '@/utils/localities';
+import { searchLocalities } from '@/utils/localitySearch';
 
-type CitySearchProps = { value: Area | null; onChange: (area: Area) => void };
+type CitySearchProps = { value: Area | null; onChange: (area: Area) => void; autoFocus?: boolean };
 
 const MAX_RESULT_COUNT = 5;
 
 /** A screen's `focusedFieldMargin` that keeps two results visible above the keyboard. */
 export const CITY_RESULTS_HEIGHT = 144;
 
-export function CitySearch({ value, onChange }: CitySearchProps): ReactElement {
+export function CitySearch({ value, onChange, autoFocus }: CitySearchProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const localities = searchLocalities(query, MAX_RESULT_COUNT);
@@ -32,7 +33,12 @@ export function CitySearch({ value, onChange }: CitySearchProps): ReactElement {
 
   return (
     <>
-      <SearchField value={query} onChangeText={setQuery} placeholder={t('areas.searchCity')} />
+      <SearchField
+        value={query}
+        onChangeText={setQuery}
+        placeholder={t('areas.searchCity')}
+        autoFocus={autoFocus}
+      />
       {localities.length > 0 && (
         <ListGroup>
           {localities.map((locality) => (

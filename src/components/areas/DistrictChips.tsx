@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Chip } from '@/components/inputs/Chip';
 import { SectionLabel } from '@/components/text/SectionLabel';
 import { useTranslation } from '@/i18n/useTranslation';
-import { findNearestAreaNames, type Area } from '@/utils/localities';
+import type { Area } from '@/utils/localities';
+import { findNearestAreaNames } from '@/utils/nearestArea';
 
 type DistrictChipsProps = { value: Area; onChange: (area: Area) => void };
 

@@ -14,7 +14,8 @@ import { AppText } from '@/components/text/AppText';
 import { Hint } from '@/components/text/Hint';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAdapters } from '@/services/device';
-import { findNearestArea, type Area } from '@/utils/localities';
+import type { Area } from '@/utils/localities';
+import { findNearestArea } from '@/utils/nearestArea';
 
 import { AreaPicker } from './AreaPicker';
 import { DistrictChips } from './DistrictChips';

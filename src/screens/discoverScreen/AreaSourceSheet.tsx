@@ -13,7 +13,7 @@ import { useHomeArea } from '@/hooks/useHomeArea';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAdapters, type LocationResult } from '@/services/device';
 import { useDiscoverStore, type AreaOverride } from '@/store/discoverStore';
-import { findNearestArea } from '@/utils/localities';
+import { findNearestArea } from '@/utils/nearestArea';
 
 type AreaSourceSheetProps = { onClose: () => void; onChooseOther: () => void };
 
