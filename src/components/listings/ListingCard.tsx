@@ -36,7 +36,7 @@ export const ListingCard = memo(function ListingCard({
   const hasLargeText = useHasLargeText();
 
   const category = t(`listing.categories.${listing.category}`);
-  const distance = listing.distanceM === null ? null : formatDistance(listing.distanceM);
+  const distance = isOwn || listing.distanceM === null ? null : formatDistance(listing.distanceM);
   const status = getStatusLabel(listing.status, t);
   const ownership = isOwn ? t('listing.yours') : null;
   const mode = t(`listing.modes.${listing.mode}`);
@@ -50,8 +50,8 @@ export const ListingCard = memo(function ListingCard({
         className="grow"
       >
         <Photo url={listing.thumbnailUrl} className="aspect-[8/7] w-full" />
-        <View className="gap-0.5 px-2.5 py-2.5">
-          <AppText variant="label" numberOfLines={hasLargeText ? 2 : 1}>
+        <View className="grow justify-between gap-0.5 p-2.5">
+          <AppText variant="label" numberOfLines={2}>
             {listing.title}
           </AppText>
           <View className={hasLargeText ? 'flex-col' : 'flex-row justify-between gap-1.5'}>

@@ -9,7 +9,7 @@ import { ListingGridSkeleton } from './ListingGridSkeleton';
 
 type ListingGridProps = Pick<
   PagedListProps<ListingCardData>,
-  'ref' | 'query' | 'emptyState' | 'header' | 'footer' | 'offlineMessage'
+  'ref' | 'query' | 'filterItem' | 'emptyState' | 'header' | 'footer' | 'offlineMessage'
 >;
 
 function getListingId(listing: ListingCardData): string {

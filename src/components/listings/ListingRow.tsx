@@ -43,7 +43,7 @@ export function ListingRow({
           {listing.title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="muted" numberOfLines={1}>
+          <AppText variant="caption" color="muted" numberOfLines={2}>
             {subtitle}
           </AppText>
         ) : null}

@@ -12,13 +12,14 @@ import { PagedList } from './PagedList';
 
 const fetchPage = jest.fn<Promise<Page<string>>, []>();
 
-function NameList(): ReactElement {
+function NameList({ filterItem }: { filterItem?: (name: string) => boolean }): ReactElement {
   const query = usePagedQuery({ queryKey: ['names'], fetchPage });
 
   return (
     <PagedList
       query={query}
       getItemKey={(name) => name}
+      filterItem={filterItem}
       renderItem={(name) => <AppText>{name}</AppText>}
       skeleton={<AppText>Skeleton</AppText>}
       emptyState={<AppText>Empty</AppText>}
@@ -45,6 +46,15 @@ test('an item on two pages is shown once', async () => {
 
   await screen.findByText('Tent');
   expect(screen.getAllByText('Chair')).toHaveLength(1);
+});
+
+test('filterItem hides the items that it rejects', async () => {
+  fetchPage.mockResolvedValueOnce(buildPage(['Lamp', 'Chair']));
+
+  await renderWithProviders(<NameList filterItem={(name) => name !== 'Chair'} />);
+
+  await screen.findByText('Lamp');
+  expect(screen.queryByText('Chair')).not.toBeOnTheScreen();
 });
 
 test('Retry loads a next page that failed', async () => {

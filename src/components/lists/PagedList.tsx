@@ -20,6 +20,8 @@ export type PagedListProps<Item> = {
   /** Mounted rows render again whenever this function changes, so keep it stable in long lists. */
   renderItem: (item: Item) => ReactElement;
   getItemKey: (item: Item) => string;
+  /** Hides the items for which it returns false. Keep it stable. */
+  filterItem?: (item: Item) => boolean;
   skeleton: ReactNode;
   emptyState: ReactNode;
   header?: ReactNode;
@@ -48,6 +50,7 @@ export function PagedList<Item>({
   query,
   renderItem,
   getItemKey,
+  filterItem,
   skeleton,
   emptyState,
   header,
@@ -59,7 +62,10 @@ export function PagedList<Item>({
   const { t } = useTranslation();
   const bottomClearance = useBottomClearance();
   const refreshControlProps = usePullToRefresh(query.refetch);
-  const items = useMemo(() => getUniqueItems(query.data, getItemKey), [query.data, getItemKey]);
+  const items = useMemo(() => {
+    const uniqueItems = getUniqueItems(query.data, getItemKey);
+    return filterItem ? uniqueItems.filter(filterItem) : uniqueItems;
+  }, [query.data, getItemKey, filterItem]);
 
   const renderCell = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => (

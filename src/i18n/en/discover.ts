@@ -3,8 +3,10 @@ export const discover = {
   changeArea: 'Changes the area',
   viewMode: 'View',
   viewModes: { list: 'List', map: 'Map' },
+  showViewMode: { list: 'Show the list', map: 'Show the map' },
   searchPlaceholder: 'Search nearby',
   offlineBanner: "You're offline. Showing items loaded earlier.",
+  ownListings: { title: 'Yours', count: { one: '1 listing', other: '{{count}} listings' } },
   filters: {
     title: 'Filters',
     titleWithCount: 'Filters, {{count}} active',
@@ -42,6 +44,5 @@ export const discover = {
     empty: 'No items in this part of the map.',
     unavailableTitle: "The map isn't available",
     unavailableMessage: 'You can still see everything nearby in the list, closest first.',
-    showList: 'Show the list',
   },
 };

@@ -5,8 +5,10 @@ export const discover: typeof english = {
   changeArea: 'Bölgeyi değiştirir',
   viewMode: 'Görünüm',
   viewModes: { list: 'Liste', map: 'Harita' },
+  showViewMode: { list: 'Listeyi göster', map: 'Haritayı göster' },
   searchPlaceholder: 'Yakınında ara',
   offlineBanner: 'Çevrimdışısın. Daha önce yüklenen ilanları görüyorsun.',
+  ownListings: { title: 'İlanların', count: { one: '1 ilan', other: '{{count}} ilan' } },
   filters: {
     title: 'Filtreler',
     titleWithCount: 'Filtreler, {{count}} etkin',
@@ -44,6 +46,5 @@ export const discover: typeof english = {
     empty: 'Haritanın bu kısmında ilan yok.',
     unavailableTitle: 'Harita kullanılamıyor',
     unavailableMessage: 'Çevrendeki her şeyi listede, yakından uzağa görebilirsin.',
-    showList: 'Listeyi göster',
   },
 };

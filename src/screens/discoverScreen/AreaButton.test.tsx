@@ -43,6 +43,14 @@ test('an unavailable location suggests another place', async () => {
   expect(await screen.findByText(/We couldn't find your location/)).toBeOnTheScreen();
 });
 
+test('"Another place" is ready for typing', async () => {
+  await openAreaSheet();
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Another place' }));
+
+  expect(screen.getByRole('searchbox')).toHaveProp('autoFocus', true);
+});
+
 test('"Another place" searches around a typed city', async () => {
   await openAreaSheet();
 

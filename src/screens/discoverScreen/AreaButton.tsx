@@ -43,7 +43,8 @@ export function AreaButton({ origin, radiusKm }: AreaButtonProps): ReactElement 
           <AppText
             variant={fitsAsTitle ? 'title' : 'heading'}
             weight="extrabold"
-            numberOfLines={1}
+            // A single word shrinks instead of breaking in the middle.
+            numberOfLines={origin.areaName.includes(' ') ? 2 : 1}
             adjustsFontSizeToFit
             className="shrink"
           >

@@ -11,8 +11,10 @@ import type { PagedQueryResult } from '@/services/queries/usePagedQuery';
 import { DiscoverEmptyState } from './DiscoverEmptyState';
 import { EndOfResults } from './EndOfResults';
 import { hasNarrowingFilters } from './filters';
+import { OwnListingsRow } from './OwnListingsRow';
 import { SearchSummary } from './SearchSummary';
 import type { DiscoverSearch } from './useDiscoverSearch';
+import { useListingPartition } from './useListingPartition';
 
 type DiscoverListProps = { search: DiscoverSearch; query: PagedQueryResult<ListingCard> };
 
@@ -30,13 +32,22 @@ export function DiscoverList({ search, query }: DiscoverListProps): ReactElement
   // The empty state has its own button to save the search.
   const hasResults = Boolean(query.data?.pages[0]?.items.length);
   const showsSummary = hasResults && hasNarrowingFilters(search.filters);
+  const { rowListings, isGridListing } = useListingPartition(query);
+  const showsOwnRow = rowListings.length > 0;
+  const header = (showsSummary || showsOwnRow) && (
+    <>
+      {showsSummary && <SearchSummary search={search} />}
+      {showsOwnRow && <OwnListingsRow listings={rowListings} />}
+    </>
+  );
 
   return (
     <ListingGrid
       ref={listRef}
       query={query}
       offlineMessage={t('discover.offlineBanner')}
-      header={showsSummary && <SearchSummary search={search} />}
+      header={header}
+      filterItem={isGridListing}
       emptyState={<DiscoverEmptyState search={search} />}
       footer={!query.isPlaceholderData && <EndOfResults radiusKm={search.filters.radiusKm} />}
     />

@@ -7,6 +7,7 @@ import { AreaButton } from './AreaButton';
 import { DiscoverList } from './DiscoverList';
 import { FilterBar } from './FilterBar';
 import { DiscoverMap } from './map/DiscoverMap';
+import { useCurrentAreaRefresh } from './useCurrentAreaRefresh';
 import { useDiscoverSearch } from './useDiscoverSearch';
 import { ViewModeToggle, type ViewMode } from './ViewModeToggle';
 
@@ -14,12 +15,15 @@ export function DiscoverScreen(): ReactElement {
   const [viewMode, setViewMode] = useState<ViewMode>('list');
   const search = useDiscoverSearch();
   const listQuery = useNearbyListingsQuery(search.params);
+  useCurrentAreaRefresh();
 
   return (
     <Screen
       navigationIcon="none"
       headerContent={<AreaButton origin={search.origin} radiusKm={search.filters.radiusKm} />}
-      headerActions={<ViewModeToggle value={viewMode} onChange={setViewMode} />}
+      headerActions={
+        <ViewModeToggle value={viewMode} onChange={setViewMode} areaName={search.origin.areaName} />
+      }
     >
       <FilterBar />
       {viewMode === 'list' ? (

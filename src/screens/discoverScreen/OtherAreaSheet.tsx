@@ -32,6 +32,7 @@ export function OtherAreaSheet({ initialCenter, onClose }: OtherAreaSheetProps):
     >
       <ScrollView keyboardShouldPersistTaps="handled">
         <AreaPicker
+          autoFocus
           value={area}
           onChange={setArea}
           onCitySelect={applyArea}

@@ -3,39 +3,57 @@ import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { SegmentedControl } from '@/components/inputs/SegmentedControl';
 import { useTranslation } from '@/i18n/useTranslation';
 
-export type ViewMode = 'list' | 'map';
+const VIEW_MODES = ['list', 'map'] as const;
 
-type ViewModeToggleProps = { value: ViewMode; onChange: (viewMode: ViewMode) => void };
+export type ViewMode = (typeof VIEW_MODES)[number];
 
-/** In a narrower window, or with larger text, the area name needs the room. */
-const MIN_WIDTH_FOR_ICONS = 370;
+type ViewModeToggleProps = {
+  value: ViewMode;
+  onChange: (viewMode: ViewMode) => void;
+  /** Shares the header row, and has priority for its width. */
+  areaName: string;
+};
 
-export function ViewModeToggle({ value, onChange }: ViewModeToggleProps): ReactElement {
+const VIEW_MODE_ICONS = { list: LayoutGrid, map: MapIcon };
+
+// Estimated widths of the header row's parts at 100% text size.
+const SPACING_WIDTH = 116;
+const LABELS_WIDTH = 75;
+const AREA_NAME_CHARACTER_WIDTH = 10.5;
+const MIN_SPARE_WIDTH_FOR_ICONS = 90;
+
+/** Drops its icons, and then becomes a single button, as the area name needs more width. */
+export function ViewModeToggle({ value, onChange, areaName }: ViewModeToggleProps): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const showsIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const textWidth = (LABELS_WIDTH + areaName.length * AREA_NAME_CHARACTER_WIDTH) * fontScale;
+  const spareWidth = width - SPACING_WIDTH - textWidth;
 
+  if (spareWidth < 0) {
+    const otherViewMode = value === 'list' ? 'map' : 'list';
+    return (
+      <RoundButton
+        icon={VIEW_MODE_ICONS[otherViewMode]}
+        accessibilityLabel={t(`discover.showViewMode.${otherViewMode}`)}
+        onPress={() => onChange(otherViewMode)}
+      />
+    );
+  }
   return (
-    <SegmentedControl<ViewMode>
+    <SegmentedControl
       isCompact
       accessibilityLabel={t('discover.viewMode')}
       value={value}
       onChange={onChange}
-      options={[
-        {
-          value: 'list',
-          label: t('discover.viewModes.list'),
-          icon: showsIcons ? LayoutGrid : undefined,
-        },
-        {
-          value: 'map',
-          label: t('discover.viewModes.map'),
-          icon: showsIcons ? MapIcon : undefined,
-        },
-      ]}
+      options={VIEW_MODES.map((viewMode) => ({
+        value: viewMode,
+        label: t(`discover.viewModes.${viewMode}`),
+        icon: spareWidth >= MIN_SPARE_WIDTH_FOR_ICONS ? VIEW_MODE_ICONS[viewMode] : undefined,
+      }))}
     />
   );
 }

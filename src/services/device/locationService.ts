@@ -9,7 +9,12 @@ export type LocationResult =
   /** Location services are switched off, or no position arrived before the timeout. */
   | { status: 'unavailable' };
 
+export type LocationOptions = { canPrompt?: boolean };
+
 export interface LocationService {
-  /** Shows the system's permission prompt when needed. Never rejects. */
-  getCurrentLocation(): Promise<LocationResult>;
+  /**
+   * Shows the system's permission prompt when needed. With `canPrompt: false`, a missing permission
+   * gives `denied` instead. Never rejects.
+   */
+  getCurrentLocation(options?: LocationOptions): Promise<LocationResult>;
 }

@@ -5,6 +5,7 @@ import { nativeLocationService, POSITION_TIMEOUT_MS } from './nativeLocationServ
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },
   hasServicesEnabledAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
@@ -18,6 +19,7 @@ function buildPosition(latitude: number, longitude: number): Location.LocationOb
 
 function mockPermission(granted: boolean): void {
   const permission = { granted } as Location.LocationPermissionResponse;
+  library.getForegroundPermissionsAsync.mockResolvedValue(permission);
   library.requestForegroundPermissionsAsync.mockResolvedValue(permission);
 }
 
@@ -68,4 +70,18 @@ test('is unavailable when the provider fails', async () => {
   library.getCurrentPositionAsync.mockRejectedValue(new Error('Location is unavailable'));
 
   expect(await nativeLocationService.getCurrentLocation()).toEqual({ status: 'unavailable' });
+});
+
+test('shows no permission prompt with canPrompt: false', async () => {
+  mockPermission(false);
+
+  await nativeLocationService.getCurrentLocation({ canPrompt: false });
+
+  expect(library.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('uses an earlier permission with canPrompt: false', async () => {
+  const result = await nativeLocationService.getCurrentLocation({ canPrompt: false });
+
+  expect(result.status).toBe('success');
 });

@@ -20,12 +20,14 @@ async function getPosition(): Promise<Location.LocationObject> {
 }
 
 export const nativeLocationService: LocationService = {
-  async getCurrentLocation() {
+  async getCurrentLocation({ canPrompt = true } = {}) {
     try {
       if (!(await Location.hasServicesEnabledAsync())) {
         return { status: 'unavailable' };
       }
-      const permission = await Location.requestForegroundPermissionsAsync();
+      const permission = canPrompt
+        ? await Location.requestForegroundPermissionsAsync()
+        : await Location.getForegroundPermissionsAsync();
       if (!permission.granted) {
         return { status: 'denied' };
       }

@@ -23,7 +23,7 @@ export function DiscoverMap(mapProps: Omit<ResultsMapProps, 'MapView'>): ReactEl
         icon={MapIcon}
         title={t('discover.map.unavailableTitle')}
         message={t('discover.map.unavailableMessage')}
-        action={{ label: t('discover.map.showList'), onPress: mapProps.onShowList }}
+        action={{ label: t('discover.showViewMode.list'), onPress: mapProps.onShowList }}
       />
     </ScrollView>
   );

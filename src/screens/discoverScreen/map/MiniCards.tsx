@@ -27,7 +27,7 @@ function MiniCard({ listing }: { listing: ListingCard }): ReactElement {
     .join(' · ');
 
   return (
-    <Card>
+    <Card className="grow justify-center">
       <ListingRow
         listing={listing}
         overline={<ModeBadge mode={listing.mode} />}

@@ -1,6 +1,6 @@
 import type { Coordinates, MapRegion } from '@/services/device';
 
-export type MapBounds = { north: number; south: number; east: number; west: number };
+type MapBounds = { north: number; south: number; east: number; west: number };
 
 const KM_PER_DEGREE_OF_LATITUDE = 111.2;
 /** Leaves a margin between the radius circle and the edge of the map. */
