@@ -43,6 +43,7 @@ export const listing = {
     },
     viewOffer: 'View your offer',
     viewRequest: 'View your request',
+    openChat: 'Open chat',
     reservedForViewer: 'This item is reserved for you. Agree on a time and a place in the chat.',
     reservedByOwner: 'Reserved for a neighbor. Arrange the handover in the chat.',
     unavailable: {

@@ -39,6 +39,7 @@ export const listing: typeof english = {
     },
     viewOffer: 'Teklifini gör',
     viewRequest: 'İsteğini gör',
+    openChat: 'Sohbeti aç',
     reservedForViewer: 'Bu eşya senin için ayrıldı. Yeri ve zamanı sohbette kararlaştırın.',
     reservedByOwner: 'Bu eşyayı bir komşuna ayırdın. Teslimi sohbette kararlaştırın.',
     unavailable: {
@@ -55,7 +56,7 @@ export const listing: typeof english = {
     },
     hidden: {
       title: 'Bu ilan şimdilik gizli',
-      message: 'İlan duraklatılmış ya da inceleniyor. Yakında geri dönebilir.',
+      message: 'İlan duraklatılmış ya da inceleniyor olabilir. Daha sonra yeniden bak.',
     },
     browseNearby: 'Yakındaki diğer ilanlara bak',
   },

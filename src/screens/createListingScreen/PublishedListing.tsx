@@ -1,9 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
-import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pencil from 'lucide-react-native/icons/pencil';
-import UserSearch from 'lucide-react-native/icons/user-search';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
@@ -13,6 +9,12 @@ import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
 import { AppealButton } from '@/components/listings/AppealButton';
 import { ModeBadge } from '@/components/listings/ModeBadge';
+import {
+  getModerationMessageKey,
+  getModerationStage,
+  MODERATION_STAGE_ICONS,
+  type ModerationStage,
+} from '@/components/listings/moderationStage';
 import { Icon } from '@/components/media/Icon';
 import { Photo } from '@/components/media/Photo';
 import { AppText } from '@/components/text/AppText';
@@ -26,27 +28,19 @@ import { playSuccessHaptic } from '@/utils/haptics';
 type PublishedListingProps = { initialListing: ListingPublic; onListAnother: () => void };
 
 const STAGE_STYLES = {
-  pending: { icon: Hourglass, color: 'warning', className: 'bg-warning-muted' },
-  waiting: { icon: UserSearch, color: 'warning', className: 'bg-warning-muted' },
-  rejected: { icon: CircleAlert, color: 'danger', className: 'bg-danger-muted' },
-  passed: { icon: Check, color: 'onPrimary', className: 'bg-primary' },
+  pending: { color: 'warning', className: 'bg-warning-muted' },
+  waiting: { color: 'warning', className: 'bg-warning-muted' },
+  rejected: { color: 'danger', className: 'bg-danger-muted' },
+  passed: { color: 'onPrimary', className: 'bg-primary' },
 } as const;
 
-type ModerationStage = keyof typeof STAGE_STYLES;
-
-function getModerationStage(listing: ListingPublic): ModerationStage {
-  if (listing.isWaitingForModerator) return 'waiting';
-  if (listing.status === 'pending_review') return 'pending';
-  return listing.status === 'rejected' ? 'rejected' : 'passed';
-}
-
 function StageIcon({ stage }: { stage: ModerationStage }): ReactElement {
-  const { icon, color, className } = STAGE_STYLES[stage];
+  const { color, className } = STAGE_STYLES[stage];
 
   return (
     <Animated.View entering={ZoomIn} style={{ position: 'absolute', top: -18, right: -18 }}>
       <View className={cn('rounded-full border-4 border-background p-3', className)}>
-        <Icon icon={icon} color={color} size={24} />
+        <Icon icon={MODERATION_STAGE_ICONS[stage]} color={color} size={24} />
       </View>
     </Animated.View>
   );
@@ -119,9 +113,7 @@ export function PublishedListing({
             {stageTitle}
           </AppText>
           <AppText color="muted" className="text-center">
-            {stage === 'rejected'
-              ? t(`listingForm.rejectionReasons.${listing.moderationReason ?? 'other'}`)
-              : t(`listingForm.moderation.${stage}.message`)}
+            {t(getModerationMessageKey(listing))}
           </AppText>
         </View>
       </View>

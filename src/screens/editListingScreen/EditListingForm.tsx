@@ -12,6 +12,7 @@ import { ListingOptionFields } from '@/components/listingForm/ListingOptionField
 import { ListingPhotoGrid } from '@/components/listingForm/ListingPhotoGrid';
 import { ListingSubmitButton } from '@/components/listingForm/ListingSubmitButton';
 import { useListingPhotoStore } from '@/components/listingForm/useListingPhotoStore';
+import { getRejectionMessageKey } from '@/components/listings/moderationStage';
 import { useToast } from '@/components/overlays/useToast';
 import { Hint } from '@/components/text/Hint';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
@@ -90,11 +91,7 @@ export function EditListingForm({ listing }: { listing: ListingPublic }): ReactE
       >
         <OfflineBanner message={t('common.offlineForm')} />
         {listing.status === 'rejected' && (
-          <Notice
-            tone="danger"
-            icon={CircleAlert}
-            message={t(`listingForm.rejectionReasons.${listing.moderationReason ?? 'other'}`)}
-          />
+          <Notice tone="danger" icon={CircleAlert} message={t(getRejectionMessageKey(listing))} />
         )}
         <ListingPhotoGrid store={photoStore} />
         <ListingDetailFields />

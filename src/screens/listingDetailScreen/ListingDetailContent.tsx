@@ -3,12 +3,12 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomActionBar } from '@/components/layout/BottomActionBar';
-import { ListingOwnerActions } from '@/components/listings/ListingOwnerActions';
 import type { ListingPublic } from '@/services/apis/schema.generated';
 import { RADII } from '@/theme/tokens';
 
 import { DetailHeader } from './DetailHeader';
 import { ListingFacts } from './ListingFacts';
+import { ListingOwnerActions } from './ListingOwnerActions';
 import { OwnerCard } from './OwnerCard';
 import { OwnerNotices } from './OwnerNotices';
 import { PhotoCarousel } from './PhotoCarousel';

@@ -71,12 +71,18 @@ describe('the content', () => {
   test("leads the owner of a reserved listing to the offer's chat", async () => {
     await renderListing({ isOwn: true, status: 'reserved', viewerOffer });
 
-    await pressButton('Reserved for a neighbor. Arrange the handover in the chat.');
+    await pressButton('Open chat');
 
     expect(getCurrentRoute()).toMatchObject({
       name: 'Chat',
       params: { conversationId: viewerOffer.conversationId },
     });
+  });
+
+  test('names the moderation status to the owner once', async () => {
+    await renderListing({ isOwn: true, status: 'pending_review' });
+
+    expect(screen.getAllByText('Under review')).toHaveLength(1);
   });
 
   test('opens a photo in the viewer', async () => {

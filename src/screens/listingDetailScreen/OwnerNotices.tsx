@@ -1,12 +1,13 @@
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/feedback/Notice';
-import { ListingModerationNotice } from '@/components/listings/ListingModerationNotice';
 import { MODE_ICONS } from '@/constants/listings';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ListingPublic } from '@/services/apis/schema.generated';
+
+import { ListingModerationNotice } from './ListingModerationNotice';
 
 /** What needs the owner's attention: moderation, pending offers or an accepted offer. */
 export function OwnerNotices({ listing }: { listing: ListingPublic }): ReactElement {
@@ -24,15 +25,7 @@ export function OwnerNotices({ listing }: { listing: ListingPublic }): ReactElem
           onPress={() => navigate('ListingOffers', { listingId })}
         />
       )}
-      {viewerOffer && (
-        <Notice
-          icon={MessageCircle}
-          message={t('listing.detail.reservedByOwner')}
-          onPress={() =>
-            navigate('Chat', { conversationId: viewerOffer.conversationId }, { pop: true })
-          }
-        />
-      )}
+      {viewerOffer && <Notice icon={Info} message={t('listing.detail.reservedByOwner')} />}
     </>
   );
 }

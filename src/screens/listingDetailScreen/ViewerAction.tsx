@@ -1,5 +1,4 @@
 import Info from 'lucide-react-native/icons/info';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/buttons/Button';
@@ -8,6 +7,8 @@ import { MODE_ICONS } from '@/constants/listings';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ListingPublic } from '@/services/apis/schema.generated';
+
+import { OfferChatButton } from './OfferChatButton';
 
 /** What someone other than the owner can do with the listing, or why they cannot. */
 export function ViewerAction({ listing }: { listing: ListingPublic }): ReactElement {
@@ -26,16 +27,9 @@ export function ViewerAction({ listing }: { listing: ListingPublic }): ReactElem
         <Notice tone="warning" icon={Info} message={t(`listing.detail.unavailable.${status}`)} />
       )}
       {viewerOffer && (
-        <Button
+        <OfferChatButton
           label={t(isDonation ? 'listing.detail.viewRequest' : 'listing.detail.viewOffer')}
-          icon={MessageCircle}
-          onPress={() =>
-            navigation.navigate(
-              'Chat',
-              { conversationId: viewerOffer.conversationId },
-              { pop: true },
-            )
-          }
+          conversationId={viewerOffer.conversationId}
         />
       )}
       {status === 'active' && !viewerOffer && (

@@ -7,18 +7,16 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { RoundButton } from '@/components/buttons/RoundButton';
-import { useConfirm } from '@/components/overlays/useConfirm';
+import { isListingEditable } from '@/components/listings/isListingEditable';
 import { useToast } from '@/components/overlays/useToast';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ListingPublic } from '@/services/apis/schema.generated';
-import {
-  useDeleteListingMutation,
-  useListingTransitionMutation,
-} from '@/services/mutations/listingMutations';
+import { useListingTransitionMutation } from '@/services/mutations/listingMutations';
 
-import { isListingEditable } from './isListingEditable';
+import { OfferChatButton } from './OfferChatButton';
+import { useListingDeletion } from './useListingDeletion';
 
 type ListingOwnerActionsProps = { listing: ListingPublic };
 
@@ -49,74 +47,56 @@ function VisibilityButton({ listing }: ListingOwnerActionsProps): ReactElement {
   );
 }
 
-/** Edit, Pause or Resume, and Delete, as far as the listing's status allows them. */
+/** The actions that the listing's status allows its owner. */
 export function ListingOwnerActions({ listing }: ListingOwnerActionsProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
-  const { showSuccess, showApiError } = useToast();
-  const deleteMutation = useDeleteListingMutation(listing.id);
+  const { confirmDeletion, isDeleting } = useListingDeletion(listing);
   const showsIcon = !useHasLargeText();
-
-  function getDeleteConsequence(): string {
-    if (listing.status === 'reserved') {
-      return t('listingForm.owner.delete.reservedMessage');
-    }
-    const count = listing.pendingOfferCount;
-    return count > 0
-      ? t('listingForm.owner.delete.offersMessage', { count })
-      : t('listingForm.owner.delete.message');
-  }
-
-  async function confirmDelete(): Promise<void> {
-    const isConfirmed = await confirm({
-      icon: Trash,
-      title: t('listingForm.owner.delete.title'),
-      message: getDeleteConsequence(),
-      confirmLabel: t('listingForm.owner.delete.confirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    try {
-      await deleteMutation.mutateAsync();
-      showSuccess(t('listingForm.owner.delete.success'));
-      if (navigation.isFocused()) navigation.goBack();
-    } catch (error) {
-      showApiError(error);
-    }
-  }
+  const isEditable = isListingEditable(listing);
+  const { viewerOffer } = listing;
 
   if (listing.status === 'removed') {
     return null;
   }
-  if (!isListingEditable(listing)) {
+  if (!isEditable && !viewerOffer) {
     return (
       <Button
         label={t('common.delete')}
         icon={Trash}
         variant="dangerOutline"
         size="medium"
-        isLoading={deleteMutation.isPending}
-        onPress={confirmDelete}
+        isLoading={isDeleting}
+        onPress={confirmDeletion}
       />
     );
   }
   return (
     <View className="flex-row flex-wrap items-center gap-2">
-      <Button
-        label={t('common.edit')}
-        icon={showsIcon ? Pencil : undefined}
-        size="medium"
-        className="grow"
-        onPress={() => navigation.navigate('EditListing', { listingId: listing.id })}
-      />
+      {viewerOffer && (
+        <OfferChatButton
+          label={t('listing.detail.openChat')}
+          conversationId={viewerOffer.conversationId}
+          size="medium"
+          className="grow"
+        />
+      )}
+      {isEditable && (
+        <Button
+          label={t('common.edit')}
+          icon={showsIcon ? Pencil : undefined}
+          size="medium"
+          className="grow"
+          onPress={() => navigation.navigate('EditListing', { listingId: listing.id })}
+        />
+      )}
       {['active', 'paused'].includes(listing.status) && <VisibilityButton listing={listing} />}
       <RoundButton
         icon={Trash}
         color="danger"
         accessibilityLabel={t('common.delete')}
-        isLoading={deleteMutation.isPending}
-        onPress={confirmDelete}
+        isLoading={isDeleting}
+        onPress={confirmDeletion}
       />
     </View>
   );
