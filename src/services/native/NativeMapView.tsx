@@ -38,7 +38,7 @@ export function NativeMapView({
     onRegionChange?.(visibleRegion);
   }
 
-  function handlePress({ nativeEvent: { action, coordinate } }: MapPressEvent): void {
+  function reportMapPress({ nativeEvent: { action, coordinate } }: MapPressEvent): void {
     if (action !== 'marker-press') {
       onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
     }
@@ -60,7 +60,7 @@ export function NativeMapView({
       pitchEnabled={false}
       onMapReady={() => onRegionChange?.(region)}
       onRegionChangeComplete={handleRegionChange}
-      onPress={handlePress}
+      onPress={reportMapPress}
     >
       {circle && (
         <Circle

@@ -29,7 +29,7 @@ function toPickResult(result: ImagePicker.ImagePickerResult, maxCount: number): 
   return { status: 'success', photos: getPickedPhotos(result).slice(0, maxCount) };
 }
 
-async function takePhoto(): Promise<PhotoPickResult> {
+async function captureCameraPhoto(): Promise<PhotoPickResult> {
   const permission = await ImagePicker.requestCameraPermissionsAsync();
   if (!permission.granted) {
     return { status: 'denied' };
@@ -57,7 +57,7 @@ function isPermissionError(error: unknown): boolean {
 export const nativePhotoService: PhotoService = {
   async pickPhotos(source, maxCount) {
     try {
-      return await (source === 'camera' ? takePhoto() : selectGalleryPhotos(maxCount));
+      return await (source === 'camera' ? captureCameraPhoto() : selectGalleryPhotos(maxCount));
     } catch (error) {
       return { status: isPermissionError(error) ? 'denied' : 'unavailable' };
     }
