@@ -7,7 +7,7 @@ export const matches = {
   bannerEmpty: 'Matches: find someone to swap with',
   kinds: {
     mutual_favorites: "You saved each other's items",
-    viewer_favorite: '{{name}} wants: {{category}}',
+    viewer_favorite: '{{name}} would swap for {{category}}',
     neighbor_favorite: '{{name}} saved your item',
   },
   makeOffer: 'Make offer',

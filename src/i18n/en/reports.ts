@@ -17,6 +17,7 @@ export const reports = {
   noteLabel: 'Note (optional)',
   notePlaceholder: 'Anything that helps us understand',
   privacy: "Only moderators see your report. We won't tell your neighbor who sent it.",
+  offline: "You're offline. Reconnect to send your report.",
   submit: 'Send report',
   success: 'Thank you. A moderator will take a look.',
 };

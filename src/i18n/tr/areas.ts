@@ -5,7 +5,7 @@ export const areas: typeof english = {
   typeCity: 'Şehir yaz',
   pickOnMap: 'Haritada seç',
   searchCity: 'Şehir veya ilçe',
-  noResults: 'Bu adla bir yer bulamadık. En yakın ilçeyi veya şehri dene.',
+  noResults: 'Bu isimde bir yer bulamadık. En yakın ilçeyi veya şehri dene.',
   selected: 'Seçilen bölge',
   map: 'Bölge seçme haritası',
   mapHint: 'Haritayı kaydır, seçmek istediğin yere dokun.',

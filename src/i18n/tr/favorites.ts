@@ -11,7 +11,7 @@ export const favorites: typeof english = {
     confirm: 'Anladım',
   },
   unavailable: {
-    hidden: { badge: 'Şimdilik gizli', title: 'Geri gelebilir' },
+    hidden: { badge: 'Şimdilik gizli', title: 'Yayına dönebilir' },
     gone: { badge: 'Artık yok', title: 'Yayında değil' },
   },
   empty: {

@@ -27,7 +27,7 @@ export const listingForm: typeof english = {
     setCover: '{{number}}. fotoğrafı kapak yap',
     remove: '{{number}}. fotoğrafı kaldır',
     uploading: '{{number}}. fotoğraf yükleniyor',
-    retry: '{{number}}. fotoğrafı tekrar dene',
+    retry: '{{number}}. fotoğrafı yeniden yükle',
   },
   fields: {
     title: 'Başlık',
@@ -72,7 +72,7 @@ export const listingForm: typeof english = {
     submitted: 'Değişiklikler kaydedildi. İlanını yeniden inceliyoruz.',
     locked: {
       title: 'Bu ilan düzenlenemez',
-      message: 'Ayrılan ya da teslim edilen eşyanın ilanı anlaştığınız gibi kalır.',
+      message: 'Rezerve edilen ya da teslim edilen bir eşyanın ilanı değiştirilemez.',
       action: 'Geri dön',
     },
   },
@@ -100,7 +100,7 @@ export const listingForm: typeof english = {
     },
     waiting: {
       title: 'Moderatör bekleniyor',
-      message: 'İlanına bir moderatör bakacak. O zamana kadar komşuların göremez.',
+      message: 'İlanına bir moderatör bakacak. O zamana kadar ilanın gizli kalacak.',
     },
     rejected: { title: 'İlanını yayınlayamadık' },
     passed: {
@@ -114,8 +114,10 @@ export const listingForm: typeof english = {
     link: 'İlanda bağlantı var. Bağlantıyı sil ve eşyayı kendi sözlerinle anlat.',
     email: 'İlanda e-posta adresi var. Adresi sil; komşuların sana sohbetten ulaşır.',
     iban: "İlanda IBAN var. IBAN'ı sil; burada hiçbir şey için ödeme yapılmaz.",
-    contact_details: 'Yazıda ya da bir fotoğrafta iletişim bilgisi var. Kaldır ve sohbeti kullan.',
-    asking_for_money: 'İlanda para isteniyor. Fiyatı sil; burada her şey takas ya da ücretsiz.',
+    contact_details:
+      'Yazıda ya da bir fotoğrafta iletişim bilgisi var. Bunu kaldır; komşuların sana sohbetten ulaşır.',
+    asking_for_money:
+      'İlanda para isteniyor. Fiyatı sil; burada eşyalar ya takas edilir ya da ücretsiz verilir.',
     weapons: 'Bu eşya silaha benziyor. Silah ilanlarına izin vermiyoruz.',
     drugs: 'Bu eşya ilaç ya da uyuşturucuya benziyor. Bunlara izin vermiyoruz.',
     animals: 'İlanda canlı bir hayvan var gibi görünüyor. Hayvan ilanlarına izin vermiyoruz.',
@@ -123,7 +125,7 @@ export const listingForm: typeof english = {
     adult_content: 'İlanda yetişkinlere yönelik içerik var gibi görünüyor. Buna izin vermiyoruz.',
     scam: 'İlan dolandırıcılık sanılabilir. Gerçekten elinde olan eşyayı göster ve anlat.',
     offensive: 'Yazı ya da bir fotoğraf komşularını rahatsız edebilir. Lütfen değiştir.',
-    spam: 'İlan reklama ya da tekrara benziyor. Her eşya için tek ilan ver.',
+    spam: 'İlan reklama ya da başka bir ilanın kopyasına benziyor. Her eşya için tek ilan ver.',
     misleading: 'Yazı fotoğraflarla uyuşmuyor. Eşyayı olduğu gibi anlat.',
     other: 'İlan topluluk kurallarımıza uymuyor. Yazıyı ve fotoğrafları gözden geçir.',
   },

@@ -8,9 +8,9 @@ export const matches: typeof english = {
   },
   bannerEmpty: 'Eşleşmeler: takas için komşu bul',
   kinds: {
-    mutual_favorites: 'Karşılıklı beğendiniz',
-    viewer_favorite: '{{name}} istiyor: {{category}}',
-    neighbor_favorite: '{{name}} eşyanı beğendi',
+    mutual_favorites: 'Birbirinizin eşyasını beğendiniz',
+    viewer_favorite: '{{name}} “{{category}}” ilanlarıyla ilgileniyor',
+    neighbor_favorite: '{{name}} senin eşyanı beğendi',
   },
   makeOffer: 'Teklif ver',
   dismiss: {

@@ -15,7 +15,7 @@ export const savedSearches: typeof english = {
     permission: 'Uygun ilanlardan haberdar olmak için bildirimlere izin ver.',
     toggle: 'Uygun ilanlardan haberdar olmak için “Eşleşmeler ve kayıtlı aramalar” ayarını aç.',
   },
-  limit: { title: 'Arama listen doldu', manage: 'Kayıtlı aramaları gör' },
+  limit: { title: 'Kayıtlı arama sınırına ulaştın', manage: 'Kayıtlı aramaları gör' },
   delete: {
     label: 'Aramayı sil: {{title}}',
     title: 'Bu arama silinsin mi?',

@@ -6,5 +6,5 @@ export const sharing: typeof english = {
     swap: "Komshu'da takaslık: {{title}}",
     donation: "Komshu'da ücretsiz: {{title}}",
   },
-  error: 'Paylaşım açılamadı. Tekrar dene.',
+  error: 'Paylaşım menüsünü açamadık. Tekrar dene.',
 };

@@ -3,7 +3,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/badges/Badge';
 import { Button } from '@/components/buttons/Button';
 import { Card } from '@/components/layout/Card';
 import { Icon } from '@/components/media/Icon';
@@ -22,6 +21,10 @@ export function MatchCard({ match }: { match: MatchPublic }): ReactElement {
   const { formatDistance } = useFormatters();
   const navigation = useAppNavigation();
   const { ownListing, otherListing } = match;
+  const reason = t(`matches.kinds.${match.kind}`, {
+    name: getFirstName(match.neighbor, t),
+    category: t(`listing.categories.${ownListing.category}`),
+  });
 
   function openPrefilledOffer(): void {
     navigation.navigate('MakeOffer', {
@@ -33,14 +36,14 @@ export function MatchCard({ match }: { match: MatchPublic }): ReactElement {
   return (
     <Card className="px-3.5 pb-3.5 pt-1.5">
       <View className="-mr-3 flex-row items-center">
-        <Badge
-          icon={Sparkles}
-          label={t(`matches.kinds.${match.kind}`, {
-            name: getFirstName(match.neighbor, t),
-            category: t(`listing.categories.${ownListing.category}`),
-          })}
-          className="flex-1"
-        />
+        <View className="flex-1 flex-row py-2">
+          <View className="shrink flex-row items-center gap-1.5 rounded-[14px] bg-primary-muted px-2.5 py-1">
+            <Icon icon={Sparkles} color="primary" size={13} />
+            <AppText variant="micro" color="primary" className="shrink">
+              {reason}
+            </AppText>
+          </View>
+        </View>
         <DismissMatchButton match={match} />
       </View>
       <View className="flex-row gap-7">

@@ -48,7 +48,7 @@ test('explains matches when there are none', async () => {
 
 test.each([
   ['mutual_favorites', "You saved each other's items"],
-  ['viewer_favorite', 'Elif wants: Sports'],
+  ['viewer_favorite', 'Elif would swap for Sports'],
   ['neighbor_favorite', 'Elif saved your item'],
 ] as const)('gives the reason for a match of kind %s', async (kind, expectedReason) => {
   await renderMatches([buildMatch({ kind })]);

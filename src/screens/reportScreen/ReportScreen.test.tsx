@@ -85,7 +85,7 @@ test('says when the phone is offline', async () => {
 
   await renderReport();
 
-  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  expect(screen.getByText("You're offline. Reconnect to send your report.")).toBeOnTheScreen();
 });
 
 test('asks before discarding a note', async () => {

@@ -80,7 +80,7 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>): ReactElement
           />
         }
       >
-        <OfflineBanner message={t('common.offline')} />
+        <OfflineBanner message={t('reports.offline')} />
         <View className="gap-2">
           <ListGroup title={t('reports.question')}>
             {REASON_OPTIONS.map(({ reason, icon }) => (

@@ -43,7 +43,7 @@ export function WelcomeCollage(): ReactElement {
   return (
     <View
       aria-hidden
-      className="min-h-40 grow items-center justify-center"
+      className="mx-3 min-h-40 grow items-center justify-center"
       onLayout={({ nativeEvent: { layout } }) => setSide(Math.min(layout.width, layout.height))}
     >
       <View className="absolute" style={{ width: side, height: side }}>
