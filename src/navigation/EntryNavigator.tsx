@@ -8,7 +8,8 @@ import { TermsScreen } from '@/screens/termsScreen/TermsScreen';
 import { WelcomeScreen } from '@/screens/welcomeScreen/WelcomeScreen';
 
 import { navigationRef } from './navigationRef';
-import { Stack, STACK_OPTIONS } from './Stack';
+import { Stack } from './Stack';
+import { useStackOptions } from './useStackOptions';
 
 const ENTRY_SCREENS = {
   Welcome: WelcomeScreen,
@@ -20,6 +21,8 @@ type EntryNavigatorProps = { routeName: keyof typeof ENTRY_SCREENS };
 
 /** The stack of a user who cannot use the app yet, or any more. */
 export function EntryNavigator({ routeName }: EntryNavigatorProps): ReactElement {
+  const stackOptions = useStackOptions();
+
   // React Navigation carries over the open routes that the previous navigator shares with this one.
   useEffect(() => {
     if (navigationRef.getRootState()?.routes[0]?.name !== routeName) {
@@ -28,7 +31,7 @@ export function EntryNavigator({ routeName }: EntryNavigatorProps): ReactElement
   }, [routeName]);
 
   return (
-    <Stack.Navigator key={routeName} screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator key={routeName} screenOptions={stackOptions}>
       <Stack.Screen name={routeName} component={ENTRY_SCREENS[routeName]} />
       <Stack.Screen name="Terms" component={TermsScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />

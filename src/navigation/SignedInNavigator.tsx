@@ -28,12 +28,15 @@ import { TermsScreen } from '@/screens/termsScreen/TermsScreen';
 
 import { SignedInEffects } from './SignedInEffects';
 import { SignedInTabs } from './SignedInTabs';
-import { Stack, STACK_OPTIONS } from './Stack';
+import { Stack } from './Stack';
+import { useStackOptions } from './useStackOptions';
 
 export function SignedInNavigator(): ReactElement {
+  const stackOptions = useStackOptions();
+
   return (
     <>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="Tabs" component={SignedInTabs} />
         <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
         <Stack.Screen name="ListingOffers" component={ListingOffersScreen} />

@@ -54,6 +54,7 @@ export function TabBarItem({
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
       >
         {label}
       </AppText>
