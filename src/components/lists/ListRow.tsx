@@ -1,12 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
 
 import { PressableSurface } from '@/components/buttons/PressableSurface';
 import { Spinner } from '@/components/feedback/Spinner';
 import { Icon } from '@/components/media/Icon';
 
+import { RadioMark } from './RadioMark';
 import { RowContent, type RowContentProps } from './RowContent';
 
 type ListRowProps = RowContentProps & {
@@ -34,13 +33,7 @@ export function ListRow({
     <RowContent {...contentProps}>
       {trailing}
       {isLoading && <Spinner />}
-      {!isLoading && isSelected !== undefined && (
-        <Icon
-          icon={isSelected ? CircleCheck : Circle}
-          color={isSelected ? 'primary' : 'muted'}
-          size={22}
-        />
-      )}
+      {!isLoading && isSelected !== undefined && <RadioMark isSelected={isSelected} />}
       {!isLoading && showsChevron && <Icon icon={ChevronRight} color="muted" size={18} />}
     </RowContent>
   );

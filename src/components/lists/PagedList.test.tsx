@@ -1,6 +1,8 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
 import { AppText } from '@/components/text/AppText';
 import type { Page } from '@/services/apis/pagination';
@@ -94,4 +96,21 @@ test('a pull while offline says so', async () => {
   await pullToRefresh();
 
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
+});
+
+test("a tap on the list's focused tab scrolls to the top", async () => {
+  const Tab = createBottomTabNavigator();
+  fetchPage.mockResolvedValueOnce(buildPage(['Lamp']));
+  await renderWithProviders(
+    <Tab.Navigator screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Names" component={NameList} />
+    </Tab.Navigator>,
+  );
+  await screen.findByText('Lamp');
+
+  await userEvent.press(screen.getByText('Names'));
+
+  await waitFor(() =>
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 })),
+  );
 });

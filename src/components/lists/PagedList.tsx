@@ -1,6 +1,15 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { Notice } from '@/components/feedback/Notice';
@@ -67,6 +76,10 @@ export function PagedList<Item>({
     return filterItem ? uniqueItems.filter(filterItem) : uniqueItems;
   }, [query.data, getItemKey, filterItem]);
 
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => listRef.current!, []);
+  useScrollToTop(listRef);
+
   const renderCell = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => (
       <View className="grow" style={{ paddingHorizontal: CELL_PADDING }}>
@@ -89,7 +102,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
-      ref={ref}
+      ref={listRef}
       data={items}
       renderItem={renderCell}
       keyExtractor={getItemKey}
