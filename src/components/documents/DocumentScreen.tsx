@@ -9,11 +9,11 @@ import { DocumentSection, type DocumentSectionProps } from './DocumentSection';
 
 type DocumentScreenProps = {
   title: string;
-  introduction?: string;
+  introduction: string;
   sections: DocumentSectionProps[];
 };
 
-/** The layout of Help, Terms and Privacy, which end with the contact address. */
+/** The layout of Terms and Privacy, which end with the contact address. */
 export function DocumentScreen({
   title,
   introduction,
@@ -21,7 +21,7 @@ export function DocumentScreen({
 }: DocumentScreenProps): ReactElement {
   return (
     <Screen isScrollable title={title}>
-      {introduction ? <AppText color="muted">{introduction}</AppText> : null}
+      <AppText color="muted">{introduction}</AppText>
       <ListGroup>
         {sections.map((section) => (
           <DocumentSection key={section.title} {...section} />

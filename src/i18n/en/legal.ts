@@ -3,6 +3,7 @@ export const legal = {
   noMailApp: 'No mail app found. You can reach us at {{email}}.',
   help: {
     title: 'Help',
+    needMoreHelp: 'Still need help?',
     swapping: {
       title: 'How swapping works',
       body: 'Tap the camera to list an item. We suggest a title and description, and check the listing before it goes live.\nFound something you like? Offer up to 5 of your own items for it. An unanswered offer expires after 14 days.\nWhen an offer is accepted, the items are reserved. Meet up, then both mark the swap complete and review each other within 30 days.',

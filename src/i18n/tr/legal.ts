@@ -5,20 +5,21 @@ export const legal: typeof english = {
   noMailApp: 'E-posta uygulaması bulunamadı. Adresimiz: {{email}}',
   help: {
     title: 'Yardım',
+    needMoreHelp: 'Aradığın yanıtı bulamadın mı?',
     swapping: {
       title: 'Takas nasıl yapılır?',
       body: 'İlan vermek için kameraya dokun. Sana bir başlık ve açıklama önerir, ilanı yayına almadan önce kontrol ederiz.\nBeğendiğin bir şey mi buldun? Karşılığında kendi eşyalarından en fazla 5 tanesini öner. Yanıtlanmayan teklifin süresi 14 günde dolar.\nTeklif kabul edilince eşyalar rezerve edilir. Buluştuktan sonra ikiniz de takası tamamlandı olarak işaretler, 30 gün içinde birbirinizi değerlendirirsiniz.',
     },
     giving: {
-      title: 'Ücretsiz eşya vermek',
+      title: 'Ücretsiz eşya nasıl verilir?',
       body: 'İlan verirken “Ücretsiz ver” seçeneğini işaretle; komşuların eşyayı bir mesajla isteyebilir. Kime vereceğini sen seçersin, karşılık beklenmez.',
     },
     matching: {
-      title: 'Aradığını bulmak',
+      title: 'Aradığını nasıl bulursun?',
       body: "Beğendiğin ilanlardaki kalbe dokun. İlan sahibi de senin bir eşyanı isterse eşleşmeniz Teklifler'de görünür.\nYakınında henüz yok mu? Aramanı kaydet, uygun bir ilan gelince haber verelim.",
     },
     meeting: {
-      title: 'Güvenli buluşma',
+      title: 'Nasıl güvenle buluşursun?',
       body: "Teklif kabul edilince sohbette bir zaman ve yer öner. Onaylanan buluşmayı 2 saat önce ikinize de hatırlatırız.\nGündüz, kalabalık ve herkese açık bir yerde buluş; nereye gittiğini bir yakınına söyle.\nKendi eşyanı vermeden önce alacağın eşyayı incele. Her zaman vazgeçip iptal edebilirsin.\nKomshu'da hiçbir zaman ödeme yapılmaz. Para, kapora ya da kargo ücreti gönderme; yazışmayı uygulamada sürdür.",
     },
     prohibited: {
@@ -26,7 +27,7 @@ export const legal: typeof english = {
       body: 'Silah, uyuşturucu, canlı hayvan, taklit ürün ve müstehcen içerik.\nİlanlarda para istenemez; telefon numarası, bağlantı, e-posta adresi ya da IBAN yer alamaz.\nİlanın yanlışlıkla reddedildiyse ilanı açıp bir moderatörün incelemesini isteyebilirsin.',
     },
     reporting: {
-      title: 'Bir sorun olursa',
+      title: 'Sorun olursa ne yapmalısın?',
       body: "Bir ilanı ya da profili kendi sayfasından, bir mesajı ise üzerine basılı tutarak şikâyet edebilirsin. Her şikâyeti bir moderatör inceler.\nDilersen kişiyi profilinden engelleyebilirsin. Acil bir durumda 112'yi ara.",
     },
   },
@@ -40,7 +41,7 @@ export const legal: typeof english = {
       body: '18 yaşını doldurmuş olmalı ve kendi Google hesabınla giriş yapmalısın. Hesabınla yapılanlardan sen sorumlusun.',
     },
     noMoney: {
-      title: 'Para geçmez',
+      title: 'Para alınmaz, verilmez',
       body: 'Komshu ücretsizdir; komisyon ya da başka bir ücret alınmaz. Satış ve reklam yapamaz, kimseden ödeme isteyemezsin.',
     },
     content: {
@@ -56,7 +57,7 @@ export const legal: typeof english = {
       body: 'Her ilan yayına girmeden önce otomatik olarak denetlenir; reddedilirse bir moderatörün incelemesini isteyebilirsin. Moderatörler bu koşullara aykırı içeriği kaldırabilir ya da hesabı askıya alabilir ve sana gerekçesini bildirir.',
     },
     responsibility: {
-      title: 'Teslim komşular arasındadır',
+      title: 'Teslimden komşular sorumludur',
       body: 'Eşyaları incelemeyiz, kimlikleri doğrulamayız ve hiçbir takasın tarafı değiliz. Yasaların izin verdiği ölçüde, eşyalardan ve buluşmalardan sorumlu tutulamayız.',
     },
     ending: {
@@ -74,7 +75,7 @@ export const legal: typeof english = {
     },
     location: {
       title: 'Konumun',
-      body: 'Konumunu yalnızca izin verirsen ve uygulamayı kullanırken okuruz. Arama yaptığın konum, yalnızca aramayı kaydedersen saklanır.\nKomşuların ilçeni ve belirttiğin ev konumunun 300 m çevresine rastgele yerleştirilen bir işareti görür; adresini asla görmez.',
+      body: 'Konumuna yalnızca izin verirsen ve uygulamayı kullandığın sırada erişiriz. Arama yaptığın konum, yalnızca aramayı kaydedersen saklanır.\nKomşuların ilçeni ve belirttiğin ev konumunun 300 m çevresine rastgele yerleştirilen bir işareti görür; adresini asla görmez.',
     },
     visibility: {
       title: 'Kim neyi görür?',
@@ -86,7 +87,7 @@ export const legal: typeof english = {
     },
     providers: {
       title: 'Kullandığımız hizmetler',
-      body: 'Girişi Google sağlar. Haritayı Apple ya da Google çizer. Bildirimler, mesaj önizlemeleriyle birlikte Expo ile Apple ya da Google üzerinden iletilir. Hesabınla ve moderatör kararlarıyla ilgili e-postaları, telefonuna bildirim gönderemediğimizde de teklif e-postalarını posta sağlayıcımız ulaştırır.',
+      body: 'Girişi Google sağlar. Haritalar Apple ya da Google tarafından sunulur. Bildirimler, mesaj önizlemeleriyle birlikte Expo ile Apple ya da Google üzerinden iletilir. Hesabınla ve moderatör kararlarıyla ilgili e-postaları, telefonuna bildirim gönderemediğimizde de teklif e-postalarını posta sağlayıcımız ulaştırır.',
     },
     retention: {
       title: 'Hesabını sildiğinde',

@@ -17,6 +17,24 @@ test.each(['How swapping works', 'Meeting safely', "What can't be listed"])(
   },
 );
 
+test('topics start collapsed', () => {
+  expect(screen.queryByText(/busy public place/)).not.toBeOnTheScreen();
+});
+
+test('a tap expands a topic', async () => {
+  await pressButton('Meeting safely');
+
+  expect(screen.getByText(/busy public place/)).toBeOnTheScreen();
+});
+
+test('a second tap collapses the topic', async () => {
+  await pressButton('Meeting safely');
+
+  await pressButton('Meeting safely');
+
+  expect(screen.queryByText(/busy public place/)).not.toBeOnTheScreen();
+});
+
 test('opens a mail to the contact address', async () => {
   await pressButton(/Write to us/);
 

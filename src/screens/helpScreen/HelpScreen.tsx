@@ -6,10 +6,14 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
-import { DocumentScreen } from '@/components/documents/DocumentScreen';
+import { Screen } from '@/components/layout/Screen';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { ContactRow } from '@/components/profile/ContactRow';
 import { useTranslation } from '@/i18n/useTranslation';
 
-const SECTIONS = [
+import { HelpTopic } from './HelpTopic';
+
+const TOPICS = [
   { id: 'swapping', icon: ArrowLeftRight },
   { id: 'giving', icon: Gift },
   { id: 'matching', icon: Sparkles },
@@ -20,11 +24,22 @@ const SECTIONS = [
 
 export function HelpScreen(): ReactElement {
   const { t } = useTranslation();
-  const sections = SECTIONS.map(({ id, icon }) => ({
-    icon,
-    title: t(`legal.help.${id}.title`),
-    body: t(`legal.help.${id}.body`),
-  }));
 
-  return <DocumentScreen title={t('legal.help.title')} sections={sections} />;
+  return (
+    <Screen isScrollable title={t('legal.help.title')}>
+      <ListGroup>
+        {TOPICS.map(({ id, icon }) => (
+          <HelpTopic
+            key={id}
+            icon={icon}
+            title={t(`legal.help.${id}.title`)}
+            body={t(`legal.help.${id}.body`)}
+          />
+        ))}
+      </ListGroup>
+      <ListGroup title={t('legal.help.needMoreHelp')}>
+        <ContactRow />
+      </ListGroup>
+    </Screen>
+  );
 }
