@@ -32,10 +32,7 @@ function FakeMarker({ marker, point, onPress }: FakeMarkerProps): ReactElement {
         left: point.x,
         top: point.y,
         zIndex: marker.zIndex,
-        transform: [
-          { translateX: '-50%' },
-          { translateY: marker.anchor === 'bottom' ? '-100%' : '-50%' },
-        ],
+        transform: [{ translateX: '-50%' }, { translateY: '-50%' }],
       }}
       onPress={() => onPress?.(marker.id)}
     >

@@ -10,6 +10,7 @@ export interface MapRegion extends Coordinates {
 
 export interface MapMarker {
   id: string;
+  /** Where the center of `content` lies. */
   coordinates: Coordinates;
   /**
    * A view of fixed size without press handlers. Android draws it as a bitmap, which is
@@ -17,8 +18,6 @@ export interface MapMarker {
    */
   content: ReactElement;
   renderKey?: string;
-  /** The point of `content` that lies on `coordinates`. The default is `center`. */
-  anchor?: 'center' | 'bottom';
   zIndex?: number;
   accessibilityLabel: string;
 }

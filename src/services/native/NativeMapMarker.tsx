@@ -13,10 +13,8 @@ type NativeMapMarkerProps = {
 };
 
 export function NativeMapMarker({ marker, onPress }: NativeMapMarkerProps): ReactElement {
-  const { id, coordinates, content, renderKey = id, anchor, zIndex, accessibilityLabel } = marker;
+  const { id, coordinates, content, renderKey = id, zIndex, accessibilityLabel } = marker;
   const [settledRenderKey, setSettledRenderKey] = useState<string | null>(null);
-  const [contentHeight, setContentHeight] = useState(0);
-  const isAnchoredAtBottom = anchor === 'bottom';
 
   useEffect(() => {
     const timer = setTimeout(() => setSettledRenderKey(renderKey), VIEW_TRACKING_DURATION_MS);
@@ -26,9 +24,8 @@ export function NativeMapMarker({ marker, onPress }: NativeMapMarkerProps): Reac
   return (
     <Marker
       coordinate={{ latitude: coordinates.lat, longitude: coordinates.lng }}
-      // Google Maps reads anchor, and Apple Maps reads centerOffset.
-      anchor={{ x: 0.5, y: isAnchoredAtBottom ? 1 : 0.5 }}
-      centerOffset={{ x: 0, y: isAnchoredAtBottom ? -contentHeight / 2 : 0 }}
+      // Google Maps anchors a marker at its bottom by default, and Apple Maps at its center.
+      anchor={{ x: 0.5, y: 0.5 }}
       zIndex={zIndex}
       tracksViewChanges={settledRenderKey !== renderKey}
       stopPropagation
@@ -37,12 +34,7 @@ export function NativeMapMarker({ marker, onPress }: NativeMapMarkerProps): Reac
       onPress={() => onPress?.(id)}
     >
       {/* Android sizes the marker's bitmap by its first native child. */}
-      <View
-        collapsable={false}
-        onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
-      >
-        {content}
-      </View>
+      <View collapsable={false}>{content}</View>
     </Marker>
   );
 }
