@@ -139,13 +139,21 @@ describe('AI draft', () => {
 });
 
 describe('draft', () => {
-  test('keeps the photo and text while offline', async () => {
+  test('has a banner while offline', async () => {
     onlineManager.setOnline(false);
     await photographItem();
 
     await fireEvent.changeText(await screen.findByLabelText('Title'), 'Desk lamp');
 
     expect(screen.getByText(/You're offline. Your draft is saved/)).toBeOnTheScreen();
+  });
+
+  test('keeps the photo and text while offline', async () => {
+    onlineManager.setOnline(false);
+    await photographItem();
+
+    await fireEvent.changeText(await screen.findByLabelText('Title'), 'Desk lamp');
+
     expect(useListingDraftStore.getState().drafts).toMatchObject([
       { values: { title: 'Desk lamp' }, photos: [{ fileName: 'photo-1.jpg', url: null }] },
     ]);
@@ -170,14 +178,22 @@ describe('draft', () => {
     expect(await screen.findByText(/Draft saved/)).toBeOnTheScreen();
   });
 
-  test('is deleted with its photo files after a confirmation', async () => {
+  test('is deleted after a confirmation', async () => {
     await openDraft();
 
     await pressButton('Delete draft');
     await pressButton('Delete');
 
     await waitFor(() => expect(useListingDraftStore.getState().drafts).toEqual([]));
-    expect(adapters.photos.deletePhoto).toHaveBeenCalledWith('lamp.jpg');
+  });
+
+  test('has its photo files deleted with it', async () => {
+    await openDraft();
+
+    await pressButton('Delete draft');
+    await pressButton('Delete');
+
+    await waitFor(() => expect(adapters.photos.deletePhoto).toHaveBeenCalledWith('lamp.jpg'));
   });
 });
 
@@ -283,23 +299,38 @@ describe('after Publish', () => {
     expect(await screen.findByText('Your listing is live')).toBeOnTheScreen();
   });
 
-  test('a rejection shows its reason with Edit and an appeal', async () => {
+  test('a rejection shows its reason', async () => {
     mockCreatedListing({ status: 'rejected', moderationReason: 'link', canAppeal: true });
 
     await publishDraft();
 
     expect(await screen.findByText(/It contains a link/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
+  });
+
+  test('a rejection offers Edit and an appeal', async () => {
+    mockCreatedListing({ status: 'rejected', moderationReason: 'link', canAppeal: true });
+
+    await publishDraft();
+
+    expect(await screen.findByRole('button', { name: 'Edit' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Ask a person to review' })).toBeOnTheScreen();
   });
 
-  test('"List another" opens the camera with the same mode', async () => {
+  test('"List another" keeps the mode', async () => {
     mockCreatedListing({ mode: 'donation' });
     await publishDraft();
 
     await pressButton('List another');
 
     expect(await screen.findByRole('radio', { name: 'Give away' })).toBeChecked();
-    expect(adapters.photos.pickPhotos).toHaveBeenCalledWith('camera', 6);
+  });
+
+  test('"List another" opens the camera', async () => {
+    mockCreatedListing({ mode: 'donation' });
+    await publishDraft();
+
+    await pressButton('List another');
+
+    await waitFor(() => expect(adapters.photos.pickPhotos).toHaveBeenCalledWith('camera', 6));
   });
 });

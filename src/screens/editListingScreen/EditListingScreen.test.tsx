@@ -70,14 +70,26 @@ test('the mode is fixed while offers are pending', async () => {
   expect(screen.queryByRole('radio', { name: 'Give away' })).toBeNull();
 });
 
-test('saves a new title and goes back', async () => {
+test('goes back after saving', async () => {
   await openListing();
   await typeTitle('Green reading chair');
 
   await pressButton('Save');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
-  expect(getRequestBodies('patch', LISTING_PATH)).toMatchObject([{ title: 'Green reading chair' }]);
+});
+
+test('sends a new title', async () => {
+  await openListing();
+  await typeTitle('Green reading chair');
+
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(getRequestBodies('patch', LISTING_PATH)).toMatchObject([
+      { title: 'Green reading chair' },
+    ]),
+  );
 });
 
 test('saves the chosen cover as the first photo', async () => {

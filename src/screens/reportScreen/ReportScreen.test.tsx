@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { ReportTargetType } from '@/services/apis/schema.generated';
 import { apiMock, getRequestBodies, replyNever } from '@test/apiMock';
@@ -39,7 +39,7 @@ test('sends the target, reason and note', async () => {
   ]);
 });
 
-test('thanks the reporter and closes', async () => {
+test('thanks the reporter', async () => {
   apiMock.onPost('/reports').reply(201, {});
   await renderReport();
   await fillForm();
@@ -47,7 +47,16 @@ test('thanks the reporter and closes', async () => {
   await pressButton('Send report');
 
   expect(await screen.findByText('Thank you. A moderator will take a look.')).toBeOnTheScreen();
-  expect(getCurrentRoute().name).toBe('Tabs');
+});
+
+test('closes after sending', async () => {
+  apiMock.onPost('/reports').reply(201, {});
+  await renderReport();
+  await fillForm();
+
+  await pressButton('Send report');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
 });
 
 test('asks for a reason before sending', async () => {

@@ -57,12 +57,19 @@ test('names a search without filters', async () => {
   expect(await screen.findByText('Everything nearby')).toBeOnTheScreen();
 });
 
-test('runs a search in Discover, with its filters and area', async () => {
+test('a search opens Discover', async () => {
   await renderSearches([buildSavedSearch({ category: ['sports'] })]);
 
   await pressButton(/^“tent”/);
 
   expect(getCurrentRoute()).toEqual({ name: 'Tabs', params: { screen: 'Discover' } });
+});
+
+test('a search applies its filters and area', async () => {
+  await renderSearches([buildSavedSearch({ category: ['sports'] })]);
+
+  await pressButton(/^“tent”/);
+
   expect(useDiscoverStore.getState()).toMatchObject({
     filters: { radiusKm: 5, categories: ['sports'], mode: null, searchText: 'tent' },
     areaOverride: { area: { areaName: 'Üsküdar' } },

@@ -26,13 +26,22 @@ beforeEach(() => {
   apiMock.onPost('/auth/google').reply(200, { token: 'session-token', isNew: true });
 });
 
-test("exchanges Google's ID token for a session", async () => {
+test('starts the session that the server returns', async () => {
   await renderWelcome();
 
   await pressSignIn();
 
   await waitFor(() => expect(useSessionStore.getState().token).toBe('session-token'));
-  expect(getRequestBodies('post', '/auth/google')).toEqual([{ idToken: 'google-id-token' }]);
+});
+
+test("sends Google's ID token to the server", async () => {
+  await renderWelcome();
+
+  await pressSignIn();
+
+  await waitFor(() =>
+    expect(getRequestBodies('post', '/auth/google')).toEqual([{ idToken: 'google-id-token' }]),
+  );
 });
 
 test('keeps the session token in the secure store', async () => {
