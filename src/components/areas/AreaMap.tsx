@@ -5,9 +5,11 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/media/Icon';
 import { Hint } from '@/components/text/Hint';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { Coordinates, MapMarker, MapViewProps } from '@/services/device';
 import { useTheme } from '@/theme/useTheme';
+import { cn } from '@/utils/cn';
 import type { Area } from '@/utils/localities';
 import { findNearestArea } from '@/utils/nearestArea';
 
@@ -31,6 +33,7 @@ export function AreaMap({
 }: AreaMapProps): ReactElement {
   const { t } = useTranslation();
   const { colorScheme } = useTheme();
+  const isShortWindow = useIsShortWindow();
   const { lat, lng } = value ?? initialCenter;
 
   const marker: MapMarker = {
@@ -46,7 +49,12 @@ export function AreaMap({
 
   return (
     <>
-      <View className="h-64 overflow-hidden rounded-card border border-border">
+      <View
+        className={cn(
+          'overflow-hidden rounded-card border border-border',
+          isShortWindow ? 'h-48' : 'h-60',
+        )}
+      >
         <MapView
           accessibilityLabel={t('areas.map')}
           colorScheme={colorScheme}

@@ -52,6 +52,8 @@ export function HomeAreaField({ value, onChange, error }: HomeAreaFieldProps): R
       {(step === 'denied' || step === 'unavailable') && (
         <Notice icon={MapPinOff} message={t(`areas.home.${step}`)} />
       )}
+      {/* Under the card or the search results, the error could be scrolled out of view. */}
+      <FieldError message={error} />
       {step === 'summary' || step === 'locating' ? (
         <Card className="gap-4 p-4">
           <View className="flex-row items-center gap-3">
@@ -97,7 +99,6 @@ export function HomeAreaField({ value, onChange, error }: HomeAreaFieldProps): R
           )}
         </>
       )}
-      <FieldError message={error} />
       <Hint icon={ShieldCheck} text={t('areas.home.privacy')} />
     </View>
   );

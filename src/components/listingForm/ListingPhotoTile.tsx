@@ -8,7 +8,6 @@ import { PressableSurface } from '@/components/buttons/PressableSurface';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { Icon } from '@/components/media/Icon';
 import { Photo } from '@/components/media/Photo';
-import { AppText } from '@/components/text/AppText';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { PhotoUpload } from '@/store/listingPhotoStore';
 
@@ -87,12 +86,10 @@ export function ListingPhotoTile({
         <PressableSurface
           accessibilityLabel={t('listingForm.photos.retry', { number })}
           onPress={onRetry}
-          className="absolute inset-0 items-center justify-end gap-1 rounded-input bg-black/60 pb-3"
+          className="absolute inset-0 items-center justify-end rounded-input bg-black/60 pb-3"
         >
-          <Icon icon={RotateCw} color="white" />
-          <AppText variant="micro" color="white" numberOfLines={1}>
-            {t('common.retry')}
-          </AppText>
+          {/* At the bottom, a tap on the icon cannot hit the remove button. */}
+          <Icon icon={RotateCw} color="white" size={26} />
         </PressableSurface>
       )}
       <RoundButton

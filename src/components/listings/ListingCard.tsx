@@ -6,7 +6,6 @@ import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { Card } from '@/components/layout/Card';
 import { Photo } from '@/components/media/Photo';
 import { AppText } from '@/components/text/AppText';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { Translate } from '@/i18n/translate';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -33,7 +32,6 @@ export const ListingCard = memo(function ListingCard({
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const navigation = useAppNavigation();
-  const hasLargeText = useHasLargeText();
 
   const category = t(`listing.categories.${listing.category}`);
   const distance = isOwn || listing.distanceM === null ? null : formatDistance(listing.distanceM);
@@ -54,11 +52,11 @@ export const ListingCard = memo(function ListingCard({
           <AppText variant="label" numberOfLines={2}>
             {listing.title}
           </AppText>
-          <View className={hasLargeText ? 'flex-col' : 'flex-row justify-between gap-1.5'}>
-            <AppText variant="caption" color="muted" numberOfLines={1} className="shrink">
+          <View className="flex-row flex-wrap gap-x-1">
+            <AppText variant="micro" weight="medium" color="muted" className="shrink">
               {category}
             </AppText>
-            <AppText variant="captionStrong" color="primary" className="shrink-0">
+            <AppText variant="micro" color="primary" className="ml-auto">
               {distance}
             </AppText>
           </View>

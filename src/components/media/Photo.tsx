@@ -1,6 +1,6 @@
 import { Image, type ImageContentFit } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -23,6 +23,8 @@ type PhotoProps = {
   contentFit?: ImageContentFit;
   /** Sends the session token, which chat photos and report evidence require. */
   isPrivate?: boolean;
+  /** Replaces the placeholder icon when `url` fails to load. */
+  errorContent?: ReactNode;
 };
 
 const FADE_IN_DURATION_MS = 200;
@@ -34,12 +36,14 @@ export function Photo({
   accessibilityLabel,
   contentFit = 'cover',
   isPrivate = false,
+  errorContent,
 }: PhotoProps): ReactElement {
   const token = useSessionStore((state) => state.token);
   const isReducedMotion = useReducedMotion();
   const [failedUrl, setFailedUrl] = useState<string>();
   const isOnline = useIsOnline();
-  const hasFailed = url === failedUrl;
+  const hasFailed = Boolean(url) && url === failedUrl;
+  const placeholderIcon = <Icon icon={ImageIcon} color="borderStrong" size={24} />;
   const headers = isPrivate ? { Authorization: `Bearer ${token}` } : undefined;
 
   return (
@@ -51,7 +55,8 @@ export function Photo({
         className,
       )}
     >
-      {(!url || hasFailed) && <Icon icon={ImageIcon} color="borderStrong" size={24} />}
+      {!url && placeholderIcon}
+      {hasFailed && (errorContent ?? placeholderIcon)}
       {/* Unmounting a failed image while offline makes it load again on reconnection. */}
       {url && (isOnline || !hasFailed) ? (
         <Image

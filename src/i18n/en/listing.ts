@@ -26,7 +26,14 @@ export const listing = {
   detail: {
     photos: 'Photos',
     photo: 'Photo {{position}} of {{total}}',
+    photoError: "We couldn't load this photo.",
     distance: '{{distance}} away',
+    conditions: {
+      new: 'New',
+      like_new: 'Like new',
+      good: 'Good condition',
+      fair: 'Fair condition',
+    },
     desiredCategories: 'Would swap for',
     report: 'Report listing',
     makeOffer: 'Make offer',

@@ -6,6 +6,7 @@ export const welcome = {
   continueWithGoogle: 'Continue with Google',
   consent:
     'By continuing you confirm that you are 18 or older and accept the Terms and Privacy Policy.',
+  offline: "You're offline. Reconnect to sign in.",
   googleErrors: {
     play_services_missing:
       'Signing in needs Google Play services. Install or update them, then try again.',

@@ -18,8 +18,8 @@ export const areas: typeof english = {
     useLocation: 'Konumumu kullan',
     chooseManually: 'Bölgemi kendim seçeyim',
     chooseAnother: 'Başka bir bölge seç',
-    denied: 'Konum izni kapalı. Bölgeni kendin seç.',
-    unavailable: 'Konumunu bulamadık. Bölgeni kendin seç.',
+    denied: 'Konum izni kapalı. Bölgeni aşağıdan seçebilirsin.',
+    unavailable: 'Konumunu bulamadık. Bölgeni aşağıdan seçebilirsin.',
     privacy:
       'Komşuların yalnızca ilçeni ve evine en fazla 300 m uzaklıktaki bir işareti görür, adresini asla görmez.',
   },

@@ -12,7 +12,7 @@ export const listing: typeof english = {
     collectibles: 'Koleksiyon',
     other: 'Diğer',
   },
-  conditions: { new: 'Sıfır', like_new: 'Yeni gibi', good: 'İyi', fair: 'İdare eder' },
+  conditions: { new: 'Sıfır', like_new: 'Yeni gibi', good: 'İyi', fair: 'Orta' },
   modes: { swap: 'Takas', donation: 'Ücretsiz' },
   statuses: {
     pending_review: 'İnceleniyor',
@@ -28,7 +28,9 @@ export const listing: typeof english = {
   detail: {
     photos: 'Fotoğraflar',
     photo: 'Fotoğraf {{position}} / {{total}}',
+    photoError: 'Bu fotoğrafı yükleyemedik.',
     distance: '{{distance}} uzakta',
+    conditions: { new: 'Sıfır', like_new: 'Yeni gibi', good: 'İyi durumda', fair: 'Orta durumda' },
     desiredCategories: 'Takas tercihi',
     report: 'İlanı şikâyet et',
     makeOffer: 'Teklif ver',
@@ -58,6 +60,6 @@ export const listing: typeof english = {
       title: 'Bu ilan şimdilik gizli',
       message: 'İlan duraklatılmış ya da inceleniyor olabilir. Daha sonra yeniden bak.',
     },
-    browseNearby: 'Yakındaki diğer ilanlara bak',
+    browseNearby: 'Diğer ilanlara bak',
   },
 };

@@ -8,6 +8,7 @@ export const welcome: typeof english = {
   continueWithGoogle: 'Google ile devam et',
   consent:
     'Devam ederek 18 yaşını doldurduğunu onaylar, koşulları ve gizlilik politikasını kabul edersin.',
+  offline: 'Çevrimdışısın. Giriş yapmak için internete bağlan.',
   googleErrors: {
     play_services_missing:
       'Giriş için Google Play Hizmetleri gerekiyor. Yükleyip ya da güncelleyip tekrar dene.',

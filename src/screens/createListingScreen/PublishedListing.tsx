@@ -18,6 +18,7 @@ import {
 import { Icon } from '@/components/media/Icon';
 import { Photo } from '@/components/media/Photo';
 import { AppText } from '@/components/text/AppText';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ListingPublic } from '@/services/apis/schema.generated';
@@ -53,6 +54,7 @@ export function PublishedListing({
 }: PublishedListingProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isShortWindow = useIsShortWindow();
   const { data: listing = initialListing } = useListingQuery(initialListing.id);
   const stage = getModerationStage(listing);
   const stageTitle = t(`listingForm.moderation.${stage}.title`);
@@ -98,7 +100,7 @@ export function PublishedListing({
       footer={stage === 'rejected' ? rejectedActions : submittedActions}
     >
       <View className="grow items-center justify-center gap-5 pt-5">
-        <Animated.View entering={ZoomIn} style={{ width: '56%' }}>
+        <Animated.View entering={ZoomIn} style={{ width: isShortWindow ? '46%' : '56%' }}>
           <Card className="overflow-hidden">
             <Photo url={listing.thumbnailUrl} className="aspect-square w-full" />
             <ModeBadge mode={listing.mode} className="absolute left-2 top-2" />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SaveSearchButton } from '@/components/savedSearches/SaveSearchButton';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { TranslationKey } from '@/i18n/translate';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { DiscoverFilters } from '@/store/discoverStore';
@@ -10,6 +10,9 @@ import type { DiscoverFilters } from '@/store/discoverStore';
 import { getNextRadiusKm, hasNarrowingFilters } from './filters';
 import type { DiscoverSearch } from './useDiscoverSearch';
 import { useEmptyResultActions } from './useEmptyResultActions';
+
+/** In a shorter window, the large illustration pushes the third button under the tab bar. */
+const MIN_HEIGHT_FOR_LARGE_ILLUSTRATION = 830;
 
 function getMessageKey(filters: DiscoverFilters): TranslationKey {
   if (hasNarrowingFilters(filters)) return 'discover.empty.filteredMessage';
@@ -19,12 +22,12 @@ function getMessageKey(filters: DiscoverFilters): TranslationKey {
 
 export function DiscoverEmptyState({ search }: { search: DiscoverSearch }): ReactElement {
   const { t } = useTranslation();
-  const isShortWindow = useIsShortWindow();
+  const { height, fontScale } = useWindowDimensions();
   const [action, secondaryAction] = useEmptyResultActions(search.filters);
 
   return (
     <EmptyState
-      isCompact={isShortWindow}
+      isCompact={height / fontScale < MIN_HEIGHT_FOR_LARGE_ILLUSTRATION}
       title={t('discover.empty.title', { radius: search.filters.radiusKm })}
       message={t(getMessageKey(search.filters))}
       action={action}

@@ -1,4 +1,3 @@
-import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { hashKey } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactElement } from 'react';
@@ -21,7 +20,6 @@ type DiscoverListProps = { search: DiscoverSearch; query: PagedQueryResult<Listi
 export function DiscoverList({ search, query }: DiscoverListProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ListingCard>>(null);
-  useScrollToTop(listRef);
 
   // A wider radius only appends listings, so it keeps the scroll position.
   const scrollResetKey = hashKey([{ ...search.params, radius: undefined }]);

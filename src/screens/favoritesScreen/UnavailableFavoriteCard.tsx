@@ -21,11 +21,11 @@ export function UnavailableFavoriteCard({ favorite }: { favorite: FavoritePublic
         <Icon icon={CATEGORY_ICONS[favorite.category]} color="muted" size={28} />
         <Badge label={t(`favorites.unavailable.${availability}.badge`)} tone="overlay" />
       </View>
-      <View className="gap-0.5 p-2.5">
-        <AppText variant="label" color="muted" numberOfLines={1}>
+      <View className="grow justify-between gap-0.5 p-2.5">
+        <AppText variant="label" color="muted">
           {t(`favorites.unavailable.${availability}.title`)}
         </AppText>
-        <AppText variant="caption" color="muted" numberOfLines={1}>
+        <AppText variant="micro" weight="medium" color="muted">
           {t(`listing.categories.${favorite.category}`)}
         </AppText>
       </View>

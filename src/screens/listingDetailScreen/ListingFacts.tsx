@@ -34,7 +34,7 @@ export function ListingFacts({ listing }: { listing: ListingPublic }): ReactElem
       <View className="flex-row flex-wrap gap-2">
         {showsStatus && <ListingStatusBadge status={listing.status} />}
         <ModeBadge mode={listing.mode} />
-        <Badge label={t(`listing.conditions.${listing.condition}`)} />
+        <Badge label={t(`listing.detail.conditions.${listing.condition}`)} />
         <Badge label={t(`listing.categories.${listing.category}`)} tone="neutral" />
       </View>
       <View className="gap-1">

@@ -48,3 +48,13 @@ test('Close goes back', async () => {
 
   expect(getCurrentRoute().name).toBe('Tabs');
 });
+
+test('a photo that fails to load says so', async () => {
+  await renderViewer(['/media/front.jpg']);
+
+  await fireEvent(screen.getByLabelText('Photo 1 of 1'), 'error', {
+    nativeEvent: { error: '404' },
+  });
+
+  expect(screen.getByText("We couldn't load this photo.")).toBeOnTheScreen();
+});

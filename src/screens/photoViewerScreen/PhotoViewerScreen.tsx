@@ -1,3 +1,4 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -6,14 +7,29 @@ import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { FocusedStatusBar } from '@/components/layout/FocusedStatusBar';
+import { Icon } from '@/components/media/Icon';
 import { Photo } from '@/components/media/Photo';
 import { PhotoCounter } from '@/components/media/PhotoCounter';
+import { AppText } from '@/components/text/AppText';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { RootScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 const MAX_SCALE = 4;
+
+function PhotoError(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View className="items-center gap-3 px-8">
+      <Icon icon={ImageOff} color="white" size={32} />
+      <AppText color="white" className="text-center">
+        {t('listing.detail.photoError')}
+      </AppText>
+    </View>
+  );
+}
 
 /** Pinch or double-tap to zoom, swipe sideways to page, and swipe down to close. */
 export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): ReactElement {
@@ -41,6 +57,7 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): Re
             position: index + 1,
             total: photoUrls.length,
           })}
+          errorContent={<PhotoError />}
           className="flex-1"
         />
       </View>

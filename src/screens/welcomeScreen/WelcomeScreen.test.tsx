@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Adapters, GoogleSignInResult } from '@/services/device';
@@ -132,4 +133,13 @@ test.each([
   await userEvent.press(screen.getByRole('button', { name: label }));
 
   expect(getCurrentRoute().name).toBe(routeName);
+});
+
+test('asks to reconnect while offline', async () => {
+  onlineManager.setOnline(false);
+  await renderWelcome();
+
+  await pressSignIn();
+
+  expect(await screen.findByText("You're offline. Reconnect to sign in.")).toBeOnTheScreen();
 });

@@ -12,7 +12,7 @@ import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { TranslationKey } from '@/i18n/translate';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { getErrorTranslationKey } from '@/services/apis/apiError';
+import { getErrorTranslationKey, hasErrorCode } from '@/services/apis/apiError';
 import { useSignInMutation } from '@/services/mutations/sessionMutations';
 
 import { GoogleLogo } from './GoogleLogo';
@@ -22,6 +22,7 @@ function getFailureKey({
   data,
   error,
 }: ReturnType<typeof useSignInMutation>): TranslationKey | null {
+  if (hasErrorCode(error, 'OFFLINE')) return 'welcome.offline';
   if (error) return getErrorTranslationKey(error);
   return data?.status === 'failed' ? `welcome.googleErrors.${data.reason}` : null;
 }

@@ -27,7 +27,7 @@ function MiniCard({ listing }: { listing: ListingCard }): ReactElement {
     .join(' · ');
 
   return (
-    <Card className="grow justify-center">
+    <Card>
       <ListingRow
         listing={listing}
         overline={<ModeBadge mode={listing.mode} />}
@@ -54,7 +54,11 @@ export function MiniCards({ listings, mapWidth }: MiniCardsProps): ReactElement 
       decelerationRate="fast"
       snapToInterval={cardWidth + CARD_GAP}
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={{ gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN }}
+      contentContainerStyle={{
+        alignItems: 'flex-end',
+        gap: CARD_GAP,
+        paddingHorizontal: SCREEN_MARGIN,
+      }}
     />
   );
 }
