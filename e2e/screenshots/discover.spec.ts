@@ -6,6 +6,8 @@ import { expect, test } from '../support/fixtures';
 import { failRequests, goOffline, stallRequests, stubResponse } from '../support/network';
 
 const LISTING_CARD_NAME = /, [\d.,]+ k?m/;
+const LONGEST_TITLE =
+  'Hand-knitted merino wool cardigan with wooden buttons and matching winter scarf';
 
 async function waitForCards(page: Page): Promise<void> {
   await expect(page.getByRole('button', { name: LISTING_CARD_NAME }).first()).toBeVisible();
@@ -123,4 +125,19 @@ test('empty states and the area switcher', async ({ api, openApp, t }) => {
   await page.getByRole('radio', { name: t('areas.pickOnMap') }).click();
   await page.getByLabel(t('areas.map')).click();
   await capture(page, 'discover-area-map');
+});
+
+test('the longest texts', async ({ api, openApp, t }) => {
+  const areaName = 'Santo Domingo de los Colorados';
+  const neighbor = await api.createUser({ areaName });
+  await neighbor.createListing({ title: LONGEST_TITLE, category: 'clothing', mode: 'donation' });
+  await neighbor.createListing({ title: 'Tent', photoName: 'tent', category: 'sports' });
+  const page = await openApp(await api.createUser({ areaName }));
+  await waitForCards(page);
+  await capture(page, 'discover-longest');
+
+  await page.getByRole('button', { name: t('discover.showViewMode.map') }).click();
+  await page.getByRole('button', { name: t('discover.map.cluster', { count: 2 }) }).click();
+  await expect(page.getByRole('button', { name: / · / }).first()).toBeVisible();
+  await capture(page, 'discover-map-longest');
 });

@@ -47,6 +47,11 @@ test("a neighbor's listing", async ({ api, openApp, t }) => {
   await page.getByText(listing.owner.displayName ?? '').scrollIntoViewIfNeeded();
   await capture(page, 'listing-detail-scrolled');
 
+  await navigateTo(page, 'PhotoViewer', { photoUrls: ['/media/missing.jpg'], initialIndex: 0 });
+  await expect(page.getByText(t('listing.detail.photoError'))).toBeVisible();
+  await capture(page, 'photo-viewer-error');
+  await page.getByRole('button', { name: t('common.close') }).click();
+
   await openVariant({ status: 'reserved' });
   await expect(page.getByText(t('listing.detail.unavailable.reserved'))).toBeVisible();
   await capture(page, 'listing-detail-reserved');

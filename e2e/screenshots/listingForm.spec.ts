@@ -82,6 +82,18 @@ test('create listing with the AI slow, then skipped', async ({ api, openApp, t }
   await capture(page, 'create-listing-rejected');
 });
 
+test('create listing with the AI failing', async ({ api, openApp, t }) => {
+  await api.request('PUT', '/dev/model/draft', { availability: 'failing' });
+  const page = await openApp(await api.createUser());
+  await photographItem(page, t, 'instant-camera');
+  await expect(page.getByText(t('errors.AI_UNAVAILABLE'))).toBeVisible();
+  await capture(page, 'create-listing-ai-failed');
+
+  await page.getByRole('button', { name: t('device.photos.add') }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture(page, 'create-listing-photo-source');
+});
+
 test('create listing on a bad network', async ({ api, openApp, t }) => {
   const page = await openApp(await api.createUser());
   await photographItem(page, t, 'tent');
@@ -147,6 +159,21 @@ test('edit listing', async ({ api, openApp, t }) => {
   await reopenScreen();
   await expect(page.getByText(t('listingForm.edit.locked.title'))).toBeVisible();
   await capture(page, 'edit-listing-locked');
+});
+
+test('edit listing offline, with unsaved changes', async ({ api, openApp, t }) => {
+  const user = await api.createUser();
+  const listing = await user.createListing();
+  const page = await openApp(user);
+  await navigateTo(page, 'EditListing', { listingId: listing.id });
+  await page.getByRole('textbox', { name: t('listingForm.fields.title') }).fill('Istanbul Stories');
+  await goOffline(page);
+  await expect(page.getByText(t('common.offlineForm'))).toBeVisible();
+  await capture(page, 'edit-listing-offline');
+
+  await pressButton(page, t('common.back'));
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture(page, 'edit-listing-unsaved');
 });
 
 test('edit listing while it loads', async ({ api, openApp }) => {

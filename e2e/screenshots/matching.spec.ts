@@ -102,6 +102,19 @@ test('saved searches with the permission denied and the longest text', async ({
   await page.getByRole('button', { name: t('savedSearches.saved') }).click();
   await expect(page.getByText(t('savedSearches.alertsOff.noticeTitle'))).toBeVisible();
   await capture(page, 'saved-searches-denied');
+
+  const title = t('savedSearches.everything');
+  await page.getByRole('button', { name: t('savedSearches.delete.label', { title }) }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture(page, 'saved-searches-delete');
+});
+
+test('saving a search past the limit', async ({ api, openApp, t }) => {
+  const page = await openApp(await api.createUser());
+  await failRequests(page, '/saved-searches', 'SAVED_SEARCH_LIMIT_REACHED', 409);
+  await page.getByRole('button', { name: t('savedSearches.save') }).click();
+  await expect(page.getByText(t('savedSearches.limit.title'))).toBeVisible();
+  await capture(page, 'saved-searches-limit');
 });
 
 test('the public page of a listing', async ({ api, page }) => {

@@ -4,7 +4,7 @@ import type { Translate } from '@/i18n/translate';
 
 import { capture } from '../support/capture';
 import { expect, test } from '../support/fixtures';
-import { failRequests, stallRequests } from '../support/network';
+import { failRequests, goOffline, stallRequests } from '../support/network';
 
 async function signInAsNewUser(page: Page, t: Translate): Promise<void> {
   await page.getByRole('button', { name: t('welcome.continueWithGoogle') }).click();
@@ -24,6 +24,15 @@ test('Welcome', async ({ openApp, t }) => {
   await stallRequests(page, '/auth/google');
   await signInAsNewUser(page, t);
   await capture(page, 'welcome-loading');
+});
+
+test('Welcome offline', async ({ openApp, t }) => {
+  const page = await openApp();
+  await expect(page.getByText(t('welcome.subtitle'))).toBeVisible();
+  await goOffline(page);
+  await signInAsNewUser(page, t);
+  await expect(page.getByText(t('welcome.offline'))).toBeVisible();
+  await capture(page, 'welcome-offline');
 });
 
 test('loading the profile', async ({ api, openApp, t }) => {
@@ -55,6 +64,12 @@ test('Profile setup with location', async ({ api, openApp, t }) => {
   await page.getByRole('button', { name: 'Allow (Kadıköy)' }).click();
   await expect(page.getByRole('radio', { name: 'Kadıköy' })).toBeChecked();
   await capture(page, 'profile-setup-located');
+
+  await nameField.fill('Abdurrahman Muzaffer Karaosmanoğlu-Yıldı');
+  await goOffline(page);
+  await page.getByRole('button', { name: t('profileSetup.submit') }).click();
+  await expect(page.getByText(t('common.offline')).first()).toBeVisible();
+  await capture(page, 'profile-setup-offline-longest');
 });
 
 test('Profile setup with location denied', async ({ api, openApp, t }) => {
