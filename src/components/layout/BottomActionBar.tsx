@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +8,8 @@ import { useBottomBarRegistration } from '@/components/overlays/toastClearance';
 export function BottomActionBar({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   const [contentHeight, setContentHeight] = useState(0);
-  useBottomBarRegistration(contentHeight);
+  const isFocused = useIsFocused();
+  useBottomBarRegistration(isFocused ? contentHeight : 0);
 
   return (
     <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -12,6 +12,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { RoundButton } from '@/components/buttons/RoundButton';
@@ -20,6 +21,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 
 import { ModalLayer } from './ModalLayer';
 import { Portal } from './Portal';
+import { useBottomBarRegistration } from './toastClearance';
 
 type SheetPanelProps = {
   onClose: () => void;
@@ -39,6 +41,20 @@ const TOP_MARGIN = 24;
 const DISMISS_DISTANCE = 100;
 const DISMISS_VELOCITY = 800;
 
+function SheetFooter({ children }: { children: ReactNode }): ReactElement {
+  const [height, setHeight] = useState(0);
+  useBottomBarRegistration(height);
+
+  return (
+    <View
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      className="gap-2 px-4 pb-3 pt-1"
+    >
+      {children}
+    </View>
+  );
+}
+
 function SheetPanel({
   onClose,
   title,
@@ -53,6 +69,11 @@ function SheetPanel({
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
   // On a phone, one descendant with flexGrow stretches a content-sized view to the available height.
   const sizeStyle = { flexShrink: 1, flexGrow: isScrollable ? 0 : 1 };
+
+  // An earlier toast would cover the sheet's actions.
+  useEffect(() => {
+    Toast.hide();
+  }, []);
 
   const dragGesture = usePanGesture({
     activeOffsetY: 8,
@@ -108,7 +129,7 @@ function SheetPanel({
             ) : (
               <View className="flex-1 gap-4 px-4 pb-4">{children}</View>
             )}
-            {footer ? <View className="gap-2 px-4 pb-3 pt-1">{footer}</View> : null}
+            {footer ? <SheetFooter>{footer}</SheetFooter> : null}
           </View>
         </Animated.View>
       </Animated.View>

@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/buttons/Button';
 import { Icon } from '@/components/media/Icon';
@@ -18,6 +19,7 @@ type ConfirmDialogProps = ConfirmOptions & { onAnswer: (isConfirmed: boolean) =>
 export function ConfirmDialog({
   title,
   message,
+  details,
   confirmLabel,
   cancelLabel,
   isDestructive = false,
@@ -25,10 +27,15 @@ export function ConfirmDialog({
   onAnswer,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
 
   return (
     <ModalLayer accessibilityLabel={title} onClose={() => onAnswer(false)}>
-      <View pointerEvents="box-none" className="flex-1 justify-center px-6 py-12">
+      <View
+        pointerEvents="box-none"
+        className="flex-1 justify-center p-6"
+        style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+      >
         <Animated.View entering={FadeIn} exiting={FadeOut} style={{ flexShrink: 1 }}>
           <View className="shrink gap-1 rounded-sheet border-2 border-border-strong bg-surface px-5 pb-3 pt-6">
             {/* With its default flexGrow, a ScrollView stretches the dialog to a phone's height. */}
@@ -51,6 +58,7 @@ export function ConfirmDialog({
               <AppText color="muted" className="text-center">
                 {message}
               </AppText>
+              {details}
             </ScrollView>
             <Button
               label={confirmLabel}

@@ -1,10 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 
 export type ConfirmOptions = {
   title: string;
   /** Names the consequence. */
   message: string;
+  /** Shown under the message. */
+  details?: ReactNode;
   confirmLabel: string;
   /** Defaults to "Cancel". Null leaves only the confirm button. */
   cancelLabel?: string | null;

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -18,7 +19,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     Offers: unreadCounts?.pendingOfferCount,
     Chats: unreadCounts?.unreadMessageCount,
   };
-  useBottomBarRegistration(TAB_BAR_HEIGHT + TAB_BAR_OVERHANG);
+  const isFocused = useIsFocused();
+  useBottomBarRegistration(isFocused ? TAB_BAR_HEIGHT + TAB_BAR_OVERHANG : 0);
 
   function renderTab(name: keyof TabParamList): ReactElement {
     const route = state.routes.find((candidate) => candidate.name === name);
