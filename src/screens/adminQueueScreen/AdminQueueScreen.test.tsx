@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
@@ -9,6 +9,7 @@ import { pressButton, selectRadio } from '@test/interactions';
 import { getCurrentRoute, renderScreen } from '@test/render';
 
 import { AdminQueueScreen } from './AdminQueueScreen';
+import { TOUCH_LOCK_MS } from './QueueList';
 
 const DECISION_PATH = '/admin/reports/report-1/decision';
 
@@ -112,6 +113,34 @@ test('keeps an item whose decision failed', async () => {
 
   await screen.findByText(/couldn't reach Komshu/);
   expect(screen.getByText('Boxing gloves')).toBeOnTheScreen();
+});
+
+describe('the card that follows a decided one', () => {
+  beforeEach(async () => {
+    const nextGroup = buildReportGroup({ targetId: 'next', lastReportId: 'report-2' });
+    apiMock.onGet('/admin/reports').replyOnce(200, buildPage([buildReportGroup()]));
+    apiMock.onGet('/admin/reports').reply(200, buildPage([nextGroup]));
+    apiMock.onPost(/decision$/).reply(204);
+    await renderScreen('AdminQueue', AdminQueueScreen);
+    await screen.findByText('Boxing gloves');
+    await act(() => jest.advanceTimersByTime(TOUCH_LOCK_MS));
+    await pressButton('Dismiss');
+    await screen.findByText('Report dismissed');
+  });
+
+  test('ignores the second tap of a double tap', async () => {
+    await pressButton('Dismiss');
+
+    expect(apiMock.history.post).toHaveLength(1);
+  });
+
+  test('takes a tap after the lock', async () => {
+    await act(() => jest.advanceTimersByTime(TOUCH_LOCK_MS));
+
+    await pressButton('Dismiss');
+
+    expect(apiMock.history.post).toHaveLength(2);
+  });
 });
 
 test('opens the history', async () => {

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { CardsSkeleton } from '@/components/feedback/CardsSkeleton';
-import { PagedList } from '@/components/lists/PagedList';
 import type { ListingQueueName } from '@/services/apis/adminApi';
 import type { QueueListing } from '@/services/apis/schema.generated';
 import { useQueueListingsQuery } from '@/services/queries/adminQueries';
 
-import { EmptyQueue } from './EmptyQueue';
+import { QueueList } from './QueueList';
 import { QueueListingCard } from './QueueListingCard';
 
 function getListingKey(listing: QueueListing): string {
@@ -22,12 +20,11 @@ export function ListingQueue({ queueName }: { queueName: ListingQueueName }): Re
   const listingsQuery = useQueueListingsQuery(queueName);
 
   return (
-    <PagedList
+    <QueueList
+      tab={queueName}
       query={listingsQuery}
       renderItem={renderListing}
       getItemKey={getListingKey}
-      skeleton={<CardsSkeleton />}
-      emptyState={<EmptyQueue tab={queueName} />}
     />
   );
 }

@@ -25,18 +25,21 @@ function AuthorLine({ author }: { author: QueueUser }): ReactElement {
   const name = getDisplayName(author, t);
 
   return (
-    <View className="flex-row items-center gap-2">
-      <Avatar name={name} url={author.avatarUrl} size={28} />
-      <AppText variant="caption" color="muted" className="flex-1">
-        {name} · {t('common.swapCount', { count: author.swapCount })} ·{' '}
-        {author.removalCount > 0 ? (
-          <AppText variant="captionStrong" color="danger">
-            {t('admin.card.removalCount', { count: author.removalCount })}
-          </AppText>
-        ) : (
-          t('admin.card.noRemovals')
-        )}
-      </AppText>
+    <View className="flex-row items-center gap-2.5">
+      <Avatar name={name} url={author.avatarUrl} size={36} />
+      <View className="flex-1">
+        <AppText variant="captionStrong">{name}</AppText>
+        <AppText variant="caption" color="muted">
+          {t('common.swapCount', { count: author.swapCount })} ·{' '}
+          {author.removalCount > 0 ? (
+            <AppText variant="captionStrong" color="danger">
+              {t('admin.card.removalCount', { count: author.removalCount })}
+            </AppText>
+          ) : (
+            t('admin.card.noRemovals')
+          )}
+        </AppText>
+      </View>
       {author.isBanned && <Badge label={t('admin.card.banned')} tone="danger" />}
     </View>
   );

@@ -34,13 +34,12 @@ export function QueueContentView({ content }: { content: QueueContent }): ReactE
                 total: photos.length,
               })}
               onPress={() => openPhoto(index)}
+              className={photos.length === 1 ? 'w-24' : 'w-[31%]'}
             >
               <Photo
                 url={photo.thumbnailUrl}
                 isPrivate
-                className={
-                  photos.length === 1 ? 'h-24 w-24 rounded-input' : 'h-20 w-20 rounded-input'
-                }
+                className="aspect-square w-full rounded-input"
               />
             </PressableSurface>
           ))}

@@ -19,10 +19,15 @@ beforeEach(() => {
   apiMock.onPost(DECISION_PATH).reply(204);
 });
 
-test('shows why and since when the listing waits', async () => {
+test('shows the suspected violation', async () => {
   await renderCard();
 
   expect(screen.getByText('Counterfeits')).toBeOnTheScreen();
+});
+
+test('shows what queued the listing, with its age', async () => {
+  await renderCard();
+
   expect(screen.getByText('AI unsure · 3 h ago')).toBeOnTheScreen();
 });
 

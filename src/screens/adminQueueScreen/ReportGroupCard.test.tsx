@@ -12,10 +12,15 @@ async function renderCard(overrides: Partial<ReportGroup> = {}): Promise<void> {
   await renderWithProviders(<ReportGroupCard group={buildReportGroup(overrides)} />);
 }
 
-test('shows the reporter with their reason and note', async () => {
+test('shows the reporter with their reason', async () => {
   await renderCard();
 
   expect(screen.getByText('Reported by Elif A. · Scam')).toBeOnTheScreen();
+});
+
+test("shows the reporter's note", async () => {
+  await renderCard();
+
   expect(screen.getByText('Asked for a deposit.')).toBeOnTheScreen();
 });
 
@@ -65,4 +70,12 @@ test('addresses a decision to the last report shown', async () => {
   await pressButton('Remove');
 
   expect(getRequestBodies('post', decisionPath)).toEqual([{ action: 'remove', reason: 'scam' }]);
+});
+
+test("preselects the reporter's reason for a removal", async () => {
+  await renderCard();
+
+  await pressButton('Remove');
+
+  expect(screen.getByRole('radio', { name: 'Scam' })).toBeChecked();
 });

@@ -47,6 +47,8 @@ export function ReportGroupCard({ group }: { group: ReportGroup }): ReactElement
     useReportDecisionMutation(group.lastReportId),
   );
   const reasons = [...new Set(group.reports.map((report) => report.reason))];
+  // The other report reasons are too broad to match one moderation reason.
+  const suggestedReason = reasons.find((reason) => reason === 'scam' || reason === 'offensive');
 
   return (
     <QueueCard
@@ -60,6 +62,7 @@ export function ReportGroupCard({ group }: { group: ReportGroup }): ReactElement
         <DecisionButtons
           targetType={group.targetType}
           author={group.targetUser}
+          suggestedReason={suggestedReason}
           acceptAction="dismiss"
           pendingAction={pendingAction}
           onAccept={() => submitDecision({ action: 'dismiss' })}

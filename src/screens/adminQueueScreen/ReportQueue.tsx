@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { CardsSkeleton } from '@/components/feedback/CardsSkeleton';
-import { PagedList } from '@/components/lists/PagedList';
 import type { ReportGroup } from '@/services/apis/schema.generated';
 import { useReportGroupsQuery } from '@/services/queries/adminQueries';
 
-import { EmptyQueue } from './EmptyQueue';
+import { QueueList } from './QueueList';
 import { ReportGroupCard } from './ReportGroupCard';
 
 function getGroupKey(group: ReportGroup): string {
@@ -21,12 +19,11 @@ export function ReportQueue(): ReactElement {
   const groupsQuery = useReportGroupsQuery();
 
   return (
-    <PagedList
+    <QueueList
+      tab="reports"
       query={groupsQuery}
       renderItem={renderGroup}
       getItemKey={getGroupKey}
-      skeleton={<CardsSkeleton />}
-      emptyState={<EmptyQueue tab="reports" />}
     />
   );
 }

@@ -55,9 +55,12 @@ export function ModerationActionRow({ action }: { action: ModerationActionPublic
           </AppText>
           {reason && <Badge label={t(`admin.reasons.${reason}`)} tone="neutral" />}
         </View>
-        <AppText variant="caption">
-          {listingTitle ? `${userName} · ${listingTitle}` : userName}
-        </AppText>
+        <View>
+          <AppText variant="caption" weight="semibold">
+            {userName}
+          </AppText>
+          {listingTitle ? <AppText variant="caption">{listingTitle}</AppText> : null}
+        </View>
         <AppText variant="caption" color="muted">
           {t('admin.history.byline', {
             name: getDisplayName(action.moderator, t),

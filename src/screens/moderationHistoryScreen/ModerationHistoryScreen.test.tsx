@@ -52,14 +52,17 @@ test('says when the phone is offline', async () => {
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
 });
 
-test('shows who did what to whom', async () => {
+test.each([
+  ['decision', 'Removed a listing'],
+  ['affected user', 'Can Y.'],
+  ['listing', 'Boxing gloves'],
+  ['moderator', /^By Ayşe M\./],
+])('a row names the %s', async (_part, expectedText) => {
   apiMock.onGet('/admin/history').reply(200, buildPage([buildModerationAction()]));
 
   await renderHistory();
 
-  expect(await screen.findByText('Removed a listing')).toBeOnTheScreen();
-  expect(screen.getByText('Can Y. · Boxing gloves')).toBeOnTheScreen();
-  expect(screen.getByText(/^By Ayşe M\./)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('drops the button once the ban is lifted', async () => {
