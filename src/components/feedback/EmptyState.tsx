@@ -33,8 +33,8 @@ function Illustration({
 
   if (isCompact && isShortWindow) {
     return (
-      <View className="h-16 w-16 items-center justify-center rounded-full bg-primary-muted">
-        {icon ? <Icon icon={icon} color="primary" size={28} /> : <Logo size={36} />}
+      <View className="h-12 w-12 items-center justify-center rounded-full bg-primary-muted">
+        {icon ? <Icon icon={icon} color="primary" size={24} /> : <Logo size={28} />}
       </View>
     );
   }
@@ -57,7 +57,7 @@ export function EmptyState({
         {title}
       </AppText>
       {message ? (
-        <AppText color="muted" className="text-center">
+        <AppText color="muted" className="max-w-72 text-center">
           {message}
         </AppText>
       ) : null}
