@@ -51,7 +51,7 @@ export const settings = {
       },
       messages: {
         title: 'Messages and reviews stay',
-        body: 'They show as from "Deleted user".',
+        body: 'Your name on them becomes “Deleted user”.',
       },
       reports: {
         title: 'Reports and suspensions stay',
@@ -70,7 +70,7 @@ export const settings = {
     title: 'Your account is suspended',
     message:
       "A moderator found that this account broke our rules. If you think that's a mistake, write to us.",
-    reason: 'Reason',
+    reason: 'Reason: {{reason}}',
     backToSignIn: 'Back to sign-in',
   },
 };

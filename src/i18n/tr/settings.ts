@@ -41,7 +41,7 @@ export const settings: typeof english = {
     consequences: {
       profile: {
         title: 'Bilgilerin silinir',
-        body: 'Adın, e-posta adresin, fotoğrafın ve konumların.',
+        body: 'Adın, e-posta adresin, fotoğrafın ve konum bilgilerin.',
       },
       listings: {
         title: 'İlanların kaldırılır',
@@ -53,11 +53,11 @@ export const settings: typeof english = {
       },
       messages: {
         title: 'Mesajlar ve yorumlar kalır',
-        body: 'Senin adın yerine "Silinmiş kullanıcı" görünür.',
+        body: 'Adının yerinde “Silinmiş kullanıcı” yazar.',
       },
       reports: {
         title: 'Şikâyetler ve yaptırımlar kalır',
-        body: 'Şikâyet edilen içerik, karardan sonra 30 gün daha moderatörlerde kalır. Hesabın askıdaysa yeniden giriş yaptığında da askıda kalır.',
+        body: 'Şikâyet edilen içerik, karardan sonra 30 gün daha moderatörler için saklanır. Hesabın askıdaysa yeniden giriş yaptığında da askıda kalır.',
       },
     },
     keepCopy: 'Önce verilerini saklamak ister misin?',
@@ -71,8 +71,8 @@ export const settings: typeof english = {
   banned: {
     title: 'Hesabın askıya alındı',
     message:
-      'Bir moderatör, bu hesabın kurallarımızı çiğnediğine karar verdi. Bir yanlışlık olduğunu düşünüyorsan bize yaz.',
-    reason: 'Gerekçe',
+      'Bir moderatör, bu hesabın kurallarımızı ihlal ettiğine karar verdi. Bir yanlışlık olduğunu düşünüyorsan bize yaz.',
+    reason: 'Gerekçe: {{reason}}',
     backToSignIn: 'Giriş ekranına dön',
   },
 };

@@ -117,14 +117,25 @@ describe('data download', () => {
 });
 
 describe('sign-out', () => {
-  test('revokes the push token and the session', async () => {
+  beforeEach(() => {
     apiMock.onPost('/auth/sign-out').reply(204);
+  });
+
+  test('revokes the push token', async () => {
     const adapters = await renderSettings();
 
     await signOut();
-
     await waitForSessionEnd();
+
     expect(adapters.push.unregister).toHaveBeenCalled();
+  });
+
+  test('revokes the session', async () => {
+    await renderSettings();
+
+    await signOut();
+    await waitForSessionEnd();
+
     expect(apiMock.history.post).toMatchObject([{ url: '/auth/sign-out' }]);
   });
 

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { translate } from '@/i18n/translate';
 import { useSessionStore } from '@/store/sessionStore';
 import { pressButton } from '@test/interactions';
 import { renderScreen, TEST_SESSION_TOKEN } from '@test/render';
@@ -12,10 +11,15 @@ async function renderBanned({ token }: { token: string | null }): Promise<void> 
   await renderScreen('Banned', BannedScreen, { profile: null });
 }
 
-test('shows the reason and the contact address', async () => {
+test('shows the reason', async () => {
   await renderBanned({ token: TEST_SESSION_TOKEN });
 
-  expect(screen.getByText(translate('en', 'admin.reasons.scam'))).toBeOnTheScreen();
+  expect(screen.getByText('Reason: Scam')).toBeOnTheScreen();
+});
+
+test('shows the contact address', async () => {
+  await renderBanned({ token: TEST_SESSION_TOKEN });
+
   expect(screen.getByText('support@example.com')).toBeOnTheScreen();
 });
 

@@ -2,8 +2,8 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Badge } from '@/components/badges/Badge';
 import { Button } from '@/components/buttons/Button';
-import { Notice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { Icon } from '@/components/media/Icon';
@@ -31,14 +31,14 @@ export function BannedScreen(): ReactElement {
         <AppText color="muted" className="text-center">
           {t('settings.banned.message')}
         </AppText>
+        {ban?.reason && (
+          <Badge
+            tone="danger"
+            label={t('settings.banned.reason', { reason: t(`admin.reasons.${ban.reason}`) })}
+            className="mt-1"
+          />
+        )}
       </View>
-      {ban?.reason && (
-        <Notice
-          tone="danger"
-          title={t('settings.banned.reason')}
-          message={t(`admin.reasons.${ban.reason}`)}
-        />
-      )}
       <ListGroup>
         <ContactRow />
         {token && <DataExportRow />}

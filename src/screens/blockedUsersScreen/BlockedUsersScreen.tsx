@@ -23,17 +23,19 @@ function BlockedUserRow({ user }: { user: UserSummary }): ReactElement {
   return (
     <View className="flex-row items-center gap-3 px-4 py-2.5">
       <Avatar name={name} url={user.avatarUrl} />
-      <AppText variant="label" numberOfLines={1} className="flex-1">
-        {name}
-      </AppText>
-      <Button
-        label={t('profile.unblock.action')}
-        accessibilityLabel={t('settings.blocked.unblockUser', { name })}
-        variant="tonal"
-        size="medium"
-        isLoading={isPending}
-        onPress={() => confirmUnblock(user)}
-      />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
+        <AppText variant="label" className="max-w-full">
+          {name}
+        </AppText>
+        <Button
+          label={t('profile.unblock.action')}
+          accessibilityLabel={t('settings.blocked.unblockUser', { name })}
+          variant="tonal"
+          size="medium"
+          isLoading={isPending}
+          onPress={() => confirmUnblock(user)}
+        />
+      </View>
     </View>
   );
 }

@@ -25,8 +25,11 @@ beforeEach(async () => {
   await renderScreen('EditProfile', EditProfileScreen, { profile });
 });
 
-test('starts from the saved name and area', () => {
+test('starts from the saved name', () => {
   expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Deniz Ö.');
+});
+
+test('starts from the saved area', () => {
   expect(screen.getByRole('radio', { name: 'Kadıköy' })).toBeChecked();
 });
 

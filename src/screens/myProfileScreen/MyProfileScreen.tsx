@@ -1,6 +1,5 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Heart from 'lucide-react-native/icons/heart';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
 
@@ -38,16 +37,7 @@ export function MyProfileScreen(): ReactElement {
 
   const header = (
     <>
-      <ProfileCard
-        user={profile}
-        action={
-          <RoundButton
-            icon={Pencil}
-            accessibilityLabel={t('profile.edit')}
-            onPress={() => navigate('EditProfile')}
-          />
-        }
-      />
+      <ProfileCard user={profile} onEdit={() => navigate('EditProfile')} />
       {profile.displayName === null && (
         <Notice
           tone="warning"

@@ -1,11 +1,8 @@
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
-import { Skeleton } from '@/components/feedback/Skeleton';
-import { SkeletonGroup } from '@/components/feedback/SkeletonGroup';
 import { Screen } from '@/components/layout/Screen';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { RootScreenProps } from '@/navigation/types';
@@ -16,20 +13,8 @@ import { useUserQuery } from '@/services/queries/userQueries';
 
 import { BlockedNeighbor } from './BlockedNeighbor';
 import { NeighborActionsButton } from './NeighborActionsButton';
+import { NeighborProfileSkeleton } from './NeighborProfileSkeleton';
 import { NeighborSections } from './NeighborSections';
-
-function ProfileSkeleton(): ReactElement {
-  return (
-    <SkeletonGroup className="gap-3">
-      <Skeleton className="h-44 rounded-card" />
-      <Skeleton className="h-11 rounded-full" />
-      <View className="flex-row gap-3">
-        <Skeleton className="h-52 flex-1 rounded-card" />
-        <Skeleton className="h-52 flex-1 rounded-card" />
-      </View>
-    </SkeletonGroup>
-  );
-}
 
 export function NeighborProfileScreen({ route }: RootScreenProps<'NeighborProfile'>): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +38,7 @@ export function NeighborProfileScreen({ route }: RootScreenProps<'NeighborProfil
   if (!user) {
     return (
       <Screen isScrollable title={t('profile.title')}>
-        <QueryFallback query={userQuery} skeleton={<ProfileSkeleton />} />
+        <QueryFallback query={userQuery} skeleton={<NeighborProfileSkeleton />} />
       </Screen>
     );
   }
