@@ -1,7 +1,7 @@
 import type { admin as english } from '../en/admin';
 
 export const admin: typeof english = {
-  title: 'İnceleme sırası',
+  title: 'İnceleme listesi',
   waitingCount: { one: '1 kayıt bekliyor', other: '{{count}} kayıt bekliyor' },
   nothingWaiting: 'Bekleyen kayıt yok',
   tabs: { reports: 'Şikâyet', flagged: 'Şüpheli', rejected: 'Reddedilen' },
@@ -80,16 +80,16 @@ export const admin: typeof english = {
     },
     removalConsequences: {
       listing: 'Teklifleri iptal edilir ve sahibine e-posta gider. Geri alınamaz.',
-      user: 'Hesabı açık kalır, yenilerini seçebilir. Nedenini e-postayla bildiririz.',
+      user: 'Hesabı açık kalır; yeni bir ad ve fotoğraf seçebilir. Nedenini e-postayla bildiririz.',
       message: 'Sohbetten silinir, gönderene e-posta gider. Geri alınamaz.',
     },
-    sendBackConsequence: 'Nedenini görür ve ilanı düzeltebilir. Kaldırma sayılmaz.',
+    sendBackConsequence: 'Sahibi nedenini görür ve ilanı düzeltebilir. İhlal sayılmaz.',
   },
   history: {
     title: 'İnceleme geçmişi',
     emptyTitle: 'Henüz karar yok',
     emptyMessage: 'Her onay, kaldırma ve yasak buraya kaydedilir.',
-    emptyAction: 'İnceleme sırasına dön',
+    emptyAction: 'İnceleme listesine dön',
     kinds: {
       approve: 'İlan onaylandı',
       send_back: 'İlan geri gönderildi',
@@ -104,8 +104,9 @@ export const admin: typeof english = {
     },
     byline: 'Karar: {{name}} · {{time}}',
     liftBan: 'Yasağı kaldır',
-    liftBanTitle: '{{name}} için yasak kalksın mı?',
-    liftBanMessage: 'Uygulamayı yeniden kullanabilir, yasakla duraklatılan ilanları yayına döner.',
+    liftBanTitle: '{{name}} için yasak kaldırılsın mı?',
+    liftBanMessage:
+      'Uygulamayı yeniden kullanabilir; yasak yüzünden duraklatılan ilanları da yayına döner.',
     liftBanSuccess: 'Yasak kaldırıldı',
   },
 };

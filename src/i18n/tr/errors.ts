@@ -4,15 +4,15 @@ export const errors: typeof english = {
   OFFLINE: 'Çevrimdışısın',
   TIMEOUT: 'Bu işlem çok uzun sürdü. Bağlantını kontrol edip tekrar dene.',
   SERVER_UNREACHABLE: 'Sunucuya ulaşamadık. Bağlantını kontrol edip tekrar dene.',
-  UNKNOWN: 'Bir sorun oldu. Lütfen tekrar dene.',
+  UNKNOWN: 'Bir sorun oluştu. Lütfen tekrar dene.',
 
   VALIDATION_FAILED: 'Girdiğin bilgilerde bir hata var. Kontrol edip tekrar dene.',
   NOT_FOUND: 'Aradığını bulamadık. Kaldırılmış olabilir.',
-  METHOD_NOT_ALLOWED: 'Uygulamanın bu sürümü bunu yapamıyor. Lütfen güncelle.',
-  BODY_TOO_LARGE: 'Bu, gönderilemeyecek kadar büyük.',
+  METHOD_NOT_ALLOWED: 'Bu işlem için uygulamayı güncellemen gerekiyor.',
+  BODY_TOO_LARGE: 'Göndermek istediğin içerik çok büyük.',
   RATE_LIMITED: 'Çok sık denedin. Biraz bekleyip tekrar dene.',
   SERVICE_UNAVAILABLE: 'Komshu şu anda hizmet veremiyor. Birazdan tekrar dene.',
-  INTERNAL_ERROR: 'Bizden kaynaklanan bir sorun oldu. Lütfen tekrar dene.',
+  INTERNAL_ERROR: 'Bizden kaynaklanan bir sorun oluştu. Lütfen tekrar dene.',
 
   UNAUTHENTICATED: 'Lütfen yeniden giriş yap.',
   FORBIDDEN: 'Bunu yapma yetkin yok.',
@@ -61,6 +61,6 @@ export const errors: typeof english = {
   ALREADY_MODERATED: 'Bu kayıt değişti ya da başka bir moderatör ilgilendi.',
 
   SAVED_SEARCH_LIMIT_REACHED: 'En fazla 10 arama kaydedebilirsin. Önce birini sil.',
-  INVALID_MEETUP_TIME: 'Bu zaman uygun değil. Önümüzdeki günlerden bir zaman seç.',
+  INVALID_MEETUP_TIME: 'Bu tarih uygun değil. Önümüzdeki günler için bir tarih ve saat seç.',
   MEETUP_CHANGED: 'Buluşma az önce değişti. Yeniden göz at.',
 };
