@@ -1,14 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from '../support/fixtures';
 import { photographItem } from '../support/listingForm';
-
-function setPreset(page: Page, name: string, value: string): Promise<unknown> {
-  return page.addInitScript((preset) => sessionStorage.setItem(preset.key, preset.value), {
-    key: `komshu.dev.${name}`,
-    value,
-  });
-}
+import { setPreset } from '../support/presets';
 
 test('the device registers for push after the first listing', async ({ api, openApp, t }) => {
   const page = await openApp(await api.createUser());

@@ -39,6 +39,27 @@ test('My profile and Edit profile', async ({ api, openApp, t }) => {
   await capture(page, 'my-profile-offline');
 });
 
+test('Edit profile with an invalid name, then saved', async ({ api, openApp, t }) => {
+  const page = await openApp(await api.createUser({ home: KADIKOY }));
+  await openTab(page, 'MyProfile');
+  await page.getByRole('radio', { name: t('profile.sections.reviews') }).click();
+  await expect(page.getByText(t('profile.noReviewsTitle'))).toBeVisible();
+  await capture(page, 'my-profile-no-reviews');
+
+  await page.getByRole('button', { name: t('profile.edit') }).click();
+  const nameField = page.getByLabel(t('profileSetup.displayName'));
+  const saveButton = page.getByRole('button', { name: t('common.save'), exact: true });
+  await nameField.fill('A');
+  await saveButton.click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(page, 'edit-profile-invalid');
+
+  await nameField.fill('Ada Kaya');
+  await saveButton.click();
+  await expect(page.getByText(t('profile.saved'))).toBeVisible();
+  await capture(page, 'my-profile-saved');
+});
+
 test('My profile without data', async ({ api, openApp, t }) => {
   const page = await openApp(await api.createUser());
   const restoreFailures = await failRequests(page, '/profile/listings');

@@ -1,7 +1,8 @@
 import { capture } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { navigateTo } from '../support/navigation';
-import { failRequests, stallRequests, stubResponse } from '../support/network';
+import { failRequests, goOffline, stallRequests, stubResponse } from '../support/network';
+import { setPreset } from '../support/presets';
 
 const BAN_RESPONSE = { code: 'USER_BANNED', message: 'Forced by a test', banReason: 'scam' };
 
@@ -34,6 +35,31 @@ test('Help, Terms, Privacy and About', async ({ api, openApp }) => {
   }
 });
 
+test('Help with an open topic', async ({ api, openApp, t }) => {
+  const page = await openApp(await api.createUser());
+  await navigateTo(page, 'Help');
+  await page.getByRole('button', { name: t('legal.help.meeting.title') }).click();
+  await capture(page, 'help-topic');
+});
+
+test('Settings with notifications denied', async ({ api, openApp, t }) => {
+  const page = await openApp(await api.createUser(), {
+    beforeLoad: (newPage) => setPreset(newPage, 'pushPermission', 'denied'),
+  });
+  await navigateTo(page, 'Settings');
+  await expect(page.getByRole('button', { name: t('common.openSettings') })).toBeVisible();
+  await capture(page, 'settings-notifications-denied');
+});
+
+test('Settings offline', async ({ api, openApp, t }) => {
+  const page = await openApp(await api.createUser());
+  await navigateTo(page, 'Settings');
+  await goOffline(page);
+  await page.getByRole('switch', { name: t('settings.notifications.pushOffers') }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(page, 'settings-offline');
+});
+
 test('Blocked people', async ({ api, openApp, t }) => {
   const user = await api.createUser();
   const neighbor = await api.createUser({
@@ -58,11 +84,15 @@ test('Blocked people', async ({ api, openApp, t }) => {
   await capture(page, 'blocked-users-empty');
 });
 
-test('Blocked people while loading', async ({ api, openApp }) => {
+test('Blocked people while loading and offline', async ({ api, openApp, t }) => {
   const page = await openApp(await api.createUser());
   await stallRequests(page, '/profile/blocked-users');
   await navigateTo(page, 'BlockedUsers');
   await capture(page, 'blocked-users-loading');
+
+  await goOffline(page);
+  await expect(page.getByText(t('common.offlineMessage'))).toBeVisible();
+  await capture(page, 'blocked-users-offline');
 });
 
 test('Banned while signed in', async ({ api, openApp, t }) => {
