@@ -3,6 +3,7 @@ import {
   FIRST_MESSAGE,
   getComposer,
   getMessageList,
+  longPressMessage,
   openChat,
   sendTexts,
   SocketProxy,
@@ -44,6 +45,18 @@ test("a sent photo appears on the neighbor's phone", async ({ api, openApp, t })
   await expect
     .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth))
     .toBeGreaterThan(0);
+});
+
+test('a long press copies the text of a message', async ({ api, openApp, t }) => {
+  const { owner, offer } = await createChat(api);
+  const page = await openApp(owner);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openChat(page, offer);
+
+  await longPressMessage(page, FIRST_MESSAGE);
+  await page.getByRole('button', { name: t('chat.messageMenu.copy') }).click();
+
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(FIRST_MESSAGE);
 });
 
 test("the neighbor's acceptance appears in the open chat", async ({ api, openApp }) => {

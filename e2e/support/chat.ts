@@ -12,6 +12,7 @@ import { createOffer } from './offers';
 type Chat = { owner: TestUser; requester: TestUser; offer: OfferPublic };
 
 export const FIRST_MESSAGE = 'Is it still available?';
+const LONG_PRESS_DURATION_MS = 800;
 
 /** Creates two users and a request for a free item, which opens their chat with `FIRST_MESSAGE`. */
 export async function createChat(api: TestApi): Promise<Chat> {
@@ -69,6 +70,10 @@ export async function openChat(
 ): Promise<void> {
   await navigateTo(page, 'Chat', { conversationId });
   await expect(getMessageList(page)).toBeVisible();
+}
+
+export async function longPressMessage(page: Page, text: string): Promise<void> {
+  await getMessageList(page).getByText(text).click({ delay: LONG_PRESS_DURATION_MS });
 }
 
 export async function typeAndSend(page: Page, t: Translate, text: string): Promise<void> {

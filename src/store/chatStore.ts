@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import type { TranslationKey } from '@/i18n/translate';
+
 export type MessageContent =
   | { kind: 'text'; body: string }
   /** `imageUrl` is set once the photo at `photoUri` is uploaded. */
@@ -13,6 +15,8 @@ export type OutgoingMessage = {
   conversationId: string;
   content: MessageContent;
   status: 'sending' | 'failed';
+  /** The cause of the last failed attempt. */
+  errorKey?: TranslationKey;
   createdAt: string;
 };
 
@@ -52,7 +56,11 @@ export const useChatStore = create<ChatState>()(
       partialize: ({ drafts, outgoingMessages }) => ({
         drafts: Object.fromEntries(Object.entries(drafts).filter(([, text]) => text !== '')),
         // After a restart no attempt is running, and the next one is the user's decision.
-        outgoingMessages: outgoingMessages.map((message) => ({ ...message, status: 'failed' })),
+        outgoingMessages: outgoingMessages.map((message) => ({
+          ...message,
+          status: 'failed',
+          errorKey: undefined,
+        })),
       }),
     },
   ),

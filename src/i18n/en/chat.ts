@@ -7,6 +7,7 @@ export const chat = {
   },
   ownPreview: 'You: {{text}}',
   unreadCount: { one: '1 unread message', other: '{{count}} unread messages' },
+  draft: 'Draft',
   photo: 'Photo',
   removedMessage: 'Removed by a moderator',
   messageFrom: '{{name}}: {{text}}',

@@ -9,6 +9,7 @@ export const chat: typeof english = {
   },
   ownPreview: 'Sen: {{text}}',
   unreadCount: { one: '1 okunmamış mesaj', other: '{{count}} okunmamış mesaj' },
+  draft: 'Taslak',
   photo: 'Fotoğraf',
   removedMessage: 'Bu mesajı bir moderatör kaldırdı',
   messageFrom: '{{name}}: {{text}}',

@@ -15,7 +15,7 @@ export function ChatBanners({ offerId, messagesQuery }: ChatBannersProps): React
 
   // On a small phone, the banners and the keyboard together would leave no room for messages.
   return (
-    <View className="gap-2 px-4 pb-1" style={{ display: isKeyboardVisible ? 'none' : 'flex' }}>
+    <View className="gap-2 px-4" style={{ display: isKeyboardVisible ? 'none' : 'flex' }}>
       <OfferBanner offerId={offerId} />
       <StaleDataNotice query={messagesQuery} offlineMessage={t('chat.offlineBanner')} />
     </View>

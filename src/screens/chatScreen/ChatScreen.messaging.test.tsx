@@ -1,8 +1,9 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { en } from '@/i18n/en';
 import { apiMock, buildPage } from '@test/apiMock';
+import { createTestAdapters } from '@test/createTestAdapters';
 import type { FakeSocketServer } from '@test/FakeSocketServer';
 import {
   buildConversation,
@@ -92,6 +93,17 @@ describe('sending', () => {
     expect(await screen.findByText(/Read$/)).toBeOnTheScreen();
   });
 
+  test('a confirmed message leads to the notification prompt', async () => {
+    const { push } = createTestAdapters();
+    jest.mocked(push.getPermissionStatus).mockResolvedValue('undetermined');
+    const server = await openChat({}, { push });
+    const clientId = await sendText(server);
+
+    await receiveEvent(server, { type: 'message.new', message: buildSentMessage(clientId) });
+
+    await waitFor(() => expect(push.requestPermission).toHaveBeenCalled());
+  });
+
   test('disables Send for a blank text', async () => {
     await openChat();
 
@@ -143,6 +155,27 @@ describe('a failed message', () => {
     await pressButton('Retry');
 
     expect(server.getCommands('message.send')).toMatchObject([{ clientId }, { clientId }]);
+  });
+
+  test('shows the cause', async () => {
+    const server = await openChat();
+    await sendText(server);
+
+    await refuseMessage(server, 'RATE_LIMITED');
+
+    expect(
+      await within(screen.getByTestId('message-list')).findByText(en.errors.RATE_LIMITED),
+    ).toBeOnTheScreen();
+  });
+
+  test('stops saying "You\'re offline" once back online', async () => {
+    await sendText(await openChat());
+    await act(async () => onlineManager.setOnline(false));
+    await screen.findByText("You're offline");
+
+    await act(async () => onlineManager.setOnline(true));
+
+    expect(screen.queryByText("You're offline")).not.toBeOnTheScreen();
   });
 
   test('can be deleted', async () => {

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/buttons/Button';
 import { Icon } from '@/components/media/Icon';
 import { AppText } from '@/components/text/AppText';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useChatStore, type OutgoingMessage } from '@/store/chatStore';
 
@@ -18,8 +19,10 @@ export function OutgoingMessageRow({ message, canRetry }: OutgoingMessageRowProp
   const { t } = useTranslation();
   const { retryMessage } = useMessageSender(message.conversationId);
   const removeOutgoingMessage = useChatStore((state) => state.removeOutgoingMessage);
-  const { content, status } = message;
+  const isOnline = useIsOnline();
+  const { content, status, errorKey } = message;
   const hasFailed = status === 'failed';
+  const isCauseResolved = errorKey === 'errors.OFFLINE' && isOnline;
   const statusColor = hasFailed ? 'danger' : 'muted';
 
   return (
@@ -31,12 +34,17 @@ export function OutgoingMessageRow({ message, canRetry }: OutgoingMessageRowProp
           <PhotoBubble url={content.photoUri} isOwn />
         )}
       </View>
-      <View aria-live="polite" className="flex-row items-center gap-1 px-1">
+      <View className="flex-row items-center gap-1 px-1">
         <AppText variant="caption" color={statusColor}>
           {t(`chat.status.${status}`)}
         </AppText>
         <Icon icon={hasFailed ? CircleAlert : Clock} color={statusColor} size={14} />
       </View>
+      {hasFailed && errorKey && !isCauseResolved && (
+        <AppText variant="caption" color="muted" className="max-w-[80%] px-1 text-right">
+          {t(errorKey)}
+        </AppText>
+      )}
       {hasFailed && (
         <View className="flex-row gap-2">
           <Button

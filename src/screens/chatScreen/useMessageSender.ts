@@ -1,11 +1,14 @@
 import { randomUUID } from 'expo-crypto';
+import { AccessibilityInfo } from 'react-native';
 
 import { useToast } from '@/components/overlays/useToast';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { PickedPhoto } from '@/services/device';
 import { useSendMessageMutation } from '@/services/mutations/messageMutations';
+import { usePushPermissionPrompt } from '@/services/push/usePushPermissionPrompt';
 import { realtimeClient } from '@/services/realtime/RealtimeClient';
 import { useChatStore, type MessageContent, type OutgoingMessage } from '@/store/chatStore';
+import { playErrorHaptic } from '@/utils/haptics';
 
 type MessageSender = {
   /** Sends the composer's text and clears it. While disconnected, it keeps the text and says so. */
@@ -16,11 +19,18 @@ type MessageSender = {
 
 export function useMessageSender(conversationId: string): MessageSender {
   const { t } = useTranslation();
-  const { showError, showApiError } = useToast();
+  const { showError } = useToast();
+  const promptForPushPermission = usePushPermissionPrompt();
   const { mutateAsync } = useSendMessageMutation();
 
+  // The message's row shows the failure, because a toast would cover its Retry button.
+  function announceFailure(): void {
+    playErrorHaptic();
+    AccessibilityInfo.announceForAccessibility(t('chat.status.failed'));
+  }
+
   function attemptSend(message: OutgoingMessage): void {
-    mutateAsync(message).catch(showApiError);
+    mutateAsync(message).then(promptForPushPermission, announceFailure);
   }
 
   function sendContent(content: MessageContent): void {

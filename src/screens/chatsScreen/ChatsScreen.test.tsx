@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import type { ConversationPublic, MessagePublic } from '@/services/apis/schema.generated';
+import { useChatStore } from '@/store/chatStore';
 import { apiMock, buildErrorResponse, buildPage, replyNever } from '@test/apiMock';
 import {
   buildConversation,
@@ -84,6 +85,46 @@ test.each<[string, MessagePublic]>([
   await renderChats([buildConversation({ lastMessage })]);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+describe('unsent text', () => {
+  function addFailedMessage(): void {
+    useChatStore.getState().addOutgoingMessage({
+      clientId: 'client-1',
+      conversationId: CONVERSATION_ID,
+      content: { kind: 'text', body: 'On my way' },
+      status: 'failed',
+      createdAt: '2026-03-14T09:31:00Z',
+    });
+  }
+
+  test('previews a draft', async () => {
+    useChatStore.getState().setDraft(CONVERSATION_ID, 'Saturday?');
+
+    await renderChats([buildConversation()]);
+
+    expect(await screen.findByText('Draft: Saturday?')).toBeOnTheScreen();
+  });
+
+  test('previews a failed message', async () => {
+    addFailedMessage();
+
+    await renderChats([buildConversation()]);
+
+    expect(await screen.findByText('Not sent: On my way')).toBeOnTheScreen();
+  });
+
+  test.each<[string, Partial<ConversationPublic>]>([
+    ['the last message is unread', { unreadCount: 1 }],
+    ['the chat is read-only', { readOnlyReason: 'listing_removed' }],
+    ['the server stored the message', { lastMessage: buildMessage({ clientId: 'client-1' }) }],
+  ])('previews the last message when %s', async (_name, overrides) => {
+    addFailedMessage();
+
+    await renderChats([buildConversation(overrides)]);
+
+    expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+  });
 });
 
 test('names a deleted account "Deleted user"', async () => {

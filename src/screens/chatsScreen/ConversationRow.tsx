@@ -6,28 +6,14 @@ import { PressableSurface } from '@/components/buttons/PressableSurface';
 import { Avatar } from '@/components/media/Avatar';
 import { Photo } from '@/components/media/Photo';
 import { AppText } from '@/components/text/AppText';
-import { useSystemMessageText } from '@/hooks/useSystemMessageText';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ConversationPublic } from '@/services/apis/schema.generated';
 import { getListingTitle } from '@/utils/listings';
-import { getDisplayName, getFirstName } from '@/utils/users';
+import { getDisplayName } from '@/utils/users';
 
-function usePreviewText(conversation: ConversationPublic): string {
-  const { t } = useTranslation();
-  const { lastMessage, lastMessagePreview, counterpart, listing } = conversation;
-  const systemText = useSystemMessageText(lastMessage, {
-    counterpartId: counterpart.id,
-    counterpartName: getFirstName(counterpart, t),
-    mode: listing.mode,
-  });
-
-  if (systemText !== null) return systemText;
-  if (lastMessage.isRemoved) return t('chat.removedMessage');
-  const text = lastMessage.kind === 'image' ? t('chat.photo') : lastMessagePreview;
-  return lastMessage.senderId === counterpart.id ? text : t('chat.ownPreview', { text });
-}
+import { ConversationPreview } from './ConversationPreview';
 
 export function ConversationRow({
   conversation,
@@ -39,7 +25,6 @@ export function ConversationRow({
   const navigation = useAppNavigation();
   const { counterpart, listing, unreadCount } = conversation;
   const name = getDisplayName(counterpart, t);
-  const previewText = usePreviewText(conversation);
   const isUnread = unreadCount > 0;
   const isOfferOpen = ['pending', 'accepted'].includes(conversation.offerStatus);
   const offerColor = isOfferOpen ? 'primary' : 'muted';
@@ -75,14 +60,7 @@ export function ConversationRow({
           </AppText>
         </View>
         <View className="flex-row items-center gap-2">
-          <AppText
-            variant={isUnread ? 'captionStrong' : 'caption'}
-            color={isUnread ? 'foreground' : 'muted'}
-            numberOfLines={1}
-            className="flex-1"
-          >
-            {previewText}
-          </AppText>
+          <ConversationPreview conversation={conversation} />
           <CountBadge count={unreadCount} />
         </View>
       </View>

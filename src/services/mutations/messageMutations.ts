@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { hasErrorCode } from '@/services/apis/apiError';
+import { getErrorTranslationKey, hasErrorCode } from '@/services/apis/apiError';
 import { invalidateQueries } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
 import { sendMessage } from '@/services/realtime/sendMessage';
@@ -27,7 +27,10 @@ export function useSendMessageMutation(): UseMutationResult<void, Error, Outgoin
     onMutate: ({ clientId }) => updateOutgoingMessage(clientId, { status: 'sending' }),
     onSuccess: (_, { clientId }) => removeOutgoingMessage(clientId),
     onError: (error, { clientId, conversationId, content }) => {
-      updateOutgoingMessage(clientId, { status: 'failed' });
+      updateOutgoingMessage(clientId, {
+        status: 'failed',
+        errorKey: getErrorTranslationKey(error),
+      });
       if (content.kind === 'image' && hasErrorCode(error, 'MEDIA_NOT_FOUND')) {
         // The server deletes an upload that stays unused, so the next attempt uploads again.
         updateOutgoingMessage(clientId, { content: { kind: 'image', photoUri: content.photoUri } });
