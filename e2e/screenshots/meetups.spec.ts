@@ -48,7 +48,7 @@ test('a meetup, from proposal to confirmation', async ({ api, openApp, t }) => {
   await capture(page, 'meetup-form-change');
 
   await goOffline(page);
-  await expect(page.getByText(t('meetups.form.offline'))).toBeVisible();
+  await expect(page.getByText(t('offers.offlineForm'))).toBeVisible();
   await capture(page, 'meetup-form-offline');
 });
 

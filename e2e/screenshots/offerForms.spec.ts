@@ -83,7 +83,7 @@ test('Make offer without items, and a request', async ({ api, openApp, t }) => {
   await capture(page, 'make-offer-error');
 
   await navigateTo(page, 'MakeOffer', { listingId: chair.id });
-  await expect(page.getByText(t('offers.make.noItems'))).toBeVisible();
+  await expect(page.getByText(t('offers.make.noItems.title'))).toBeVisible();
   await capture(page, 'make-offer-no-items');
 
   await navigateTo(page, 'MakeOffer', { listingId: stool.id });
@@ -101,7 +101,7 @@ test('Make offer when no offer can be sent', async ({ api, openApp, t }) => {
   const { owner, requester, offer } = await createChat(api);
   const page = await openApp(requester);
   await navigateTo(page, 'MakeOffer', { listingId: offer.listingId });
-  await expect(getButton(page, t('offers.make.openChat'))).toBeVisible();
+  await expect(getButton(page, t('offers.make.alreadySent.action'))).toBeVisible();
   await capture(page, 'make-offer-already-sent');
 
   const reservedOffer = await acceptOffer(
@@ -109,7 +109,7 @@ test('Make offer when no offer can be sent', async ({ api, openApp, t }) => {
     await createSwapOffer(await api.createUser(), owner),
   );
   await navigateTo(page, 'MakeOffer', { listingId: reservedOffer.listingId });
-  await expect(page.getByText(t('offers.make.unavailable'))).toBeVisible();
+  await expect(page.getByText(t('offers.make.unavailable.title'))).toBeVisible();
   await capture(page, 'make-offer-unavailable');
 });
 
@@ -126,6 +126,11 @@ test('Counter-offer', async ({ api, openApp, t }) => {
 
   await page.getByRole('radio', { name: 'Bonsai' }).click();
   await capture(page, 'counter-offer');
+
+  const goOnline = await goOffline(page);
+  await expect(page.getByText(t('offers.offlineForm'))).toBeVisible();
+  await capture(page, 'counter-offer-offline');
+  await goOnline();
 
   await navigateTo(page, 'CounterOffer', { offerId: offerWithoutChoice.id });
   await expect(page.getByText(t('offers.counter.emptyTitle'))).toBeVisible();

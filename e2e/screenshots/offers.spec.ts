@@ -18,6 +18,15 @@ test('Offers with the seeded offers', async ({ api, openApp, t }) => {
   await expect(getButton(page, t('offers.actions.accept'))).toBeVisible();
   await capture(page, 'offers-received');
 
+  await getButton(page, t('offers.actions.accept')).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture(page, 'offer-accept');
+
+  await getButton(page, t('common.notNow')).click();
+  await getButton(page, t('offers.actions.decline')).click();
+  await capture(page, 'offer-decline');
+  await getButton(page, t('common.notNow')).click();
+
   await page.getByRole('radio', { name: t('offers.directions.sent') }).click();
   await expect(getButton(page, t('offers.actions.withdraw'))).toBeVisible();
   await capture(page, 'offers-sent');
@@ -134,7 +143,10 @@ test('the offer banner from pending to reviewed, with the longest text', async (
   await expect(getButton(page, t('offers.actions.report'))).toBeVisible();
   await capture(page, 'offer-banner-waiting');
 
-  await completeOffer([owner], offer);
+  await getButton(page, t('offers.actions.complete.swap')).last().click();
+  await capture(page, 'offer-complete');
+
+  await getButton(page, t('offers.complete.action')).click();
   await expect(getButton(page, t('reviews.send'))).toBeVisible();
   await capture(page, 'review-longest-text');
 });

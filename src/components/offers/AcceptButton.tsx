@@ -8,9 +8,11 @@ import type { Translate } from '@/i18n/translate';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { OfferPublic } from '@/services/apis/schema.generated';
 import { useOfferReloadMutation } from '@/services/mutations/offerMutations';
+import { usePushPermissionPrompt } from '@/services/push/usePushPermissionPrompt';
 import { getFirstName } from '@/utils/users';
 
 import { areAllItemsActive, getAllItems } from './offerDetails';
+import { OfferTerms } from './OfferTerms';
 import { useConfirmedOfferAction } from './useConfirmedOfferAction';
 
 type AcceptButtonProps = { offerId: string; onAccepted?: () => void };
@@ -28,14 +30,12 @@ function describeOtherOffers(
 
 function buildDialog(offer: OfferPublic, t: Translate): ConfirmOptions {
   const { mode } = offer;
-  const terms = t(`offers.accept.message.${mode}`, {
-    given: offer.listing.title,
-    received: offer.offeredListings.map((item) => item.title).join(', '),
-  });
+  const reservation = t(`offers.accept.message.${mode}`, { title: offer.listing.title });
 
   return {
     title: t(`offers.accept.title.${mode}`, { name: getFirstName(offer.counterpart, t) }),
-    message: `${terms} ${describeOtherOffers(offer, t)}`.trim(),
+    message: `${reservation} ${describeOtherOffers(offer, t)}`.trim(),
+    details: mode === 'swap' && <OfferTerms offer={offer} />,
     confirmLabel: t(`offers.accept.action.${mode}`),
     cancelLabel: t('common.notNow'),
     icon: MODE_ICONS[mode],
@@ -46,6 +46,7 @@ function buildDialog(offer: OfferPublic, t: Translate): ConfirmOptions {
 export function AcceptButton({ offerId, onAccepted }: AcceptButtonProps): ReactElement {
   const { t } = useTranslation();
   const { showSuccess, showError, showApiError } = useToast();
+  const promptForPushPermission = usePushPermissionPrompt();
   const reloadMutation = useOfferReloadMutation(offerId);
   const { confirmAndSend, isPending } = useConfirmedOfferAction(offerId);
 
@@ -61,6 +62,7 @@ export function AcceptButton({ offerId, onAccepted }: AcceptButtonProps): ReactE
     ) {
       showSuccess(t('offers.accept.success'));
       onAccepted?.();
+      void promptForPushPermission();
     }
   }
 

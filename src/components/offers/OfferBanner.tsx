@@ -14,15 +14,15 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { OfferPublic } from '@/services/apis/schema.generated';
 import { useOfferQuery } from '@/services/queries/offerQueries';
-import { getListingTitle } from '@/utils/listings';
 
 import { CancelReasonSheet } from './CancelReasonSheet';
 import { OfferActions } from './OfferActions';
-import { hasAnyoneConfirmed } from './offerDetails';
+import { getReceivedItems, hasAnyoneConfirmed } from './offerDetails';
 import { OfferItemsSheet } from './OfferItemsSheet';
 import { OfferPhotos } from './OfferPhotos';
 import { OfferProgress } from './OfferProgress';
 import { OfferStatusBadge } from './OfferStatusBadge';
+import { summarizeTitles } from './offerTexts';
 
 /** The offer's status and actions, above its chat. */
 export function OfferBanner({ offerId }: { offerId: string }): ReactElement | null {
@@ -56,6 +56,7 @@ function LoadedBanner({ offer }: { offer: OfferPublic }): ReactElement {
   const navigation = useAppNavigation();
   const [openSheet, setOpenSheet] = useState<'items' | 'cancel' | null>(null);
   const isAccepted = offer.status === 'accepted';
+  const namedItems = offer.mode === 'swap' ? getReceivedItems(offer) : [offer.listing];
   const mayHaveStalled = offer.isHandoverOverdue || hasAnyoneConfirmed(offer);
 
   function reportCounterpart(): void {
@@ -93,16 +94,13 @@ function LoadedBanner({ offer }: { offer: OfferPublic }): ReactElement {
         >
           <OfferPhotos offer={offer} size="small" />
           <View className="ml-2 flex-1 gap-0.5">
-            <View className="flex-row items-center gap-2">
+            <AppText variant="captionStrong" numberOfLines={1}>
+              {summarizeTitles(namedItems, t)}
+            </AppText>
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
               <OfferStatusBadge status={offer.status} />
-              {/* The second photo of a swap leaves no room for a title. */}
-              {offer.mode === 'donation' && (
-                <AppText variant="captionStrong" numberOfLines={1} className="flex-1">
-                  {getListingTitle(offer.listing, t)}
-                </AppText>
-              )}
+              <OfferProgress offer={offer} />
             </View>
-            <OfferProgress offer={offer} />
           </View>
           <Icon icon={ChevronRight} color="muted" size={18} />
         </PressableSurface>

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { OfferItemRow } from './OfferItemRow';
 import { ListingStatusBadge } from '@/components/listings/ListingStatusBadge';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
@@ -8,7 +7,8 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ListingSummary, OfferPublic } from '@/services/apis/schema.generated';
 
-import { getGivenItems, getReceivedItems } from './offerDetails';
+import { OfferItemRow } from './OfferItemRow';
+import { getItemSections } from './offerTexts';
 
 type OfferItemsSheetProps = {
   offer: OfferPublic;
@@ -20,10 +20,6 @@ type OfferItemsSheetProps = {
 export function OfferItemsSheet({ offer, ...sheetProps }: OfferItemsSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const sections = [
-    { title: t('offers.youGet'), items: getReceivedItems(offer) },
-    { title: t('offers.youGive'), items: getGivenItems(offer) },
-  ].filter(({ items }) => items.length > 0);
 
   function openListing(item: ListingSummary): void {
     sheetProps.onClose();
@@ -32,7 +28,7 @@ export function OfferItemsSheet({ offer, ...sheetProps }: OfferItemsSheetProps):
 
   return (
     <BottomSheet {...sheetProps} title={t(`offers.details.title.${offer.mode}`)}>
-      {sections.map(({ title, items }) => (
+      {getItemSections(offer, t).map(({ title, items }) => (
         <ListGroup key={title} title={title}>
           {items.map((item) => (
             <OfferItemRow

@@ -7,7 +7,8 @@ import { useTranslation } from '@/i18n/useTranslation';
 import type { OfferPublic } from '@/services/apis/schema.generated';
 import { useMeetupQuery } from '@/services/queries/meetupQueries';
 
-import { describeProgress, hasAnyoneConfirmed } from './offerDetails';
+import { hasAnyoneConfirmed } from './offerDetails';
+import { describeProgress } from './offerTexts';
 
 function HandoverProgress({ offer }: { offer: OfferPublic }): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +17,7 @@ function HandoverProgress({ offer }: { offer: OfferPublic }): ReactElement {
   const isMeetupUpcoming = meetup?.status === 'confirmed' && isFuture(meetup.scheduledAt);
 
   return (
-    <AppText variant="caption" color="muted">
+    <AppText variant="caption" color="muted" className="shrink">
       {isMeetupUpcoming
         ? t('offers.progress.meetup', { time: formatDateTime(meetup.scheduledAt) })
         : describeProgress(offer, t)}
@@ -32,7 +33,7 @@ export function OfferProgress({ offer }: { offer: OfferPublic }): ReactElement {
     return <HandoverProgress offer={offer} />;
   }
   return (
-    <AppText variant="caption" color="muted">
+    <AppText variant="caption" color="muted" className="shrink">
       {describeProgress(offer, t)}
     </AppText>
   );

@@ -23,7 +23,6 @@ export const meetups = {
     replacesConfirmed: 'This replaces the confirmed meetup, so it has to be confirmed again.',
     safetyHint: 'A busy public place in daylight is safest.',
     reminderHint: "Once it's confirmed, you both get a reminder 2 hours before.",
-    offline: "You're offline. Reconnect to send this.",
     submit: 'Send proposal',
   },
 };

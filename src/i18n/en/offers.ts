@@ -4,6 +4,7 @@ export const offers = {
   youGive: 'You give',
   removedListing: 'Removed listing',
   messageLabel: 'Message (optional)',
+  offlineForm: "You're offline. Reconnect to send this.",
   directions: { received: 'Received', sent: 'Sent' },
   statuses: {
     pending: 'Pending',
@@ -93,8 +94,8 @@ export const offers = {
   accept: {
     title: { swap: 'Swap with {{name}}?', donation: 'Give it to {{name}}?' },
     message: {
-      swap: 'You give {{given}} and get {{received}}. Everything is reserved until you meet.',
-      donation: '{{given}} will be reserved until you meet.',
+      swap: 'Everything is reserved until you meet.',
+      donation: '{{title}} will be reserved until you meet.',
     },
     otherOffers: 'Any other offers involving these items will close.',
     otherOffersWithCount:
@@ -144,16 +145,23 @@ export const offers = {
     },
     selectedCount: '{{count}} of {{max}} selected',
     listItem: 'List an item',
-    noItems: "You have nothing to swap yet. List an item, and we'll bring you right back.",
+    noItems: {
+      title: 'Nothing to swap yet',
+      message: "List something you no longer use, and we'll bring you right back to this offer.",
+    },
     freeHint:
       "It's free, so you give nothing in return. Suggesting a pickup time helps your chances.",
-    unavailable: "This item isn't available right now.",
+    unavailable: {
+      title: 'Not available right now',
+      message: 'It may be reserved, paused or already in a new home.',
+      action: "See what's nearby",
+    },
     offline: "You're offline. This is saved as a draft.",
     alreadySent: {
-      swap: "You've already made an offer on this item.",
-      donation: "You've already requested this item.",
+      title: { swap: "You've already made an offer", donation: "You've already asked for this" },
+      message: 'See where it stands and talk it over in the chat.',
+      action: 'Open the chat',
     },
-    openChat: 'Open the chat',
   },
   candidates: {
     savedBy: 'Saved by {{name}}',

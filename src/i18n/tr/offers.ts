@@ -6,6 +6,7 @@ export const offers: typeof english = {
   youGive: 'Vereceğin',
   removedListing: 'Kaldırılan ilan',
   messageLabel: 'Mesaj (isteğe bağlı)',
+  offlineForm: 'Çevrimdışısın. Göndermek için internete bağlan.',
   directions: { received: 'Gelen', sent: 'Giden' },
   statuses: {
     pending: 'Bekliyor',
@@ -96,14 +97,14 @@ export const offers: typeof english = {
     viewCounterOffer: 'Karşı teklifi gör',
   },
   accept: {
-    title: { swap: '{{name}} ile takas yapıyor musun?', donation: '{{name}} için ayrılsın mı?' },
+    title: { swap: '{{name}} ile takas yapılsın mı?', donation: '{{name}} için ayrılsın mı?' },
     message: {
-      swap: 'Vereceğin: {{given}}\nAlacağın: {{received}}\n\nSiz buluşana kadar hepsi rezerve edilecek.',
-      donation: '“{{given}}” siz buluşana kadar rezerve edilecek.',
+      swap: 'Eşyalar siz buluşana kadar rezerve edilecek.',
+      donation: '“{{title}}” siz buluşana kadar rezerve edilecek.',
     },
-    otherOffers: 'Bu eşyaları içeren başka teklif varsa kapanacak.',
+    otherOffers: 'Bunları içeren diğer teklifler kapanacak.',
     otherOffersWithCount:
-      'Sana gelen {{count}} teklif dahil, bu eşyaları içeren diğer teklifler kapanacak.',
+      'Sana gelen {{count}} teklif dahil, bunları içeren diğer teklifler kapanacak.',
     otherRequests: {
       one: 'Diğer istek reddedilecek.',
       other: 'Diğer {{count}} istek reddedilecek.',
@@ -137,7 +138,7 @@ export const offers: typeof english = {
     releaseMessage:
       'Rezerve edilen her şey yeniden yayına girecek. {{name}} bunu sohbette görecek.',
     pauseMessage:
-      'Teslim tamamlanmış sayılmayacak, ilanın da duraklatılacak. {{name}} bunu sohbette görecek.',
+      'İlanın duraklatılacak ve işlem tamamlanmış sayılmayacak. {{name}} bunu sohbette görecek.',
     keep: 'Hayır, devam etsin',
   },
   make: {
@@ -150,18 +151,28 @@ export const offers: typeof english = {
     },
     selectedCount: '{{count}} / {{max}} seçildi',
     listItem: 'İlan ver',
-    noItems: 'Henüz takaslık ilanın yok. Bir ilan ver, teklifine kaldığın yerden devam et.',
+    noItems: {
+      title: 'Henüz takaslık ilanın yok',
+      message: 'Kullanmadığın bir eşya için ilan ver, teklifine kaldığın yerden devam et.',
+    },
     freeHint:
       'Bu eşya ücretsiz, karşılığında bir şey vermen gerekmiyor. Ne zaman alabileceğini yazarsan şansın artar.',
-    unavailable: 'Bu eşya şu anda yayında değil.',
+    unavailable: {
+      title: 'Bu ilan şu anda yayında değil',
+      message: 'Rezerve edilmiş, duraklatılmış ya da yeni sahibini bulmuş olabilir.',
+      action: 'Yakındakilere göz at',
+    },
     offline: 'Çevrimdışısın. Taslağın kaydedildi.',
-    alreadySent: { swap: 'Bu eşyaya zaten teklif verdin.', donation: 'Bu eşyayı zaten istedin.' },
-    openChat: 'Sohbeti aç',
+    alreadySent: {
+      title: { swap: 'Zaten teklif verdin', donation: 'Bu eşyayı zaten istedin' },
+      message: 'Son durumu sohbetten takip edebilirsin.',
+      action: 'Sohbeti aç',
+    },
   },
   candidates: {
-    savedBy: '{{name}} istiyor',
+    savedBy: '{{name}} beğendi',
     savedByYou: 'Favorin',
-    desired: 'Aranıyor',
+    desired: 'Aranan tür',
     showMore: 'Daha fazla göster',
   },
   counter: {

@@ -7,11 +7,12 @@ import { object, string } from 'yup';
 
 import { Button } from '@/components/buttons/Button';
 import { Notice } from '@/components/feedback/Notice';
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { FieldError } from '@/components/inputs/FieldError';
 import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
-import { OfferItemRow } from '@/components/offers/OfferItemRow';
 import { CandidateGrid } from '@/components/offers/CandidateGrid';
+import { OfferItemRow } from '@/components/offers/OfferItemRow';
 import { OfferMessageField } from '@/components/offers/OfferMessageField';
 import { useToast } from '@/components/overlays/useToast';
 import { SectionLabel } from '@/components/text/SectionLabel';
@@ -58,6 +59,7 @@ export function CounterOfferForm({ offer, candidatesQuery }: CounterOfferFormPro
       isScrollable
       footer={
         <>
+          <OfflineBanner message={t('offers.offlineForm')} />
           <FieldError message={form.submitCount > 0 ? form.errors.listingId : undefined} />
           <Button
             label={t('offers.counter.send')}

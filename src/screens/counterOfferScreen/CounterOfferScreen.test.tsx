@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   apiMock,
@@ -89,7 +90,16 @@ test('opens the chat of the counter-offer', async () => {
   );
 });
 
-test('a refusal is shown, and keeps the choice', async () => {
+test('warns while offline that the form cannot be sent', async () => {
+  await renderCounterOffer();
+  await selectRadio('Tent');
+
+  await act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByText("You're offline. Reconnect to send this.")).toBeOnTheScreen();
+});
+
+test('shows a refusal', async () => {
   apiMock.onPost(COUNTER_OFFER_URL).reply(409, buildErrorResponse('OFFER_EXISTS'));
 
   await sendCounterOfferForTent();
@@ -97,5 +107,13 @@ test('a refusal is shown, and keeps the choice', async () => {
   expect(
     await screen.findByText('You already have a pending offer on this item.'),
   ).toBeOnTheScreen();
+});
+
+test('a failure keeps the choice', async () => {
+  apiMock.onPost(COUNTER_OFFER_URL).networkError();
+
+  await sendCounterOfferForTent();
+
+  await screen.findByText(/We couldn't reach Komshu/);
   expect(screen.getByRole('radio', { name: 'Tent' })).toBeChecked();
 });

@@ -2,6 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { ListingPublic, OfferCandidate } from '@/services/apis/schema.generated';
+import { invalidateQueries } from '@/services/queries/queryClient';
+import { queryKeys } from '@/services/queries/queryKeys';
 import { findOfferDraft, useOfferStore } from '@/store/offerStore';
 import {
   apiMock,
@@ -88,7 +90,7 @@ test('sends the selected items and the message', async () => {
   );
 });
 
-test('a request for a donation needs no item, and opens the chat', async () => {
+test('a sent request opens its chat', async () => {
   await renderMakeOffer({ listing: buildListing({ mode: 'donation' }) });
 
   await pressButton('Send request');
@@ -145,16 +147,46 @@ test('an item under review cannot be selected', async () => {
 
 test('a user without items can list one for this offer', async () => {
   await renderMakeOffer({ candidates: [] });
+  await screen.findByText('Nothing to swap yet');
 
   await pressButton('List an item');
 
   expect(getCurrentRoute()).toEqual({ name: 'CreateListing', params: { isForOffer: true } });
 });
 
+test('the first item that the user lists is selected', async () => {
+  await renderMakeOffer({ candidates: [] });
+  await screen.findByText('Nothing to swap yet');
+
+  apiMock
+    .onGet(`/listings/${LISTING_ID}/offer-candidates`)
+    .reply(200, buildPage([buildOfferCandidate()]));
+  await act(() => invalidateQueries(queryKeys.listings.all));
+
+  expect(await screen.findByRole('checkbox', { name: 'Bonsai', checked: true })).toBeOnTheScreen();
+});
+
+test('a user with items can list another for this offer', async () => {
+  await renderMakeOffer();
+
+  await pressButton('List an item');
+
+  expect(getCurrentRoute()).toEqual({ name: 'CreateListing', params: { isForOffer: true } });
+});
+
+test('a reserved listing leads to Discover', async () => {
+  await renderMakeOffer({ listing: buildListing({ status: 'reserved' }) });
+
+  await pressButton("See what's nearby");
+
+  expect(getCurrentRoute()).toEqual({ name: 'Tabs', params: { screen: 'Discover' } });
+});
+
 test('no offer can be sent on a reserved listing', async () => {
   await renderMakeOffer({ listing: buildListing({ status: 'reserved' }) });
 
-  expect(await screen.findByRole('button', { name: 'Send offer' })).toBeDisabled();
+  await screen.findByText('Not available right now');
+  expect(screen.queryByRole('button', { name: 'Send offer' })).not.toBeOnTheScreen();
 });
 
 test('a listing that already has an offer from the user leads to its chat', async () => {
@@ -173,7 +205,7 @@ test('an offer sent while offline stays as a draft', async () => {
 
   await pressButton('Send offer');
 
-  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  await screen.findByText("You're offline");
   expect(findOfferDraft(LISTING_ID)?.values.offeredListingIds).toEqual(['listing-bonsai']);
 });
 

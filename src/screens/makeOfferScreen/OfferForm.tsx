@@ -1,9 +1,11 @@
 import Gift from 'lucide-react-native/icons/gift';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '@/components/buttons/Button';
 import { Notice } from '@/components/feedback/Notice';
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { FieldError } from '@/components/inputs/FieldError';
 import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
 import { ListingRow } from '@/components/listings/ListingRow';
@@ -18,7 +20,8 @@ import { useOfferCandidatesQuery } from '@/services/queries/offerQueries';
 import { getDisplayName, getFirstName } from '@/utils/users';
 
 import { ListItemTile } from './ListItemTile';
-import { OfferFormFooter } from './OfferFormFooter';
+import { OfferBlockedState } from './OfferBlockedState';
+import { useFirstItemSelection } from './useFirstItemSelection';
 import { useOfferForm } from './useOfferForm';
 
 type OfferFormProps = { listing: ListingPublic; preselectedIds?: string[] };
@@ -30,24 +33,51 @@ export function OfferForm({ listing, preselectedIds }: OfferFormProps): ReactEle
   const candidates = getCandidates(candidatesQuery);
   const selectableIds = candidates.filter(({ status }) => status === 'active').map(({ id }) => id);
   const form = useOfferForm({ listing, selectableIds, preselectedIds });
+  useFirstItemSelection(candidatesQuery.isSuccess ? candidates : undefined, form.selectOnly);
 
   const { mode, distanceM } = listing;
   const ownerName = getDisplayName(listing.owner, t);
+  const hasNoItems = mode === 'swap' && candidatesQuery.isSuccess && candidates.length === 0;
+  const isBlocked = listing.viewerOffer !== null || listing.status !== 'active' || hasNoItems;
 
+  const title = t(`offers.make.title.${mode}`);
+  const listingCard = (
+    <Card>
+      <ListingRow
+        listing={listing}
+        overline={t('offers.youGet')}
+        subtitle={distanceM === null ? ownerName : `${ownerName} · ${formatDistance(distanceM)}`}
+      />
+    </Card>
+  );
+
+  // The offer being sent becomes `viewerOffer` before the chat has replaced this screen.
+  if (isBlocked && !form.isSubmitting) {
+    return (
+      <Screen title={title} navigationIcon="close" isScrollable>
+        {listingCard}
+        <OfferBlockedState listing={listing} />
+      </Screen>
+    );
+  }
   return (
     <Screen
-      title={t(`offers.make.title.${mode}`)}
+      title={title}
       navigationIcon="close"
       isScrollable
-      footer={<OfferFormFooter listing={listing} form={form} />}
+      footer={
+        <>
+          <OfflineBanner message={t('offers.make.offline')} />
+          <FieldError message={form.selectionError} />
+          <Button
+            label={t(`offers.make.send.${mode}`)}
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }
     >
-      <Card>
-        <ListingRow
-          listing={listing}
-          overline={t('offers.youGet')}
-          subtitle={distanceM === null ? ownerName : `${ownerName} · ${formatDistance(distanceM)}`}
-        />
-      </Card>
+      {listingCard}
       {mode === 'donation' && <Notice icon={Gift} message={t('offers.make.freeHint')} />}
       {mode === 'swap' && (
         <View className="gap-2">
@@ -58,9 +88,6 @@ export function OfferForm({ listing, preselectedIds }: OfferFormProps): ReactEle
               max: MAX_OFFERED_LISTING_COUNT,
             })}
           />
-          {candidatesQuery.isSuccess && candidates.length === 0 && (
-            <Notice icon={Info} message={t('offers.make.noItems')} />
-          )}
           <CandidateGrid
             query={candidatesQuery}
             role="checkbox"

@@ -20,12 +20,14 @@ type OfferFormOptions = {
   preselectedIds?: string[];
 };
 
-export type OfferFormState = {
+type OfferFormState = {
   selectedIds: string[];
   selectionError?: string;
   message: string;
   isSubmitting: boolean;
   toggleItem: (listingId: string) => void;
+  /** An item under review shows as selected once it is approved. */
+  selectOnly: (listingId: string) => void;
   setMessage: (message: string) => void;
   submit: () => void;
 };
@@ -115,6 +117,7 @@ export function useOfferForm({
     // The form is still visible while the chat slides in.
     isSubmitting: form.isSubmitting || mutation.isSuccess,
     toggleItem,
+    selectOnly: (listingId) => changeValues({ offeredListingIds: [listingId] }),
     setMessage: (message) => changeValues({ message }),
     submit: form.submitForm,
   };

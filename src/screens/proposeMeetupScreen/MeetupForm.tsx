@@ -33,14 +33,16 @@ export function MeetupForm({ offer, meetup }: MeetupFormProps): ReactElement {
         title={t('meetups.propose')}
         navigationIcon="close"
         footer={
-          <Button
-            label={t('meetups.form.submit')}
-            isLoading={form.isSubmitting}
-            onPress={() => void form.submitForm()}
-          />
+          <>
+            <OfflineBanner message={t('offers.offlineForm')} />
+            <Button
+              label={t('meetups.form.submit')}
+              isLoading={form.isSubmitting}
+              onPress={() => void form.submitForm()}
+            />
+          </>
         }
       >
-        <OfflineBanner message={t('meetups.form.offline')} />
         <Card>
           <OfferItemRow
             listing={offer.listing}

@@ -7,6 +7,7 @@ import { Icon } from '@/components/media/Icon';
 import { getAllItems } from '@/components/offers/offerDetails';
 import { OfferPhotos } from '@/components/offers/OfferPhotos';
 import { AppText } from '@/components/text/AppText';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { OfferPublic } from '@/services/apis/schema.generated';
 import { useProfile } from '@/services/queries/profileQueries';
@@ -15,6 +16,7 @@ import { playSuccessHaptic } from '@/utils/haptics';
 export function CompletionSummary({ offer }: { offer: OfferPublic }): ReactElement {
   const { t } = useTranslation();
   const { reusedItemCount } = useProfile();
+  const isShortWindow = useIsShortWindow();
   const itemCount = getAllItems(offer).length;
 
   useEffect(() => {
@@ -24,7 +26,7 @@ export function CompletionSummary({ offer }: { offer: OfferPublic }): ReactEleme
   return (
     <View className="items-center gap-3">
       <Animated.View entering={ZoomIn.springify()}>
-        <OfferPhotos offer={offer} size="large" />
+        <OfferPhotos offer={offer} size={isShortWindow ? 'medium' : 'large'} />
       </Animated.View>
       <AppText variant="title" className="mt-2 text-center">
         {t(`reviews.title.${offer.mode}`)}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { number, object } from 'yup';
 
 import { Button } from '@/components/buttons/Button';
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { FieldError } from '@/components/inputs/FieldError';
 import { StarInput } from '@/components/inputs/StarInput';
 import { TextField } from '@/components/inputs/TextField';
@@ -50,7 +51,14 @@ export function ReviewForm({ offer }: { offer: OfferPublic }): ReactElement {
       navigationIcon="close"
       isScrollable
       footer={
-        <Button label={t('reviews.send')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+        <>
+          <OfflineBanner message={t('offers.offlineForm')} />
+          <Button
+            label={t('reviews.send')}
+            isLoading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
       }
     >
       <CompletionSummary offer={offer} />

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { OfferPublic } from '@/services/apis/schema.generated';
 import { apiMock, buildErrorResponse, getRequestBodies, replyNever } from '@test/apiMock';
@@ -49,11 +50,16 @@ test('offers Retry after an error', async () => {
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
-test('counts the items kept in use, by this swap and in total', async () => {
+test('counts the items that this swap keeps in use', async () => {
   await renderReview();
 
   expect(await screen.findByText('2 more things stay in use')).toBeOnTheScreen();
-  expect(screen.getByText("That makes 19 things you've kept in use.")).toBeOnTheScreen();
+});
+
+test('counts all the items that the user has kept in use', async () => {
+  await renderReview();
+
+  expect(await screen.findByText("That makes 19 things you've kept in use.")).toBeOnTheScreen();
 });
 
 test('a donation is not called a swap', async () => {
@@ -72,15 +78,32 @@ test('sending without stars shows an error', async () => {
   expect(await screen.findByText('Choose 1 to 5 stars.')).toBeOnTheScreen();
 });
 
-test('sends the stars and the comment, and closes', async () => {
+test('sends the stars and the comment', async () => {
+  await fillReview();
+
+  await pressButton('Send review');
+
+  await waitFor(() =>
+    expect(getRequestBodies('post', '/reviews')).toEqual([
+      { offerId: 'offer-1', stars: 4, comment: 'Right on time.' },
+    ]),
+  );
+});
+
+test('closes after sending', async () => {
   await fillReview();
 
   await pressButton('Send review');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
-  expect(getRequestBodies('post', '/reviews')).toEqual([
-    { offerId: 'offer-1', stars: 4, comment: 'Right on time.' },
-  ]);
+});
+
+test('warns while offline that the form cannot be sent', async () => {
+  await fillReview();
+
+  await act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByText("You're offline. Reconnect to send this.")).toBeOnTheScreen();
 });
 
 test('a failure keeps the comment', async () => {
