@@ -1,6 +1,7 @@
 import { useFormikContext } from 'formik';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Badge } from '@/components/badges/Badge';
 import { FormTextField } from '@/components/inputs/FormTextField';
@@ -17,13 +18,28 @@ import {
 /** The fields that the AI draft can fill: title, description and category. */
 export function ListingDetailFields({ isAiFilled }: { isAiFilled?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { values, errors, touched, setFieldValue } = useFormikContext<ListingFormValues>();
+  const { values, errors, touched, submitCount, setFieldValue, validateForm } =
+    useFormikContext<ListingFormValues>();
   const [isCategorySheetVisible, setIsCategorySheetVisible] = useState(false);
+  const titleRef = useRef<ComponentRef<typeof TextInput>>(null);
   const { category } = values;
+
+  // The invalid field may be scrolled out of view when the form is submitted.
+  useEffect(() => {
+    if (submitCount === 0) return;
+    void validateForm().then((currentErrors) => {
+      if (currentErrors.title) {
+        titleRef.current?.focus();
+      } else if (currentErrors.category) {
+        setIsCategorySheetVisible(true);
+      }
+    });
+  }, [submitCount, validateForm]);
 
   return (
     <>
       <FormTextField
+        ref={titleRef}
         name="title"
         label={t('listingForm.fields.title')}
         placeholder={t('listingForm.fields.titlePlaceholder')}

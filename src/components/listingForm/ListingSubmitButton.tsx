@@ -14,7 +14,6 @@ type ListingSubmitButtonProps = {
   isDisabled?: boolean;
 };
 
-/** Repeats the first error in a toast, because its field may be scrolled out of view. */
 export function ListingSubmitButton({
   label,
   photoStore,
@@ -22,18 +21,15 @@ export function ListingSubmitButton({
 }: ListingSubmitButtonProps): ReactElement {
   const { t } = useTranslation();
   const { showError } = useToast();
-  const { isSubmitting, validateForm, submitForm } = useFormikContext<ListingFormValues>();
+  const { isSubmitting, submitForm } = useFormikContext<ListingFormValues>();
   const hasPhotos = useStore(photoStore, (state) => state.photos.length > 0);
 
   async function submitListing(): Promise<void> {
-    if (!hasPhotos) {
+    if (hasPhotos) {
+      await submitForm();
+    } else {
+      // The photo grid, which shows the same error, may be scrolled out of view.
       showError(t('listingForm.errors.photos'));
-      return;
-    }
-    const [errors] = await Promise.all([validateForm(), submitForm()]);
-    const firstError = errors.title ?? errors.category;
-    if (firstError) {
-      showError(firstError);
     }
   }
 
