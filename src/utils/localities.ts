@@ -1,11 +1,11 @@
 import type { Coordinates } from '@/services/device';
 
-export type Locality = Coordinates & { name: string; region: string };
+export type Locality = Coordinates & { name: string; region: string; countryCode: string };
 
 /** A point and the name of the district that neighbors see for it. */
 export type Area = Coordinates & { areaName: string };
 
-type LocalityRow = [name: string, region: string, country: string, lat: number, lng: number];
+type LocalityRow = [name: string, region: string, countryCode: string, lat: number, lng: number];
 
 type LocalityFile = {
   districts: LocalityRow[];
@@ -25,8 +25,8 @@ type Localities = {
 
 let cachedLocalities: Localities | undefined;
 
-function parseRow([name, region, , lat, lng]: LocalityRow): Locality {
-  return { name, region, lat, lng };
+function parseRow([name, region, countryCode, lat, lng]: LocalityRow): Locality {
+  return { name, region, countryCode, lat, lng };
 }
 
 function parseFile(file: LocalityFile): Localities {
@@ -46,4 +46,8 @@ export function loadLocalities(): Localities {
   // Loaded on first use: parsing 565 KB would slow every start of the app.
   cachedLocalities ??= parseFile(require('../../assets/data/localities.json'));
   return cachedLocalities;
+}
+
+export function isInTurkiye(locality: Locality): boolean {
+  return locality.countryCode === 'TR';
 }

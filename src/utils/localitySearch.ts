@@ -1,10 +1,9 @@
-import { loadLocalities, type Locality } from './localities';
+import { isInTurkiye, loadLocalities, type Locality } from './localities';
 
 type SearchEntry = {
   locality: Locality;
   foldedName: string;
   foldedRegion: string;
-  isInTurkiye: boolean;
 };
 
 let cachedEntries: SearchEntry[] | undefined;
@@ -20,22 +19,18 @@ function foldText(text: string): string {
     .trim();
 }
 
-function buildSearchEntry(locality: Locality, isInTurkiye: boolean): SearchEntry {
+function buildSearchEntry(locality: Locality): SearchEntry {
   return {
     locality,
     foldedName: foldText(locality.name),
     foldedRegion: foldText(locality.region),
-    isInTurkiye,
   };
 }
 
 /** Türkiye first, then other cities by population. */
 function buildSearchEntries(): SearchEntry[] {
   const { provinces, districts, cities } = loadLocalities();
-  return [
-    ...[...provinces, ...districts].map((locality) => buildSearchEntry(locality, true)),
-    ...cities.map((locality) => buildSearchEntry(locality, false)),
-  ];
+  return [...provinces, ...districts, ...cities].map(buildSearchEntry);
 }
 
 function getSearchEntries(): SearchEntry[] {
@@ -59,7 +54,7 @@ export function searchLocalities(query: string, maxCount: number): Locality[] {
   const prefixMatches = matches.filter(({ foldedName }) => foldedName.startsWith(foldedQuery));
   const nameMatches = [...exactMatches, ...prefixMatches];
   const rankedMatches = new Set([
-    ...nameMatches.filter(({ isInTurkiye }) => isInTurkiye),
+    ...nameMatches.filter(({ locality }) => isInTurkiye(locality)),
     ...nameMatches,
     ...matches,
   ]);

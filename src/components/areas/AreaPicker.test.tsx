@@ -31,6 +31,12 @@ test('tells apart districts of one name by their province', async () => {
   expect(screen.getByRole('radio', { name: 'Edremit, Balıkesir' })).toBeOnTheScreen();
 });
 
+test('names the country of a city abroad', async () => {
+  await searchFor('london');
+
+  expect(screen.getByRole('radio', { name: 'London, Ontario · CA' })).toBeOnTheScreen();
+});
+
 test('says when no place matches', async () => {
   await searchFor('zzzz');
 

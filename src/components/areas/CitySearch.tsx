@@ -7,7 +7,7 @@ import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { AppText } from '@/components/text/AppText';
 import { useTranslation } from '@/i18n/useTranslation';
-import type { Area, Locality } from '@/utils/localities';
+import { isInTurkiye, type Area, type Locality } from '@/utils/localities';
 import { searchLocalities } from '@/utils/localitySearch';
 
 type CitySearchProps = { value: Area | null; onChange: (area: Area) => void; autoFocus?: boolean };
@@ -16,6 +16,15 @@ const MAX_RESULT_COUNT = 5;
 
 /** A screen's `focusedFieldMargin` that keeps two results visible above the keyboard. */
 export const CITY_RESULTS_HEIGHT = 144;
+
+/** Hermes has no `Intl.DisplayNames`, so a country appears as its ISO code. */
+function getRegionLabel(locality: Locality): string | undefined {
+  const parts = [
+    locality.region !== locality.name && locality.region,
+    !isInTurkiye(locality) && locality.countryCode,
+  ];
+  return parts.filter(Boolean).join(' · ') || undefined;
+}
 
 export function CitySearch({ value, onChange, autoFocus }: CitySearchProps): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +55,7 @@ export function CitySearch({ value, onChange, autoFocus }: CitySearchProps): Rea
               key={`${locality.name},${locality.lat},${locality.lng}`}
               icon={MapPin}
               title={locality.name}
-              subtitle={locality.region === locality.name ? undefined : locality.region}
+              subtitle={getRegionLabel(locality)}
               isSelected={isSelected(locality)}
               onPress={() => selectLocality(locality)}
             />
