@@ -23,6 +23,8 @@ type PhotoProps = {
   contentFit?: ImageContentFit;
   /** Sends the session token, which chat photos and report evidence require. */
   isPrivate?: boolean;
+  /** Set it to false inside a view that has its own entering animation. */
+  fadesIn?: boolean;
   /** Replaces the placeholder icon when `url` fails to load. */
   errorContent?: ReactNode;
 };
@@ -36,6 +38,7 @@ export function Photo({
   accessibilityLabel,
   contentFit = 'cover',
   isPrivate = false,
+  fadesIn = true,
   errorContent,
 }: PhotoProps): ReactElement {
   const token = useSessionStore((state) => state.token);
@@ -70,7 +73,7 @@ export function Photo({
           contentFit={contentFit}
           draggable={false}
           recyclingKey={url}
-          transition={isReducedMotion ? 0 : FADE_IN_DURATION_MS}
+          transition={fadesIn && !isReducedMotion ? FADE_IN_DURATION_MS : 0}
           onLoad={() => setFailedUrl(undefined)}
           onError={() => setFailedUrl(url)}
           style={StyleSheet.absoluteFill}

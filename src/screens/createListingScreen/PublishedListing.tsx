@@ -102,7 +102,7 @@ export function PublishedListing({
       <View className="grow items-center justify-center gap-5 pt-5">
         <Animated.View entering={ZoomIn} style={{ width: isShortWindow ? '46%' : '56%' }}>
           <Card className="overflow-hidden">
-            <Photo url={listing.thumbnailUrl} className="aspect-square w-full" />
+            <Photo url={listing.thumbnailUrl} fadesIn={false} className="aspect-square w-full" />
             <ModeBadge mode={listing.mode} className="absolute left-2 top-2" />
             <AppText variant="label" numberOfLines={2} className="m-3">
               {listing.title}
