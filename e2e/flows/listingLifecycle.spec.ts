@@ -84,8 +84,10 @@ test('the owner of a rejected listing asks a person to review it', async ({ api,
 test('an item listed from Make offer returns to the kept offer', async ({ api, openApp, t }) => {
   const owner = await api.createUser();
   const listing = await owner.createListing();
+  const sender = await api.createUser();
+  await sender.createListing();
   await api.request('PUT', '/dev/model/moderation', { availability: 'failing' });
-  const page = await openApp(await api.createUser());
+  const page = await openApp(sender);
   const messageField = page.getByRole('textbox', { name: 'Message (optional)' });
   await navigateTo(page, 'MakeOffer', { listingId: listing.id });
   await messageField.fill('Would a book do?');

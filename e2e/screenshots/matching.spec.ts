@@ -2,6 +2,7 @@ import { capture } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { navigateTo, openTab } from '../support/navigation';
 import { failRequests, goOffline, stallRequests } from '../support/network';
+import { setPreset } from '../support/presets';
 
 const LONGEST_NAME = 'Abdurrahman Muzaffer Karaosmanoğlu-Yıldı';
 const LONGEST_TITLE =
@@ -18,8 +19,7 @@ for (const { routeName, path, namespace } of LIST_SCREENS) {
 
   test(`${routeName} with data`, async ({ api, openApp, t }) => {
     const page = await openApp(await api.signIn('deniz'), {
-      beforeLoad: (newPage) =>
-        newPage.addInitScript(() => sessionStorage.setItem('komshu.dev.pushPermission', 'granted')),
+      beforeLoad: (newPage) => setPreset(newPage, 'pushPermission', 'granted'),
     });
     await navigateTo(page, routeName);
     await expect(page.getByRole('heading', { name: t(`${namespace}.title`) })).toBeVisible();
@@ -91,8 +91,7 @@ test('saved searches with the permission denied and the longest text', async ({
     q: LONGEST_TITLE,
   });
   const page = await openApp(user, {
-    beforeLoad: (newPage) =>
-      newPage.addInitScript(() => sessionStorage.setItem('komshu.dev.pushPermission', 'denied')),
+    beforeLoad: (newPage) => setPreset(newPage, 'pushPermission', 'denied'),
   });
   await page.getByRole('button', { name: t('savedSearches.save') }).click();
   await expect(page.getByRole('dialog')).toBeVisible();
