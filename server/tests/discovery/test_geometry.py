@@ -59,7 +59,7 @@ async def test_list_matches_haversine_order(client, user, origin, radius, expect
 async def test_text_search_matches_haversine_order(
     client, user, origin, radius, expected_ids, monkeypatch, scan_row_limit
 ):
-    monkeypatch.setattr(list_search, "TEXT_SCAN_ROW_LIMIT", scan_row_limit)
+    monkeypatch.setattr(list_search, "SCAN_ROW_LIMIT", scan_row_limit)
 
     items = await search_all_pages(client, user, origin, radius=radius, q="chair")
 

@@ -56,5 +56,5 @@ async def test_search_in_an_empty_area_reads_no_rows(explain_search):
 
 
 async def test_connections_plan_for_each_set_of_values(context):
-    async with context.database.read_engine.connect() as connection:
+    async with context.database.search_engine.connect() as connection:
         assert await connection.scalar(text("SHOW plan_cache_mode")) == "force_custom_plan"

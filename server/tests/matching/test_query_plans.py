@@ -6,7 +6,7 @@ from komshu.core.geo import Point
 from komshu.matching.match_query import RANKED_MATCHES
 from komshu.matching.saved_searches import build_saved_search
 from komshu.matching.schemas import SavedSearchCreate
-from komshu.matching.search_alerts import select_due_search_ids
+from komshu.matching.search_alerts import SELECT_DUE_SEARCH_IDS, bind_listing
 from tests.support.discovery import insert_listings_at
 from tests.support.factory import KADIKOY
 from tests.support.matching import build_search_body, create_mutual_match, create_saved_search
@@ -39,7 +39,7 @@ async def test_alert_reads_only_the_searches_around_the_listing(context, factory
     listing = await factory.create_listing(neighbor)
     await analyze_tables(context)
 
-    plan = await explain_statement(context, select_due_search_ids(listing))
+    plan = await explain_statement(context, SELECT_DUE_SEARCH_IDS, bind_listing(listing))
 
     assert "ix_saved_searches_bounding_box" in [node.get("Index Name") for node in list_plan_nodes(plan)]
     assert count_rows_read(list_scans(plan, "saved_searches")) == 1

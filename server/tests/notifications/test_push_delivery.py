@@ -11,9 +11,10 @@ from komshu.integrations.push import (
     PushServiceUnavailableError,
 )
 from komshu.models.notifications import DeviceToken, PendingPushReceipt
-from komshu.notifications import push_delivery
+from komshu.notifications import push_receipts
 from komshu.notifications.push_content import PushContent
-from komshu.notifications.push_delivery import check_receipts, deliver_push
+from komshu.notifications.push_delivery import deliver_push
+from komshu.notifications.push_receipts import check_receipts
 from komshu.notifications.schemas import MatchesPushData, PushData
 from tests.support.notifications import build_push_token, get_pushes, register_device
 
@@ -101,7 +102,7 @@ async def test_missing_receipt_is_awaited_for_a_day(
 
 
 async def test_receipts_beyond_one_batch_are_checked(context, factory, monkeypatch, phone, tablet):
-    monkeypatch.setattr(push_delivery, "RECEIPT_BATCH_SIZE", 1)
+    monkeypatch.setattr(push_receipts, "RECEIPT_BATCH_SIZE", 1)
     await deliver_push(context, CONTENT, recipient_id=phone.id)
 
     await check_receipts_after(context, timedelta(minutes=15))

@@ -31,6 +31,8 @@ class NewMessage:
     conversation_id: UUID
     sender_id: UUID | None
     kind: MessageKind
+    # By default the sender's counterpart, and without a sender, the sender of the offer.
+    recipient_id: UUID | None = None
     client_id: UUID | None = None
     body: str = ""
     media_id: UUID | None = None
@@ -46,13 +48,13 @@ async def append_message(db_session: AsyncSession, message: NewMessage) -> None:
         NEXT_SEQUENCE_STATEMENT, {"conversation_id": message.conversation_id, "sent_at": sent_at}
     )
     sequence, from_user_id, to_user_id = result.one()
+    default_recipient_id = to_user_id if message.sender_id == from_user_id else from_user_id
     await connection.execute(
         INSERT_MESSAGE_STATEMENT,
         {
             **vars(message),
             "sequence": sequence,
-            # A message without a sender is unread for the sender of the offer.
-            "recipient_id": to_user_id if message.sender_id == from_user_id else from_user_id,
+            "recipient_id": message.recipient_id or default_recipient_id,
             "mentions_payment": mentions_payment(message.body),
             "sent_at": sent_at,
         },

@@ -23,7 +23,7 @@ from komshu.users.service import require_active
 IS_REQUESTED_CONVERSATION = Conversation.id == bindparam("conversation_id")
 
 LOCK_PARTICIPANTS_STATEMENT = (
-    select(User)
+    select(User.id, User.status, User.ban_reason)
     .join(Conversation, User.id.in_([Conversation.from_user_id, Conversation.to_user_id]))
     .where(IS_REQUESTED_CONVERSATION, IS_PARTICIPANT)
     .order_by(User.id)
@@ -89,13 +89,15 @@ async def send_message(db_session: AsyncSession, *, user_id: UUID, message: Mess
 
 async def lock_participants(db_session: AsyncSession, *, conversation_id: UUID, user_id: UUID) -> UUID:
     """Lock both users, recheck that the caller may act, and return the counterpart's id."""
-    users = await db_session.scalars(
+    connection = await db_session.connection()
+    users = await connection.execute(
         LOCK_PARTICIPANTS_STATEMENT, {"conversation_id": conversation_id, "user_id": user_id}
     )
     users_by_id = {user.id: user for user in users}
     if not users_by_id:
         raise ConversationNotFoundError(conversation_id)
     require_active(users_by_id.pop(user_id))
+    counterpart_id: UUID
     [counterpart_id] = users_by_id
     return counterpart_id
 

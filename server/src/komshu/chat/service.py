@@ -10,10 +10,13 @@ from komshu.chat.errors import MessageNotFoundError
 from komshu.chat.messages import NewMessage, append_message
 from komshu.chat.schemas import SystemMessageParameters
 from komshu.core.events import EventType, publish_event
+from komshu.core.statements import OFFER_ID
 from komshu.media.service import hide_media
 from komshu.models.chat import Conversation, Message, MessageKind, SystemMessageCode
 from komshu.models.media import Media
 from komshu.models.offers import Offer, OfferCloseReason
+
+SELECT_CONVERSATION_ID = select(Conversation.id).where(Conversation.offer_id == OFFER_ID)
 
 
 async def open_conversation(db_session: AsyncSession, *, offer: Offer) -> UUID:
@@ -44,15 +47,17 @@ async def post_system_message(
     *,
     offer_id: UUID,
     actor_id: UUID | None,
+    recipient_id: UUID | None = None,
     close_reason: OfferCloseReason | None = None,
     meetup_time: datetime | None = None,
 ) -> None:
     """Post to the offer's conversation. `actor_id` is the participant who caused it, if one did."""
-    result = await db_session.scalars(select(Conversation.id).where(Conversation.offer_id == offer_id))
+    result = await db_session.scalars(SELECT_CONVERSATION_ID, {"offer_id": offer_id})
     parameters = SystemMessageParameters(close_reason=close_reason, meetup_time=meetup_time)
     message = NewMessage(
         conversation_id=result.one(),
         sender_id=actor_id,
+        recipient_id=recipient_id,
         kind=MessageKind.SYSTEM,
         system_code=code,
         system_parameters=parameters.model_dump(mode="json"),

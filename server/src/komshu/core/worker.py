@@ -25,6 +25,8 @@ RECONNECT_DELAY_SECONDS = 1
 DATABASE_TIMEOUT_SECONDS = 10
 SHUTDOWN_TIMEOUT_SECONDS = 5
 DEQUEUE_TIMEOUT = timedelta(seconds=1)
+DEQUEUE_DELAY_SECONDS = 0.04
+DEQUEUE_BATCH_SIZE = 20
 # The jobs of a killed process restart after this long.
 HEARTBEAT_TIMEOUT = timedelta(seconds=10)
 # Above the sum of all concurrency limits, so that jobs stuck on an outside service cannot fill a process.
@@ -71,6 +73,14 @@ async def run_periodic_task(task: PeriodicTask, context: AppContext) -> None:
         await task(context)
 
 
+class ThrottledQueries(Queries):
+    """Lets jobs share a dequeue. Otherwise every change to the queue costs every process several queries."""
+
+    async def dequeue(self, *args: Any, **kwargs: Any) -> list[Job]:  # noqa: ANN401
+        await asyncio.sleep(DEQUEUE_DELAY_SECONDS)
+        return await super().dequeue(*args, **kwargs)
+
+
 class QueueConsumer:
     """Starts a new `QueueManager` whenever the connection drops, since PgQueuer does not reconnect."""
 
@@ -104,7 +114,7 @@ class QueueConsumer:
         )
         try:
             manager = self._manager = QueueManager(
-                Queries(AsyncpgDriver(connection), settings=QUEUE_SETTINGS)
+                ThrottledQueries(AsyncpgDriver(connection), settings=QUEUE_SETTINGS)
             )
             connection.add_termination_listener(lambda _: abort_manager(manager))
             for job_type, handler in self._registry.handlers.items():
@@ -112,6 +122,7 @@ class QueueConsumer:
             if not self._is_stopped:
                 await manager.run(
                     dequeue_timeout=DEQUEUE_TIMEOUT,
+                    batch_size=DEQUEUE_BATCH_SIZE,
                     max_concurrent_tasks=MAX_RUNNING_JOB_COUNT,
                     heartbeat_timeout=HEARTBEAT_TIMEOUT,
                     log_aggregation_interval=timedelta(0),

@@ -11,7 +11,6 @@ from sqlalchemy import (
     Float,
     SQLColumnExpression,
     Text,
-    Uuid,
     any_,
     bindparam,
     func,
@@ -20,6 +19,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from komshu.core.geo import convert_arc_to_chord_m, convert_to_ecef
+from komshu.core.statements import VIEWER_ID
 from komshu.core.text_folding import expand_search_word, fold_text
 from komshu.discovery.schemas import SearchFilters
 from komshu.models.listings import Listing
@@ -43,7 +43,6 @@ def has_word(patterns: SQLColumnExpression[Any]) -> ColumnElement[bool]:
     return Listing.search_text.like(any_(patterns))
 
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 ORIGIN_ECEF = bindparam("origin_ecef", type_=ARRAY(Float))
 RADIUS_CHORD_M = bindparam("radius_chord_m", type_=Float)
 

@@ -13,8 +13,8 @@ from komshu.discovery.statements import SELECT_NTH_NEAREST_DISTANCE, select_near
 from komshu.listings.cards import build_card
 from komshu.listings.schemas import ListingCard
 
-# Words that cannot fill a page from this many nearest listings are rare enough for the text index.
-TEXT_SCAN_ROW_LIMIT = 4000
+# Words or categories that cannot fill a page from this many nearest listings are rare enough for their index.
+SCAN_ROW_LIMIT = 4000
 
 CardRows = Sequence[Row[*tuple[Any, ...]]]
 
@@ -23,10 +23,10 @@ async def search_listings(
     connection: AsyncConnection, *, search: ListSearch, viewer_id: UUID
 ) -> Page[ListingCard]:
     shape, parameters = bind_list_search(search, viewer_id=viewer_id)
-    if shape.word_count == 0:
-        rows = await fetch_nearest_rows(connection, shape, parameters)
+    if shape.word_count or shape.has_categories:
+        rows = await fetch_possibly_rare_rows(connection, search, shape, parameters)
     else:
-        rows = await fetch_text_matches(connection, search, shape, parameters)
+        rows = await fetch_nearest_rows(connection, shape, parameters)
     origin = search.origin
     return Page[ListingCard].from_items([build_card(row, origin=origin) for row in rows])
 
@@ -43,16 +43,16 @@ async def fetch_nearest_rows(
     return (await connection.execute(select_nearest_cards(shape), parameters)).all()
 
 
-async def fetch_text_matches(
+async def fetch_possibly_rare_rows(
     connection: AsyncConnection, search: ListSearch, shape: FilterShape, parameters: dict[str, Any]
 ) -> CardRows:
-    """Look among the nearest listings first, then in the text index.
+    """Look among the nearest listings first, then in the text or category index.
 
     The planner cannot make this choice: it underestimates the rows within a cube, and so walks a whole city
-    for a rare word.
+    for a rare word or category.
     """
     scan_radius_m = await connection.scalar(
-        SELECT_NTH_NEAREST_DISTANCE, parameters | {"skipped_count": TEXT_SCAN_ROW_LIMIT}
+        SELECT_NTH_NEAREST_DISTANCE, parameters | {"skipped_count": SCAN_ROW_LIMIT}
     )
     if scan_radius_m is None:
         return await fetch_nearest_rows(connection, shape, parameters)

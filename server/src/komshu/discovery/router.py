@@ -16,7 +16,7 @@ router = APIRouter(tags=["discovery"])
 async def search_listings(
     search: Annotated[ListSearch, Query()], user: CurrentUser, context: Context
 ) -> Page[ListingCard]:
-    async with context.database.read_engine.connect() as connection:
+    async with context.database.search_engine.connect() as connection:
         return await list_search.search_listings(connection, search=search, viewer_id=user.id)
 
 
@@ -24,5 +24,5 @@ async def search_listings(
 async def search_map(
     search: Annotated[MapSearch, Query()], user: CurrentUser, context: Context
 ) -> MapResults:
-    async with context.database.read_engine.connect() as connection:
+    async with context.database.search_engine.connect() as connection:
         return await map_search.search_map(connection, search=search, viewer_id=user.id)

@@ -4,12 +4,12 @@ from typing import Any
 from sqlalchemy import ColumnElement, Integer, Select, bindparam, select
 
 from komshu.core.pagination import PAGE_SIZE
+from komshu.core.statements import VIEWER_ID
 from komshu.discovery.filters import (
     CHORD_DISTANCE_M,
     IS_ACTIVE,
     IS_WITHIN_BOUNDING_BOX,
     IS_WITHIN_RADIUS,
-    VIEWER_ID,
     FilterShape,
     build_filter_conditions,
 )

@@ -18,4 +18,4 @@ class ListingVersionPayload(ListingPayload):
 # The concurrency limit leaves the model free for AI drafts.
 MODERATE_LISTING_JOB = JobType("moderate_listing", ListingVersionPayload, concurrency_limit=2)
 # The concurrency limit keeps the scans of saved searches from occupying the connection pool.
-ANNOUNCE_LISTING_JOB = JobType("announce_listing", ListingPayload, concurrency_limit=2)
+ANNOUNCE_LISTING_JOB = JobType("announce_listing", ListingPayload, concurrency_limit=4)

@@ -1,89 +1,66 @@
 """Reads listings as a given viewer may see them."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Iterable
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, ScalarSelect, and_, func, or_, select
+from sqlalchemy import CompoundSelect, Row, Select, SQLColumnExpression, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from komshu.core.geo import Point
 from komshu.core.pagination import Page, paginate
-from komshu.listings.cards import CARD_COLUMNS, build_card, is_favorite, round_distance_m
+from komshu.core.statements import ANY_OF_IDS, LISTING_ID, VIEWER_ID
+from komshu.listings.cards import CARD_COLUMNS, build_card, is_favorite
 from komshu.listings.errors import ListingHiddenError, ListingNotFoundError
 from komshu.listings.schemas import (
     ListingCard,
-    ListingPublic,
     ListingSummary,
     OwnListing,
     OwnListingPage,
-    ViewerOffer,
 )
-from komshu.media.urls import build_media_url
-from komshu.models.chat import Conversation
 from komshu.models.enums import ListingStatus, ModerationReason, UserStatus
 from komshu.models.listings import Listing, ListingPhoto
 from komshu.models.offers import Offer, OfferItem, OfferStatus
 from komshu.models.users import User
 from komshu.users.blocks import is_not_blocked
-from komshu.users.schemas import UserSummary
 from komshu.users.service import get_visible_user
 
 PUBLIC_STATUSES = {ListingStatus.ACTIVE, ListingStatus.RESERVED, ListingStatus.COMPLETED}
 
-
-def count_pending_offers() -> ScalarSelect[int]:
-    pending_offers = select(func.count()).where(
-        Offer.listing_id == Listing.id, Offer.status == OfferStatus.PENDING
-    )
-    return pending_offers.scalar_subquery()
+PENDING_OFFER_COUNT = (
+    select(func.count())
+    .where(Offer.listing_id == Listing.id, Offer.status == OfferStatus.PENDING)
+    .scalar_subquery()
+)
+SELECT_LISTINGS = select(Listing).where(Listing.id == ANY_OF_IDS)
+SELECT_PHOTO_IDS = (
+    select(ListingPhoto.media_id).where(ListingPhoto.listing_id == LISTING_ID).order_by(ListingPhoto.position)
+)
+SELECT_VISIBLE_LISTING = (
+    select(Listing)
+    .join(User, User.id == Listing.owner_id)
+    .where(Listing.id == LISTING_ID, Listing.status != ListingStatus.REMOVED)
+    .where(User.status == UserStatus.ACTIVE, is_not_blocked(Listing.owner_id, viewer_id=VIEWER_ID))
+)
 
 
 async def get_visible_listing(db_session: AsyncSession, *, listing_id: UUID, viewer_id: UUID) -> Listing:
-    listing = await db_session.scalar(
-        select(Listing)
-        .join(User, User.id == Listing.owner_id)
-        .where(Listing.id == listing_id, Listing.status != ListingStatus.REMOVED)
-        .where(User.status == UserStatus.ACTIVE, is_not_blocked(Listing.owner_id, viewer_id=viewer_id))
+    row = await get_visible_row(
+        db_session, SELECT_VISIBLE_LISTING, listing_id=listing_id, viewer_id=viewer_id
     )
-    if listing is None:
-        raise ListingNotFoundError(f"listing_id={listing_id} does not exist or is hidden from the caller")
-    if listing.owner_id != viewer_id and listing.status not in PUBLIC_STATUSES:
-        raise ListingHiddenError(f"listing_id={listing_id} is not published at the moment")
+    listing: Listing = row.Listing
     return listing
 
 
-async def get_listing(
-    db_session: AsyncSession, *, listing_id: UUID, viewer_id: UUID, origin: Point | None = None
-) -> ListingPublic:
-    """Return the listing's details. Without `origin`, the distance is measured from the viewer's home."""
-    listing = await get_visible_listing(db_session, listing_id=listing_id, viewer_id=viewer_id)
-    is_own = listing.owner_id == viewer_id
-    result = await db_session.execute(
-        select(User, count_pending_offers(), is_favorite(Listing.id, viewer_id=viewer_id))
-        .join_from(Listing, User)
-        .where(Listing.id == listing_id)
-    )
-    owner, pending_offer_count, is_saved = result.one()
-    viewer = await db_session.get_one(User, viewer_id)
-    return ListingPublic(
-        **dict(build_own_listing(listing, pending_offer_count=pending_offer_count if is_own else 0)),
-        description=listing.description,
-        condition=listing.condition,
-        desired_categories=listing.desired_categories,
-        photo_urls=[
-            build_media_url(media_id) for media_id in await get_photo_ids(db_session, listing_id=listing_id)
-        ],
-        lat=listing.lat,
-        lng=listing.lng,
-        area_name=listing.area_name,
-        distance_m=round_distance_m(origin or viewer.home, listing.point),
-        ai_filled=listing.ai_filled,
-        updated_at=listing.updated_at,
-        owner=UserSummary.model_validate(owner),
-        is_own=is_own,
-        is_favorite=is_saved,
-        viewer_offer=await find_viewer_offer(db_session, listing_id=listing_id, viewer_id=viewer_id),
-    )
+async def get_visible_row(
+    db_session: AsyncSession, statement: Select[*tuple[Any, ...]], *, listing_id: UUID, viewer_id: UUID
+) -> Row[*tuple[Any, ...]]:
+    """Run `SELECT_VISIBLE_LISTING`, or that statement with more columns."""
+    row = (await db_session.execute(statement, {"listing_id": listing_id, "viewer_id": viewer_id})).first()
+    if row is None:
+        raise ListingNotFoundError(f"listing_id={listing_id} does not exist or is hidden from the caller")
+    if row.Listing.owner_id != viewer_id and row.Listing.status not in PUBLIC_STATUSES:
+        raise ListingHiddenError(f"listing_id={listing_id} is not published at the moment")
+    return row
 
 
 def get_rejection_reason(listing: Listing) -> ModerationReason | None:
@@ -92,51 +69,25 @@ def get_rejection_reason(listing: Listing) -> ModerationReason | None:
 
 
 async def get_photo_ids(db_session: AsyncSession, *, listing_id: UUID) -> list[UUID]:
-    return list(
-        await db_session.scalars(
-            select(ListingPhoto.media_id)
-            .where(ListingPhoto.listing_id == listing_id)
-            .order_by(ListingPhoto.position)
-        )
-    )
+    return list(await db_session.scalars(SELECT_PHOTO_IDS, {"listing_id": listing_id}))
 
 
-async def find_viewer_offer(
-    db_session: AsyncSession, *, listing_id: UUID, viewer_id: UUID
-) -> ViewerOffer | None:
-    is_pending_from_viewer = and_(
-        Offer.status == OfferStatus.PENDING, Offer.listing_id == listing_id, Offer.from_user_id == viewer_id
-    )
-    is_accepted_with_viewer = and_(
-        Offer.status == OfferStatus.ACCEPTED,
-        or_(Offer.from_user_id == viewer_id, Offer.to_user_id == viewer_id),
-    )
-    result = await db_session.execute(
-        select(Offer.id, Conversation.id.label("conversation_id"))
-        .join_from(Offer, Conversation)
-        .where(Offer.id.in_(select_involving_offer_ids([listing_id])))
-        .where(or_(is_pending_from_viewer, is_accepted_with_viewer))
-    )
-    row = result.first()
-    return ViewerOffer.model_validate(row) if row else None
-
-
-def select_involving_offer_ids(listing_ids: Collection[UUID]) -> CompoundSelect[UUID]:
-    """Select the offers that request one of the listings or give one in exchange."""
-    requesting = select(Offer.id).where(Offer.listing_id.in_(listing_ids)).correlate(None)
-    giving = select(OfferItem.offer_id).where(OfferItem.listing_id.in_(listing_ids))
+def select_involving_offer_ids(listing_id: UUID | SQLColumnExpression[UUID]) -> CompoundSelect[UUID]:
+    """Select the offers that request the listing or give it in exchange. `listing_id` can be an ANY."""
+    requesting = select(Offer.id).where(Offer.listing_id == listing_id).correlate(None)
+    giving = select(OfferItem.offer_id).where(OfferItem.listing_id == listing_id)
     return requesting.union_all(giving)
 
 
 async def get_listing_summaries(
     db_session: AsyncSession, listing_ids: Iterable[UUID]
 ) -> dict[UUID, ListingSummary]:
-    listings = await db_session.scalars(select(Listing).where(Listing.id.in_(set(listing_ids))))
+    listings = await db_session.scalars(SELECT_LISTINGS, {"ids": list(listing_ids)})
     return {listing.id: build_approved_summary(listing) for listing in listings}
 
 
 def build_approved_summary(listing: Listing) -> ListingSummary:
-    """Summarize a listing for other users, without the title and photo of an edit that is not approved."""
+    """Summarize a listing for other users, without a title or photo that is unapproved or was removed."""
     summary = ListingSummary.model_validate(listing)
     if listing.approved_title is None:
         return summary
@@ -148,7 +99,7 @@ async def list_own_listings(
 ) -> OwnListingPage:
     is_listed = and_(Listing.owner_id == owner_id, Listing.status != ListingStatus.REMOVED)
     statement = (
-        select(Listing, count_pending_offers())
+        select(Listing, PENDING_OFFER_COUNT)
         .where(is_listed)
         .order_by(Listing.status == ListingStatus.COMPLETED, Listing.created_at.desc(), Listing.id)
     )

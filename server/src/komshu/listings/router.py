@@ -10,7 +10,7 @@ from komshu.core.errors import ValidationFailedError
 from komshu.core.geo import Point
 from komshu.core.pagination import Page, PageNumber
 from komshu.core.schemas import Latitude, Longitude
-from komshu.listings import ai_draft, queries, service
+from komshu.listings import ai_draft, details, queries, service
 from komshu.listings.schemas import (
     AiDraftPublic,
     AiDraftRequest,
@@ -34,7 +34,7 @@ async def create_listing(
     body: ListingCreate, user: CurrentUser, db_session: DatabaseSession
 ) -> ListingPublic:
     listing = await service.create_listing(db_session, owner_id=user.id, body=body)
-    return await queries.get_listing(db_session, listing_id=listing.id, viewer_id=user.id)
+    return await details.get_listing(db_session, listing_id=listing.id, viewer_id=user.id)
 
 
 @router.post("/listings/ai-draft", dependencies=[limit_rate("ai_draft", AI_DRAFT_RATE_LIMIT)])
@@ -55,7 +55,7 @@ async def get_listing(
     if (lat is None) != (lng is None):
         raise ValidationFailedError("query.lat and query.lng must be sent together")
     origin = None if lat is None or lng is None else Point(lat, lng)
-    return await queries.get_listing(db_session, listing_id=listing_id, viewer_id=user.id, origin=origin)
+    return await details.get_listing(db_session, listing_id=listing_id, viewer_id=user.id, origin=origin)
 
 
 @router.patch("/listings/{listing_id}", dependencies=[limit_rate("edit_listing", EDIT_RATE_LIMIT)])
@@ -63,7 +63,7 @@ async def edit_listing(
     listing_id: UUID, body: ListingUpdate, user: CurrentUser, db_session: DatabaseSession
 ) -> ListingPublic:
     await listing_changes.edit_listing(db_session, listing_id=listing_id, owner_id=user.id, update=body)
-    return await queries.get_listing(db_session, listing_id=listing_id, viewer_id=user.id)
+    return await details.get_listing(db_session, listing_id=listing_id, viewer_id=user.id)
 
 
 @router.delete("/listings/{listing_id}", status_code=HTTPStatus.NO_CONTENT)
@@ -74,13 +74,13 @@ async def delete_listing(listing_id: UUID, user: CurrentUser, db_session: Databa
 @router.post("/listings/{listing_id}/pause")
 async def pause_listing(listing_id: UUID, user: CurrentUser, db_session: DatabaseSession) -> ListingPublic:
     await service.pause_listing(db_session, listing_id=listing_id, owner_id=user.id)
-    return await queries.get_listing(db_session, listing_id=listing_id, viewer_id=user.id)
+    return await details.get_listing(db_session, listing_id=listing_id, viewer_id=user.id)
 
 
 @router.post("/listings/{listing_id}/resume")
 async def resume_listing(listing_id: UUID, user: CurrentUser, db_session: DatabaseSession) -> ListingPublic:
     await service.resume_listing(db_session, listing_id=listing_id, owner_id=user.id)
-    return await queries.get_listing(db_session, listing_id=listing_id, viewer_id=user.id)
+    return await details.get_listing(db_session, listing_id=listing_id, viewer_id=user.id)
 
 
 @router.get("/profile/listings")

@@ -55,7 +55,7 @@ class ListingSummary(ApiModel):
 
     id: UUID
     owner_id: UUID
-    title: str
+    title: str = Field(description="Empty in offers and chats once a moderator has removed the listing.")
     category: Category
     mode: ListingMode
     status: ListingStatus

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.clock import get_current_time
 from komshu.core.jobs import enqueue_job
-from komshu.core.locks import lock_rows
+from komshu.core.locks import lock_by_ids, lock_rows
 from komshu.core.text_folding import build_search_text
 from komshu.listings.errors import DailyLimitReachedError, ListingNotFoundError
 from komshu.listings.job_types import MODERATE_LISTING_JOB, ListingVersionPayload
@@ -27,7 +27,7 @@ DAILY_LISTING_LIMIT = 30
 
 
 async def lock_listing(db_session: AsyncSession, *, listing_id: UUID) -> Listing:
-    listings = await lock_rows(db_session, Listing, Listing.id == listing_id)
+    listings = await lock_by_ids(db_session, Listing, [listing_id])
     if listing_id not in listings:
         raise ListingNotFoundError(f"listing_id={listing_id} does not exist")
     return listings[listing_id]

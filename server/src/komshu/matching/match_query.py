@@ -20,7 +20,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import aliased
 
 from komshu.core.geo import convert_arc_to_chord_m
-from komshu.discovery.filters import VIEWER_ID
+from komshu.core.statements import LISTING_ID, VIEWER_ID
 from komshu.discovery.schemas import MAX_RADIUS_KM
 from komshu.matching.schemas import MatchKind
 from komshu.models.enums import ListingMode, ListingStatus
@@ -110,6 +110,5 @@ def select_ranked_matches() -> Select[*tuple[Any, ...]]:
     )
 
 
-# Built once. Both take the parameter `viewer_id`.
 RANKED_MATCHES = select_ranked_matches()
-MUTUAL_MATCHES = select_pairs(MatchKind.MUTUAL_FAVORITES)
+MUTUAL_MATCHES = select_pairs(MatchKind.MUTUAL_FAVORITES).where(OwnListing.id == LISTING_ID)

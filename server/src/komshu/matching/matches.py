@@ -10,7 +10,7 @@ from komshu.listings.errors import ListingNotFoundError
 from komshu.listings.job_types import ListingPayload
 from komshu.listings.queries import get_listing_summaries
 from komshu.listings.service import get_own_listing
-from komshu.matching.match_query import MUTUAL_MATCHES, RANKED_MATCHES, OwnListing
+from komshu.matching.match_query import MUTUAL_MATCHES, RANKED_MATCHES
 from komshu.matching.schemas import MatchPage, MatchPublic
 from komshu.models.listings import Listing
 from komshu.models.matching import MatchRecord
@@ -67,7 +67,7 @@ async def notify_about_new_matches(db_session: AsyncSession, *, listing_id: UUID
     """
     listing = await db_session.get_one(Listing, listing_id)
     result = await db_session.execute(
-        MUTUAL_MATCHES.where(OwnListing.id == listing_id), {"viewer_id": listing.owner_id}
+        MUTUAL_MATCHES, {"viewer_id": listing.owner_id, "listing_id": listing_id}
     )
     pairs = result.all()
     if not pairs:

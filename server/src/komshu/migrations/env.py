@@ -26,7 +26,8 @@ def run_migrations(connection: Connection) -> None:
 
 
 async def connect_and_migrate() -> None:
-    engine = create_engine(DatabaseSettings(**context.config.attributes), isolation_level="READ COMMITTED")
+    settings = DatabaseSettings(**context.config.attributes)
+    engine = create_engine(str(settings.database_url), isolation_level="READ COMMITTED", pool_size=1)
     try:
         async with engine.connect() as connection:
             await connection.run_sync(run_migrations)

@@ -42,6 +42,7 @@ class Listing(Entity):
             postgresql_include=["category", "mode", "owner_id"],
             postgresql_where=IS_ACTIVE,
         ),
+        Index("ix_listings_category", "category", "mode", "lat", "lng", postgresql_where=IS_ACTIVE),
         Index("ix_listings_pending", "submitted_at", postgresql_where=text("status = 'pending_review'")),
         Index("ix_listings_rejected", "updated_at", postgresql_where=text("status = 'rejected'")),
         Index("ix_listings_flagged", "flagged_at", postgresql_where=text("flag_cause IS NOT NULL")),
@@ -52,6 +53,7 @@ class Listing(Entity):
     client_id: Mapped[UUID]
     title: Mapped[str]
     # Set from an edit of a published listing until its approval: the title that other users still see.
+    # Empty after a moderator's removal.
     approved_title: Mapped[str | None]
     description: Mapped[str]
     category: Mapped[Category]
@@ -94,7 +96,7 @@ class Listing(Entity):
 
     @property
     def public_title(self) -> str:
-        return self.approved_title or self.title
+        return self.title if self.approved_title is None else self.approved_title
 
     @property
     def is_waiting_for_moderator(self) -> bool:

@@ -6,7 +6,7 @@ from limits import RateLimitItemPerHour
 
 from komshu.auth.dependencies import CurrentUser, limit_rate
 from komshu.core.context import DatabaseSession
-from komshu.listings.queries import get_listing
+from komshu.listings.details import get_listing
 from komshu.listings.schemas import ListingPublic
 from komshu.moderation import admin_router, reports, verdicts
 from komshu.moderation.schemas import ReportCreate, ReportPublic

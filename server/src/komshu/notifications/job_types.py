@@ -17,6 +17,8 @@ MAX_MAIL_RETRIES = 300
 MAIL_CONCURRENCY_LIMIT = 2
 # Without a limit, a push service that hangs would occupy the workers and keep every other job waiting.
 PUSH_CONCURRENCY_LIMIT = 100
+# Alerts come in bursts and are not urgent.
+SEARCH_ALERT_CONCURRENCY_LIMIT = 2
 
 
 class Notification(BaseModel):
@@ -35,6 +37,11 @@ class OfferNotification(Notification):
 class ListingNotification(Notification):
     kind: ListingNotificationKind
     listing_id: UUID
+
+
+class SearchAlerts(BaseModel):
+    listing_id: UUID
+    recipient_ids: list[UUID]
 
 
 class ModerationNotification(Notification):
@@ -57,6 +64,7 @@ def define_mail_job(name: str, payload_type: type[PayloadT]) -> JobType[PayloadT
 PUSH_MESSAGE = JobType("push_message", MessageNotification, PUSH_CONCURRENCY_LIMIT)
 PUSH_OFFER = JobType("push_offer", OfferNotification, PUSH_CONCURRENCY_LIMIT)
 PUSH_LISTING = JobType("push_listing", ListingNotification, PUSH_CONCURRENCY_LIMIT)
+PUSH_SEARCH_ALERTS = JobType("push_search_alerts", SearchAlerts, SEARCH_ALERT_CONCURRENCY_LIMIT)
 MAIL_OFFER = define_mail_job("mail_offer", OfferNotification)
 MAIL_MODERATION = define_mail_job("mail_moderation", ModerationNotification)
 MAIL_QUEUE_SUMMARY = define_mail_job("mail_queue_summary", Notification)

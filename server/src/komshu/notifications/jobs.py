@@ -10,10 +10,11 @@ from komshu.models.notifications import MailThrottle
 from komshu.models.offers import Offer
 from komshu.models.users import User
 from komshu.notifications import job_types, texts
-from komshu.notifications.kinds import OfferNotificationKind
+from komshu.notifications.kinds import ListingNotificationKind, OfferNotificationKind
 from komshu.notifications.mail_delivery import acquire_mail_throttle, deliver_mail
-from komshu.notifications.push_content import build_listing_push, build_message_push, build_offer_push
-from komshu.notifications.push_delivery import RECEIPT_DELAY, check_receipts, deliver_push
+from komshu.notifications.push_content import build_listing_pushes, build_message_push, build_offer_push
+from komshu.notifications.push_delivery import deliver_push, deliver_pushes
+from komshu.notifications.push_receipts import RECEIPT_DELAY, check_receipts
 
 MAILED_OFFER_KINDS = {
     OfferNotificationKind.RECEIVED,
@@ -28,8 +29,8 @@ jobs.repeat(RECEIPT_DELAY)(check_receipts)
 
 @jobs.handle(job_types.PUSH_MESSAGE)
 async def push_message(context: AppContext, notification: job_types.MessageNotification) -> None:
-    async with context.database.open_read_session() as db_session:
-        content = await build_message_push(db_session, notification)
+    async with context.database.read_engine.connect() as connection:
+        content = await build_message_push(connection, notification)
     if content:
         await deliver_push(context, content, recipient_id=notification.recipient_id)
 
@@ -37,9 +38,26 @@ async def push_message(context: AppContext, notification: job_types.MessageNotif
 @jobs.handle(job_types.PUSH_LISTING)
 async def push_listing(context: AppContext, notification: job_types.ListingNotification) -> None:
     async with context.database.open_read_session() as db_session:
-        content = await build_listing_push(db_session, notification)
-    if content:
+        contents = await build_listing_pushes(
+            db_session,
+            notification.kind,
+            listing_id=notification.listing_id,
+            recipient_ids=[notification.recipient_id],
+        )
+    if content := contents.get(notification.recipient_id):
         await deliver_push(context, content, recipient_id=notification.recipient_id)
+
+
+@jobs.handle(job_types.PUSH_SEARCH_ALERTS)
+async def push_search_alerts(context: AppContext, alerts: job_types.SearchAlerts) -> None:
+    async with context.database.open_read_session() as db_session:
+        contents = await build_listing_pushes(
+            db_session,
+            ListingNotificationKind.SEARCH_ALERT,
+            listing_id=alerts.listing_id,
+            recipient_ids=alerts.recipient_ids,
+        )
+    await deliver_pushes(context, contents)
 
 
 @jobs.handle(job_types.PUSH_OFFER)

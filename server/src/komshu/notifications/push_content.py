@@ -4,33 +4,48 @@ from dataclasses import dataclass
 from uuid import UUID
 
 import regex
-from sqlalchemy import bindparam, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import and_, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import aliased
 
+from komshu.core.statements import ANY_OF_IDS, OFFER_ID, VIEWER_ID
 from komshu.models.chat import Conversation, Message, MessageKind
-from komshu.models.enums import ListingMode, ListingStatus, ModerationReason, UserStatus
+from komshu.models.enums import ListingMode, ListingStatus, Locale, ModerationReason, UserStatus
 from komshu.models.listings import Listing
 from komshu.models.offers import Offer
 from komshu.models.users import User
 from komshu.notifications import texts
-from komshu.notifications.job_types import ListingNotification, MessageNotification, OfferNotification
+from komshu.notifications.job_types import MessageNotification, OfferNotification
 from komshu.notifications.kinds import ListingNotificationKind, OfferNotificationKind
 from komshu.notifications.schemas import ChatPushData, ListingPushData, MatchesPushData, PushData
-from komshu.users.blocks import has_block_between, is_not_blocked
+from komshu.users.blocks import is_not_blocked
 
 # At 12 bytes for an escaped emoji, this keeps a push under the service's limit of 4,096 bytes.
 MAX_PREVIEW_LENGTH = 140
 
-Sender = aliased(User)
-# Built once, because it runs for every chat message.
-UNREAD_MESSAGE_STATEMENT = (
+Sender = aliased(User, name="sender")
+# In these statements, `User` is the recipient.
+IS_RECIPIENT = User.id == bindparam("recipient_id")
+IS_ACTIVE = User.status == UserStatus.ACTIVE
+IS_REACHABLE_BY_SENDER = and_(IS_ACTIVE, is_not_blocked(Sender.id, viewer_id=User.id))
+
+SELECT_UNREAD_MESSAGE = (
     select(Message.conversation_id, Message.kind, Message.body, Sender.display_name, User.locale)
     .join_from(Message, Sender, Sender.id == Message.sender_id)
-    .join(User, User.id == bindparam("recipient_id"))
+    .join(User, IS_RECIPIENT)
     .where(Message.id == bindparam("message_id"), Message.read_at.is_(None), ~Message.is_removed)
-    .where(User.status == UserStatus.ACTIVE, User.push_messages)
-    .where(Sender.status == UserStatus.ACTIVE, is_not_blocked(Sender.id, viewer_id=User.id))
+    .where(User.push_messages, IS_REACHABLE_BY_SENDER, Sender.status == UserStatus.ACTIVE)
+)
+SELECT_OFFER = (
+    select(Listing, Sender, User.locale, Conversation.id.label("conversation_id"))
+    .join_from(Offer, Listing)
+    .join(Conversation, Conversation.offer_id == Offer.id)
+    .join(User, IS_RECIPIENT)
+    .join(Sender, and_(Sender.id.in_([Offer.from_user_id, Offer.to_user_id]), Sender.id != User.id))
+    .where(Offer.id == OFFER_ID, User.push_offers, IS_REACHABLE_BY_SENDER)
+)
+SELECT_LISTING_RECIPIENTS = select(User.id, User.locale, User.push_alerts).where(
+    User.id == ANY_OF_IDS, IS_ACTIVE, is_not_blocked(User.id, viewer_id=VIEWER_ID)
 )
 
 
@@ -42,9 +57,9 @@ class PushContent:
 
 
 async def build_message_push(
-    db_session: AsyncSession, notification: MessageNotification
+    connection: AsyncConnection, notification: MessageNotification
 ) -> PushContent | None:
-    message = (await db_session.execute(UNREAD_MESSAGE_STATEMENT, notification.model_dump())).first()
+    message = (await connection.execute(SELECT_UNREAD_MESSAGE, notification.model_dump())).first()
     if message is None:
         return None
     is_photo = message.kind is MessageKind.IMAGE
@@ -56,51 +71,45 @@ async def build_message_push(
 
 
 async def build_offer_push(db_session: AsyncSession, notification: OfferNotification) -> PushContent | None:
-    offer = await db_session.get_one(Offer, notification.offer_id)
-    recipient = await db_session.get_one(User, notification.recipient_id)
-    counterpart_id = offer.get_counterpart_id(recipient.id)
-    if not recipient.push_offers or not await is_reachable(
-        db_session, recipient, from_user_id=counterpart_id
-    ):
+    row = (await db_session.execute(SELECT_OFFER, notification.model_dump(exclude={"kind"}))).first()
+    if row is None:
         return None
-    counterpart = await db_session.get_one(User, counterpart_id)
-    if (
-        counterpart.status is not UserStatus.ACTIVE
-        and notification.kind is not OfferNotificationKind.CANCELLED
-    ):
+    listing, sender, locale, conversation_id = row
+    if sender.status is not UserStatus.ACTIVE and notification.kind is not OfferNotificationKind.CANCELLED:
         return None
 
-    listing = await db_session.get_one(Listing, offer.listing_id)
-    conversation_ids = await db_session.scalars(
-        select(Conversation.id).where(Conversation.offer_id == offer.id)
-    )
     pushes = texts.REQUEST_PUSHES if listing.mode is ListingMode.DONATION else texts.OFFER_PUSHES
-    name = counterpart.display_name or texts.UNNAMED_USER.format(recipient.locale)
+    name = sender.display_name or texts.UNNAMED_USER.format(locale)
     return PushContent(
-        title=listing.public_title,
-        body=pushes[notification.kind].format(recipient.locale, name=name),
-        data=PushData(ChatPushData(screen="chat", conversation_id=conversation_ids.one())),
+        title=listing.public_title or texts.REMOVED_LISTING.format(locale),
+        body=pushes[notification.kind].format(locale, name=name),
+        data=PushData(ChatPushData(screen="chat", conversation_id=conversation_id)),
     )
 
 
-async def build_listing_push(
-    db_session: AsyncSession, notification: ListingNotification
-) -> PushContent | None:
-    kind = notification.kind
-    listing = await db_session.get_one(Listing, notification.listing_id)
-    recipient = await db_session.get_one(User, notification.recipient_id)
+async def build_listing_pushes(
+    db_session: AsyncSession, kind: ListingNotificationKind, *, listing_id: UUID, recipient_ids: list[UUID]
+) -> dict[UUID, PushContent]:
+    """Return the content for each recipient who should still get the push."""
+    listing = await db_session.get_one(Listing, listing_id)
     is_rejection = kind is ListingNotificationKind.REJECTED
-    if (
-        listing.status is not (ListingStatus.REJECTED if is_rejection else ListingStatus.ACTIVE)
-        or not (is_rejection or recipient.push_alerts)
-        or not await is_reachable(db_session, recipient, from_user_id=listing.owner_id)
-    ):
-        return None
+    if listing.status is not (ListingStatus.REJECTED if is_rejection else ListingStatus.ACTIVE):
+        return {}
+    recipients = await db_session.execute(
+        SELECT_LISTING_RECIPIENTS, {"ids": recipient_ids, "viewer_id": listing.owner_id}
+    )
+    return {
+        recipient.id: build_listing_content(kind, listing=listing, locale=recipient.locale)
+        for recipient in recipients
+        if is_rejection or recipient.push_alerts
+    }
 
-    reason = texts.REASONS[listing.moderation_reason or ModerationReason.OTHER].format(recipient.locale)
+
+def build_listing_content(kind: ListingNotificationKind, *, listing: Listing, locale: Locale) -> PushContent:
+    reason = texts.REASONS[listing.moderation_reason or ModerationReason.OTHER].format(locale)
     return PushContent(
         title=listing.title,
-        body=texts.LISTING_PUSHES[kind].format(recipient.locale, reason=reason),
+        body=texts.LISTING_PUSHES[kind].format(locale, reason=reason),
         data=PushData(
             MatchesPushData(screen="matches")
             if kind is ListingNotificationKind.MATCH
@@ -115,9 +124,3 @@ def build_preview(text: str) -> str:
     # The last grapheme cluster is dropped, since the cut can fall inside an emoji or an accented letter.
     graphemes = regex.findall(r"\X", text[:MAX_PREVIEW_LENGTH])
     return f"{''.join(graphemes[:-1])}…"
-
-
-async def is_reachable(db_session: AsyncSession, recipient: User, *, from_user_id: UUID) -> bool:
-    return recipient.status is UserStatus.ACTIVE and not await has_block_between(
-        db_session, recipient.id, from_user_id
-    )

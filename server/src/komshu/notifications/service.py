@@ -16,6 +16,9 @@ from komshu.notifications.kinds import (
     OfferNotificationKind,
 )
 
+# With up to two devices a user, a batch fits one request to the push service.
+SEARCH_ALERT_BATCH_SIZE = 50
+
 
 async def notify_about_message(db_session: AsyncSession, *, message_id: UUID, recipient_id: UUID) -> None:
     payload = job_types.MessageNotification(recipient_id=recipient_id, message_id=message_id)
@@ -34,6 +37,15 @@ async def notify_about_listing(
 ) -> None:
     payload = job_types.ListingNotification(recipient_id=recipient_id, kind=kind, listing_id=listing_id)
     await enqueue_job(db_session, job_types.PUSH_LISTING, payload)
+
+
+async def notify_about_search_match(
+    db_session: AsyncSession, *, listing_id: UUID, recipient_ids: list[UUID]
+) -> None:
+    for start in range(0, len(recipient_ids), SEARCH_ALERT_BATCH_SIZE):
+        batch_ids = recipient_ids[start : start + SEARCH_ALERT_BATCH_SIZE]
+        payload = job_types.SearchAlerts(listing_id=listing_id, recipient_ids=batch_ids)
+        await enqueue_job(db_session, job_types.PUSH_SEARCH_ALERTS, payload)
 
 
 async def notify_about_moderation(

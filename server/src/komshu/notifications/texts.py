@@ -16,6 +16,7 @@ class MailText:
 
 
 UNNAMED_USER = LocalizedText("A neighbor", "Bir komşu")
+REMOVED_LISTING = LocalizedText("Removed listing", "Kaldırılan ilan")
 PHOTO_MESSAGE = LocalizedText("Sent a photo", "Bir fotoğraf gönderdi")
 
 OFFER_PUSHES = {

@@ -5,7 +5,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from komshu.core.locks import lock_rows
+from komshu.core.locks import build_lock, execute_lock
+from komshu.core.statements import LISTING_ID
 from komshu.listings.service import lock_listing
 from komshu.models.chat import SystemMessageCode
 from komshu.models.enums import ListingStatus, UserStatus
@@ -13,16 +14,24 @@ from komshu.models.offers import Offer
 from komshu.models.users import User
 from komshu.notifications.kinds import OfferNotificationKind
 from komshu.notifications.service import notify_about_offer
-from komshu.offers.conditions import IS_PENDING, involves_any_listing, is_awaiting_availability
+from komshu.offers.conditions import IS_AWAITING_AVAILABILITY, IS_PENDING, involves_listing
 from komshu.offers.states import announce_change, publish_offer_change
 from komshu.users.blocks import is_not_blocked
+
+SELECT_PENDING_OFFERS = select(Offer).where(IS_PENDING, involves_listing(LISTING_ID))
+LOCK_UNANNOUNCED_OFFERS = build_lock(
+    Offer,
+    Offer.listing_id == LISTING_ID,
+    ~Offer.is_availability_announced,
+    IS_AWAITING_AVAILABILITY,
+    is_not_blocked(Offer.from_user_id, viewer_id=Offer.to_user_id),
+    select(User).where(User.id == Offer.from_user_id, User.status == UserStatus.ACTIVE).exists(),
+)
 
 
 async def publish_pending_offers(db_session: AsyncSession, *, listing_id: UUID) -> None:
     """Make the apps reload the listing's pending offers, which can now be accepted again."""
-    for offer in await db_session.scalars(
-        select(Offer).where(IS_PENDING, involves_any_listing([listing_id]))
-    ):
+    for offer in await db_session.scalars(SELECT_PENDING_OFFERS, {"listing_id": listing_id}):
         await publish_offer_change(db_session, offer)
 
 
@@ -31,15 +40,7 @@ async def announce_availability(db_session: AsyncSession, *, listing_id: UUID) -
     listing = await lock_listing(db_session, listing_id=listing_id)
     if listing.status is not ListingStatus.ACTIVE:
         return
-    offers = await lock_rows(
-        db_session,
-        Offer,
-        Offer.listing_id == listing_id,
-        ~Offer.is_availability_announced,
-        is_awaiting_availability(),
-        is_not_blocked(Offer.from_user_id, viewer_id=listing.owner_id),
-        select(User).where(User.id == Offer.from_user_id, User.status == UserStatus.ACTIVE).exists(),
-    )
+    offers = await execute_lock(db_session, LOCK_UNANNOUNCED_OFFERS, listing_id=listing_id)
     for offer in offers.values():
         offer.is_availability_announced = True
         await announce_change(db_session, offer, SystemMessageCode.ITEM_AVAILABLE_AGAIN, actor_id=None)

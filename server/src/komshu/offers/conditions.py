@@ -1,6 +1,5 @@
 """SQL conditions that the reads and writes of offers share."""
 
-from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import (
@@ -24,29 +23,27 @@ IS_PENDING = Offer.status == OfferStatus.PENDING
 IS_ACCEPTED = Offer.status == OfferStatus.ACCEPTED
 IS_OPEN = Offer.status.in_([OfferStatus.PENDING, OfferStatus.ACCEPTED])
 
+LaterOffer = aliased(Offer)
+HAS_ASKED_AGAIN = exists().where(
+    LaterOffer.listing_id == Offer.listing_id,
+    LaterOffer.from_user_id == Offer.from_user_id,
+    LaterOffer.created_at > Offer.created_at,
+)
+# The offer lost its listing to another offer.
+IS_AWAITING_AVAILABILITY = and_(Offer.close_reason == OfferCloseReason.LISTING_RESERVED, ~HAS_ASKED_AGAIN)
+
 
 def is_among(id_column: SQLColumnExpression[UUID], ids: CompoundSelect[UUID]) -> ColumnElement[bool]:
     # An array, because IN becomes a join, which can lose a row that changed while its lock was awaited.
     return id_column == any_(func.array(ids.scalar_subquery()))
 
 
-def has_participant(user_id: UUID) -> ColumnElement[bool]:
+def has_participant(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     return or_(Offer.from_user_id == user_id, Offer.to_user_id == user_id)
 
 
-def involves_any_listing(listing_ids: Collection[UUID]) -> ColumnElement[bool]:
-    return is_among(Offer.id, select_involving_offer_ids(listing_ids))
-
-
-def is_awaiting_availability() -> ColumnElement[bool]:
-    """Match the offers that lost their listing to another offer, unless the sender has asked again."""
-    later_offer = aliased(Offer)
-    has_asked_again = exists().where(
-        later_offer.listing_id == Offer.listing_id,
-        later_offer.from_user_id == Offer.from_user_id,
-        later_offer.created_at > Offer.created_at,
-    )
-    return and_(Offer.close_reason == OfferCloseReason.LISTING_RESERVED, ~has_asked_again)
+def involves_listing(listing_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    return is_among(Offer.id, select_involving_offer_ids(listing_id))
 
 
 def is_item_of(*offer_conditions: SQLColumnExpression[bool]) -> ColumnElement[bool]:

@@ -2,12 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.chat.service import open_conversation
 from komshu.core.clock import get_current_time
-from komshu.core.locks import lock_rows
+from komshu.core.locks import lock_by_ids
+from komshu.core.statements import LISTING_ID
 from komshu.listings.errors import ListingNotFoundError
 from komshu.models.enums import ListingMode, ListingStatus
 from komshu.models.listings import Listing
@@ -22,6 +23,11 @@ from komshu.offers.queries import get_participant_offer
 from komshu.offers.schemas import CounterOfferCreate, OfferCreate
 from komshu.offers.states import change_status, publish_offer_change, require_recipient, require_status
 from komshu.users.service import lock_users, require_can_interact
+
+IS_FROM_SENDER = Offer.from_user_id == bindparam("sender_id")
+SELECT_OWNER_ID = select(Listing.owner_id).where(Listing.id == LISTING_ID)
+SELECT_BY_CLIENT_ID = select(Offer).where(IS_FROM_SENDER, Offer.client_id == bindparam("client_id"))
+SELECT_PENDING_OFFER_ID = select(Offer.id).where(IS_FROM_SENDER, IS_PENDING, Offer.listing_id == LISTING_ID)
 
 
 async def create_offer(db_session: AsyncSession, *, sender_id: UUID, body: OfferCreate) -> Offer:
@@ -85,20 +91,18 @@ def require_within_limits(body: OfferCreate) -> None:
 
 
 async def get_owner_id(db_session: AsyncSession, *, listing_id: UUID) -> UUID:
-    owner_id = await db_session.scalar(select(Listing.owner_id).where(Listing.id == listing_id))
+    owner_id = await db_session.scalar(SELECT_OWNER_ID, {"listing_id": listing_id})
     if owner_id is None:
         raise ListingNotFoundError(f"listing_id={listing_id} does not exist")
     return owner_id
 
 
 async def find_by_client_id(db_session: AsyncSession, *, sender_id: UUID, client_id: UUID) -> Offer | None:
-    return await db_session.scalar(
-        select(Offer).where(Offer.from_user_id == sender_id, Offer.client_id == client_id)
-    )
+    return await db_session.scalar(SELECT_BY_CLIENT_ID, {"sender_id": sender_id, "client_id": client_id})
 
 
 async def lock_new_offer_items(db_session: AsyncSession, *, body: OfferCreate) -> dict[UUID, Listing]:
-    return await lock_rows(db_session, Listing, Listing.id.in_([body.listing_id, *body.offered_listing_ids]))
+    return await lock_by_ids(db_session, Listing, [body.listing_id, *body.offered_listing_ids])
 
 
 async def insert_offer(
@@ -159,7 +163,7 @@ def require_valid_items(*, sender_id: UUID, body: OfferCreate, listings: dict[UU
 
 async def require_no_pending_offer(db_session: AsyncSession, *, sender_id: UUID, listing_id: UUID) -> None:
     pending_offer_id = await db_session.scalar(
-        select(Offer.id).where(IS_PENDING, Offer.listing_id == listing_id, Offer.from_user_id == sender_id)
+        SELECT_PENDING_OFFER_ID, {"sender_id": sender_id, "listing_id": listing_id}
     )
     if pending_offer_id:
         raise errors.OfferExistsError(

@@ -4,17 +4,25 @@ An offer is created or accepted only while both of its users are locked. So once
 sets of their pending and accepted offers can only shrink, and a later step never needs an earlier lock.
 """
 
+from collections.abc import Iterable
 from uuid import UUID
 
+from sqlalchemy import and_, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from komshu.core.locks import lock_rows
+from komshu.core.locks import build_lock, execute_lock, lock_by_ids
+from komshu.core.statements import ANY_OF_IDS, OFFER_ID
 from komshu.models.listings import Listing
 from komshu.models.offers import Offer
 from komshu.models.users import User
-from komshu.offers.conditions import is_item_of
+from komshu.offers.conditions import IS_PENDING, involves_listing, is_item_of
 from komshu.offers.queries import get_participant_offer
 from komshu.users.service import lock_users, require_active
+
+LOCK_ITEMS = build_lock(Listing, is_item_of(Offer.id == OFFER_ID))
+LOCK_OFFER_AND_COMPETITORS = build_lock(
+    Offer, or_(Offer.id == OFFER_ID, and_(IS_PENDING, involves_listing(ANY_OF_IDS)))
+)
 
 
 async def lock_participants(db_session: AsyncSession, *, offer_id: UUID, user_id: UUID) -> dict[UUID, User]:
@@ -27,11 +35,18 @@ async def lock_participants(db_session: AsyncSession, *, offer_id: UUID, user_id
 
 async def lock_items(db_session: AsyncSession, *, offer_id: UUID) -> dict[UUID, Listing]:
     """Lock the requested listing and the offered ones."""
-    return await lock_rows(db_session, Listing, is_item_of(Offer.id == offer_id))
+    return await execute_lock(db_session, LOCK_ITEMS, offer_id=offer_id)
 
 
 async def lock_offer(db_session: AsyncSession, *, offer_id: UUID) -> Offer:
-    return (await lock_rows(db_session, Offer, Offer.id == offer_id))[offer_id]
+    return (await lock_by_ids(db_session, Offer, [offer_id]))[offer_id]
+
+
+async def lock_offer_and_competitors(
+    db_session: AsyncSession, *, offer_id: UUID, item_ids: Iterable[UUID]
+) -> dict[UUID, Offer]:
+    """Lock the offer and every pending offer that involves one of its items."""
+    return await execute_lock(db_session, LOCK_OFFER_AND_COMPETITORS, offer_id=offer_id, ids=list(item_ids))
 
 
 async def lock_participant_offer(db_session: AsyncSession, *, offer_id: UUID, user_id: UUID) -> Offer:

@@ -1,30 +1,28 @@
 """Reads offers as one of their participants sees them."""
 
-from collections import defaultdict
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, ScalarSelect, Select, and_, exists, func, select, tuple_
+from sqlalchemy import Row, Select, and_, bindparam, case, exists, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from komshu.core.clock import get_current_time
 from komshu.core.pagination import Page, paginate
+from komshu.core.statements import OFFER_ID, VIEWER_ID
 from komshu.listings.queries import get_listing_summaries
 from komshu.listings.schemas import ListingSummary
 from komshu.models.chat import Conversation
 from komshu.models.enums import ListingMode, ListingStatus, UserStatus
 from komshu.models.offers import Offer, OfferItem, OfferStatus
 from komshu.models.reviews import Review
-from komshu.models.users import User
-from komshu.offers.conditions import IS_OPEN, IS_PENDING, has_participant, is_awaiting_availability
+from komshu.models.users import Block, User
+from komshu.offers.conditions import IS_AWAITING_AVAILABILITY, IS_OPEN, IS_PENDING, has_participant
 from komshu.offers.errors import OfferNotFoundError
 from komshu.offers.limits import HANDOVER_REMINDER_DELAY, OFFER_LIFETIME, REVIEW_PERIOD
 from komshu.offers.schemas import OfferDirection, OfferFilters, OfferPublic
 from komshu.users.blocks import is_not_blocked
 from komshu.users.schemas import UserSummary
-from komshu.users.service import get_user_summaries
 
 OfferRow = Row[*tuple[Any, ...]]
 
@@ -41,6 +39,48 @@ HAS_NEWER_COMPETITOR = exists().where(
     IS_COMPETING, tuple_(CompetingOffer.created_at, CompetingOffer.id) > tuple_(Offer.created_at, Offer.id)
 )
 COMPETING_OFFER_COUNT = select(func.count(CompetingOffer.id)).where(IS_COMPETING).scalar_subquery()
+OFFERED_LISTING_IDS = func.array(
+    select(OfferItem.listing_id)
+    .where(OfferItem.offer_id == Offer.id)
+    .order_by(OfferItem.position)
+    .scalar_subquery()
+)
+COUNTERPART_ID = case((Offer.from_user_id == VIEWER_ID, Offer.to_user_id), else_=Offer.from_user_id)
+MAY_ASK_AGAIN = and_(
+    Offer.from_user_id == VIEWER_ID,
+    IS_AWAITING_AVAILABILITY,
+    is_not_blocked(Offer.to_user_id, viewer_id=VIEWER_ID),
+)
+OWN_REVIEW_STARS = (
+    select(Review.stars).where(Review.offer_id == Offer.id, Review.author_id == VIEWER_ID).scalar_subquery()
+)
+# In this expression and in the statements below, `User` is the counterpart.
+IS_REVIEWABLE = and_(
+    Offer.status == OfferStatus.COMPLETED,
+    Offer.completed_at >= bindparam("review_cutoff_time"),
+    OWN_REVIEW_STARS.is_(None),
+    User.status != UserStatus.DELETED,
+)
+SELECT_OFFERS = (
+    select(
+        Offer,
+        User,
+        Conversation.id.label("conversation_id"),
+        CounterOfferConversation.id.label("counter_offer_conversation_id"),
+        OFFERED_LISTING_IDS.label("offered_listing_ids"),
+        COMPETING_OFFER_COUNT.label("competing_offer_count"),
+        MAY_ASK_AGAIN.label("may_ask_again"),
+        IS_REVIEWABLE.label("can_review"),
+        OWN_REVIEW_STARS.label("own_review_stars"),
+    )
+    .join_from(Offer, User, User.id == COUNTERPART_ID)
+    .join(Conversation, Conversation.offer_id == Offer.id)
+    .outerjoin(CounterOfferConversation, CounterOfferConversation.offer_id == Offer.counter_offer_id)
+    .where(has_participant(VIEWER_ID))
+)
+SELECT_OFFER = SELECT_OFFERS.where(Offer.id == OFFER_ID)
+# Only the blocker's list loses these offers, so that the other user cannot detect the block there.
+HAS_BLOCKED_COUNTERPART = exists().where(Block.blocker_id == VIEWER_ID, Block.blocked_id == User.id)
 
 
 async def get_participant_offer(db_session: AsyncSession, *, offer_id: UUID, user_id: UUID) -> Offer:
@@ -51,8 +91,7 @@ async def get_participant_offer(db_session: AsyncSession, *, offer_id: UUID, use
 
 
 async def get_offer(db_session: AsyncSession, *, offer_id: UUID, viewer_id: UUID) -> OfferPublic:
-    statement = select_offer_rows(viewer_id).where(Offer.id == offer_id)
-    offers = await load_offers(db_session, statement, viewer_id=viewer_id)
+    offers = await load_offers(db_session, SELECT_OFFER, viewer_id=viewer_id, offer_id=offer_id)
     if not offers:
         raise OfferNotFoundError(f"offer_id={offer_id} is not an offer of the caller")
     return offers[0]
@@ -61,7 +100,9 @@ async def get_offer(db_session: AsyncSession, *, offer_id: UUID, viewer_id: UUID
 async def list_offers(
     db_session: AsyncSession, *, viewer_id: UUID, filters: OfferFilters, page: int
 ) -> Page[OfferPublic]:
-    statement = select_offer_rows(viewer_id).order_by(IS_OPEN.desc(), Offer.created_at.desc(), Offer.id)
+    statement = SELECT_OFFERS.where(~HAS_BLOCKED_COUNTERPART).order_by(
+        IS_OPEN.desc(), Offer.created_at.desc(), Offer.id
+    )
     if filters.direction is OfferDirection.RECEIVED:
         statement = statement.where(Offer.to_user_id == viewer_id)
     if filters.direction is OfferDirection.SENT:
@@ -79,100 +120,30 @@ async def list_offers(
 async def list_reviewable_offers(
     db_session: AsyncSession, *, viewer_id: UUID, page: int
 ) -> Page[OfferPublic]:
-    statement = (
-        select_offer_rows(viewer_id)
-        .where(is_reviewable_by(viewer_id))
-        .order_by(Offer.completed_at.desc(), Offer.id)
-    )
+    statement = SELECT_OFFERS.where(IS_REVIEWABLE).order_by(Offer.completed_at.desc(), Offer.id)
     offers = await load_offers(db_session, paginate(statement, page), viewer_id=viewer_id)
     return Page[OfferPublic].from_items(offers)
 
 
-def select_own_review_stars(viewer_id: UUID) -> ScalarSelect[int]:
-    stars = select(Review.stars).where(Review.offer_id == Offer.id, Review.author_id == viewer_id)
-    return stars.scalar_subquery()
-
-
-def is_reviewable_by(viewer_id: UUID) -> ColumnElement[bool]:
-    has_deleted_participant = exists().where(
-        User.id.in_([Offer.from_user_id, Offer.to_user_id]), User.status == UserStatus.DELETED
-    )
-    return and_(
-        Offer.status == OfferStatus.COMPLETED,
-        Offer.completed_at >= get_current_time() - REVIEW_PERIOD,
-        select_own_review_stars(viewer_id).is_(None),
-        ~has_deleted_participant,
-    )
-
-
-def select_offer_rows(viewer_id: UUID) -> Select[*tuple[Any, ...]]:
-    may_ask_again = and_(
-        Offer.from_user_id == viewer_id,
-        is_awaiting_availability(),
-        is_not_blocked(Offer.to_user_id, viewer_id=viewer_id),
-    )
-    return (
-        select(
-            Offer,
-            Conversation.id.label("conversation_id"),
-            CounterOfferConversation.id.label("counter_offer_conversation_id"),
-            COMPETING_OFFER_COUNT.label("competing_offer_count"),
-            may_ask_again.label("may_ask_again"),
-            is_reviewable_by(viewer_id).label("can_review"),
-            select_own_review_stars(viewer_id).label("own_review_stars"),
-        )
-        .join(Conversation, Conversation.offer_id == Offer.id)
-        .outerjoin(CounterOfferConversation, CounterOfferConversation.offer_id == Offer.counter_offer_id)
-        .where(has_participant(viewer_id))
-    )
-
-
-async def get_offered_listing_ids(
-    db_session: AsyncSession, offer_ids: Sequence[UUID]
-) -> defaultdict[UUID, list[UUID]]:
-    items = await db_session.execute(
-        select(OfferItem.offer_id, OfferItem.listing_id)
-        .where(OfferItem.offer_id.in_(offer_ids))
-        .order_by(OfferItem.position)
-    )
-    listing_ids_by_offer_id = defaultdict(list)
-    for offer_id, listing_id in items:
-        listing_ids_by_offer_id[offer_id].append(listing_id)
-    return listing_ids_by_offer_id
-
-
 async def load_offers(
-    db_session: AsyncSession, statement: Select[*tuple[Any, ...]], *, viewer_id: UUID
+    db_session: AsyncSession, statement: Select[*tuple[Any, ...]], **parameters: UUID
 ) -> list[OfferPublic]:
-    """Run a statement from `select_offer_rows`, and add the listings and users with three more queries."""
-    rows = (await db_session.execute(statement)).all()
-    if not rows:
-        return []
-    offers: list[Offer] = [row.Offer for row in rows]
-    offered_ids = await get_offered_listing_ids(db_session, [offer.id for offer in offers])
+    """Run a statement derived from `SELECT_OFFERS`, and add the listings with one more query."""
+    review_cutoff_time = get_current_time() - REVIEW_PERIOD
+    rows = (
+        await db_session.execute(statement, {**parameters, "review_cutoff_time": review_cutoff_time})
+    ).all()
     listings = await get_listing_summaries(
-        db_session, (item_id for offer in offers for item_id in (offer.listing_id, *offered_ids[offer.id]))
+        db_session, (item_id for row in rows for item_id in (row.Offer.listing_id, *row.offered_listing_ids))
     )
-    users = await get_user_summaries(db_session, (offer.get_counterpart_id(viewer_id) for offer in offers))
-    return [
-        build_offer(
-            row,
-            listing=listings[offer.listing_id],
-            offered_listings=[listings[listing_id] for listing_id in offered_ids[offer.id]],
-            counterpart=users[offer.get_counterpart_id(viewer_id)],
-        )
-        for row, offer in zip(rows, offers, strict=True)
-    ]
+    return [build_offer(row, listings) for row in rows]
 
 
-def build_offer(
-    row: OfferRow,
-    *,
-    listing: ListingSummary,
-    offered_listings: list[ListingSummary],
-    counterpart: UserSummary,
-) -> OfferPublic:
+def build_offer(row: OfferRow, listings: dict[UUID, ListingSummary]) -> OfferPublic:
     offer: Offer = row.Offer
+    counterpart = UserSummary.model_validate(row.User)
+    listing = listings[offer.listing_id]
+    offered_listings = [listings[listing_id] for listing_id in row.offered_listing_ids]
     is_received = counterpart.id == offer.from_user_id
     return OfferPublic(
         id=offer.id,
@@ -180,7 +151,7 @@ def build_offer(
         listing_id=offer.listing_id,
         from_user_id=offer.from_user_id,
         to_user_id=offer.to_user_id,
-        offered_listing_ids=[offered_listing.id for offered_listing in offered_listings],
+        offered_listing_ids=row.offered_listing_ids,
         message=offer.message,
         status=offer.status,
         completed_by_from=offer.completed_by_from,

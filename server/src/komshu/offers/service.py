@@ -3,11 +3,9 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import and_, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.clock import get_current_time
-from komshu.core.locks import lock_rows
 from komshu.listings.states import ListingTransition, apply_transition
 from komshu.models.chat import SystemMessageCode
 from komshu.models.enums import ListingStatus
@@ -15,7 +13,6 @@ from komshu.models.listings import Listing
 from komshu.models.offers import Offer, OfferCloseReason, OfferStatus
 from komshu.notifications.kinds import OfferNotificationKind
 from komshu.notifications.service import notify_about_offer
-from komshu.offers.conditions import IS_PENDING, involves_any_listing
 from komshu.offers.errors import (
     InvalidOfferStatusError,
     ListingUnavailableError,
@@ -23,7 +20,13 @@ from komshu.offers.errors import (
     OfferItemsChangedError,
 )
 from komshu.offers.limits import OFFER_LIFETIME
-from komshu.offers.locking import lock_items, lock_offer, lock_participant_offer, lock_participants
+from komshu.offers.locking import (
+    lock_items,
+    lock_offer,
+    lock_offer_and_competitors,
+    lock_participant_offer,
+    lock_participants,
+)
 from komshu.offers.schemas import CancelReason
 from komshu.offers.states import (
     announce_change,
@@ -42,8 +45,7 @@ async def accept_offer(
 ) -> None:
     await lock_participants(db_session, offer_id=offer_id, user_id=user_id)
     items = await lock_items(db_session, offer_id=offer_id)
-    is_competing = and_(IS_PENDING, involves_any_listing(list(items)))
-    competing_offers = await lock_rows(db_session, Offer, or_(Offer.id == offer_id, is_competing))
+    competing_offers = await lock_offer_and_competitors(db_session, offer_id=offer_id, item_ids=items)
     offer = competing_offers.pop(offer_id)
     require_recipient(offer, user_id)
     if offer.status is OfferStatus.ACCEPTED:

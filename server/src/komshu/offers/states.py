@@ -61,8 +61,13 @@ async def change_status(
     *,
     actor_id: UUID | None,
     close_reason: Reason | None = None,
+    affected_user_id: UUID | None = None,
 ) -> None:
-    """Change a locked offer, and tell its participants. `actor_id` is None for an automatic change."""
+    """Change a locked offer, and tell its participants.
+
+    `actor_id` is None for an automatic change. Its system message is then unread for `affected_user_id`, by
+    default the offer's sender.
+    """
     transition = TRANSITIONS[status]
     require_status(offer, *transition.source_statuses)
 
@@ -77,7 +82,15 @@ async def change_status(
         offer.close_reason = close_reason
         offer.closed_by_user_id = actor_id
 
-    await announce_change(db_session, offer, transition.message_code, actor_id=actor_id)
+    await post_system_message(
+        db_session,
+        transition.message_code,
+        offer_id=offer.id,
+        actor_id=actor_id,
+        recipient_id=affected_user_id,
+        close_reason=close_reason,
+    )
+    await publish_offer_change(db_session, offer)
     for recipient_id in get_notification_recipient_ids(offer, actor_id=actor_id):
         await notify_about_offer(
             db_session, transition.notification_kind, offer_id=offer.id, recipient_id=recipient_id
@@ -97,9 +110,7 @@ async def announce_change(
     db_session: AsyncSession, offer: Offer, code: Code, *, actor_id: UUID | None
 ) -> None:
     """Post a system message in the offer's chat, and make both participants' apps reload the offer."""
-    await post_system_message(
-        db_session, code, offer_id=offer.id, actor_id=actor_id, close_reason=offer.close_reason
-    )
+    await post_system_message(db_session, code, offer_id=offer.id, actor_id=actor_id)
     await publish_offer_change(db_session, offer)
 
 

@@ -2,12 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, all_, func, select, union_all
+from sqlalchemy import ColumnElement, SQLColumnExpression, all_, exists, func, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from komshu.core.statements import ANY_OF_IDS
 from komshu.models.users import Block
 
 UserIdExpression = SQLColumnExpression[UUID]
+
+SELECT_HAS_BLOCK = select(exists().where(Block.blocker_id == ANY_OF_IDS, Block.blocked_id == ANY_OF_IDS))
 
 
 def is_not_blocked(user_id: UserIdExpression, *, viewer_id: UUID | UserIdExpression) -> ColumnElement[bool]:
@@ -20,6 +23,4 @@ def is_not_blocked(user_id: UserIdExpression, *, viewer_id: UUID | UserIdExpress
 
 
 async def has_block_between(db_session: AsyncSession, first_user_id: UUID, second_user_id: UUID) -> bool:
-    user_ids = [first_user_id, second_user_id]
-    block = select(Block).where(Block.blocker_id.in_(user_ids), Block.blocked_id.in_(user_ids))
-    return bool(await db_session.scalar(select(block.exists())))
+    return bool(await db_session.scalar(SELECT_HAS_BLOCK, {"ids": [first_user_id, second_user_id]}))

@@ -1,13 +1,14 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.contact_detection import find_contact_detail
-from komshu.core.locks import lock_rows
+from komshu.core.locks import lock_by_ids
+from komshu.core.statements import ANY_OF_IDS
 from komshu.media.service import resolve_optional_media_url
-from komshu.models.enums import MediaPurpose, UserStatus
+from komshu.models.enums import MediaPurpose, ModerationReason, UserStatus
 from komshu.models.users import Block, User
 from komshu.users.blocks import has_block_between
 from komshu.users.errors import (
@@ -21,9 +22,11 @@ from komshu.users.errors import (
 from komshu.users.public_point import choose_public_point
 from komshu.users.schemas import ProfilePublic, ProfileUpdate, UserDetails, UserPublic, UserSummary
 
+SELECT_USERS = select(User).where(User.id == ANY_OF_IDS)
+
 
 async def lock_users(db_session: AsyncSession, *user_ids: UUID) -> dict[UUID, User]:
-    return await lock_rows(db_session, User, User.id.in_(user_ids))
+    return await lock_by_ids(db_session, User, user_ids)
 
 
 async def lock_acting_user(db_session: AsyncSession, *, user_id: UUID) -> User:
@@ -43,10 +46,10 @@ async def require_can_interact(db_session: AsyncSession, *, user: User, other_us
         raise UserUnavailableError(f"user_id={other_user.id} is not available to the caller")
 
 
-def require_active(user: User) -> None:
+def require_active(user: User | Row[UUID, UserStatus, ModerationReason | None]) -> None:
     if user.status is UserStatus.BANNED:
         raise UserBannedError(user.ban_reason)
-    if user.is_deleted:
+    if user.status is UserStatus.DELETED:
         raise UnauthenticatedError(f"user_id={user.id} is deleted")
 
 
@@ -58,7 +61,7 @@ def require_profile(user: User) -> None:
 
 
 async def get_user_summaries(db_session: AsyncSession, user_ids: Iterable[UUID]) -> dict[UUID, UserSummary]:
-    users = await db_session.scalars(select(User).where(User.id.in_(set(user_ids))))
+    users = await db_session.scalars(SELECT_USERS, {"ids": list(user_ids)})
     return {user.id: UserSummary.model_validate(user) for user in users}
 
 

@@ -20,4 +20,4 @@ async def block_user(db_session: AsyncSession, *, blocker_id: UUID, blocked_id: 
     await db_session.execute(
         insert(Block).values(blocker_id=blocker_id, blocked_id=blocked_id).on_conflict_do_nothing()
     )
-    await close_offers_between(db_session, first_user_id=blocker_id, second_user_id=blocked_id)
+    await close_offers_between(db_session, blocker_id=blocker_id, blocked_id=blocked_id)

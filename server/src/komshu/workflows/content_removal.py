@@ -40,6 +40,7 @@ async def remove_content(
             listing = await lock_listing_for_removal(db_session, listing_id=target_id)
             photo_ids += await get_photo_ids(db_session, listing_id=target_id)
             await remove_listing(db_session, listing=listing, actor_id=None)
+            listing.approved_title = ""
         case ReportTargetType.MESSAGE:
             await remove_message(db_session, message_id=target_id)
         case ReportTargetType.USER:

@@ -12,7 +12,7 @@ from komshu.models.chat import SystemMessageCode
 from komshu.models.listings import Listing
 from komshu.models.offers import Offer
 from komshu.offers.closing import close_offers_of_listing, lock_listing_for_removal
-from komshu.offers.conditions import IS_PENDING, involves_any_listing
+from komshu.offers.conditions import IS_PENDING, involves_listing
 from komshu.offers.states import announce_change
 from komshu.users.service import lock_acting_user
 
@@ -21,7 +21,7 @@ async def edit_listing(
     db_session: AsyncSession, *, listing_id: UUID, owner_id: UUID, update: ListingUpdate
 ) -> None:
     listing = await listing_service.lock_own_listing(db_session, listing_id=listing_id, owner_id=owner_id)
-    pending_offers = await lock_rows(db_session, Offer, IS_PENDING, involves_any_listing([listing_id]))
+    pending_offers = await lock_rows(db_session, Offer, IS_PENDING, involves_listing(listing_id))
     if pending_offers and update.mode not in (None, listing.mode):
         raise ListingHasPendingOffersError(
             f"listing_id={listing_id} is in {len(pending_offers)} pending offers, so its mode cannot change"
@@ -44,5 +44,5 @@ async def remove_listing(db_session: AsyncSession, *, listing: Listing, actor_id
 
     `actor_id` is the owner, or None for a moderator.
     """
-    await close_offers_of_listing(db_session, listing_id=listing.id, actor_id=actor_id)
+    await close_offers_of_listing(db_session, listing=listing, actor_id=actor_id)
     await listing_service.mark_removed(db_session, listing=listing)
