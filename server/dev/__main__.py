@@ -32,7 +32,9 @@ def main() -> None:
 
     settings = build_dev_settings(database_url)
     catalog = DemoCatalog(photo_directory=arguments.demo_photos)
-    asyncio.run(seed_database(settings, catalog, with_neighborhood=arguments.demo_photos is not None))
+    asyncio.run(seed_database(settings, catalog, with_demo_data=arguments.demo_photos is not None))
+    # After the seed, whose pushes and mails would fill the terminal.
+    logging.getLogger("dev.fakes").setLevel(logging.INFO)
     # Any ID token signs in here, so the default address is loopback.
     host, port = os.environ.get("HOST", "127.0.0.1"), int(os.environ.get("PORT", "8000"))
     print(f"The API server is starting at http://{host}:{port}", flush=True)

@@ -1,27 +1,20 @@
 """Routes under /dev/ that steer and inspect the fakes, for end-to-end tests and manual checks."""
 
 from fastapi import APIRouter, HTTPException, Response, status
-from pydantic import BaseModel, ConfigDict
-from pydantic.alias_generators import to_camel
 
 from dev.demo_catalog.catalog import DemoCatalog
 from dev.fakes.adapters import FakeAdapters
 from dev.fakes.vision import Availability
+from komshu.core.schemas import RequestModel
 from komshu.integrations.vision import Decision, Verdict
 from komshu.models.enums import ModerationReason
 
 
-class ControlSchema(BaseModel):
-    model_config = ConfigDict(
-        alias_generator=to_camel, validate_by_name=True, from_attributes=True, extra="forbid"
-    )
-
-
-class DraftBehavior(ControlSchema):
+class DraftBehavior(RequestModel):
     availability: Availability = "available"
 
 
-class ModerationBehavior(ControlSchema):
+class ModerationBehavior(RequestModel):
     """Applies to listings with exactly this `title`, or to all others when it is omitted."""
 
     title: str | None = None
@@ -30,7 +23,7 @@ class ModerationBehavior(ControlSchema):
     reason: ModerationReason | None = None
 
 
-class SentPush(ControlSchema):
+class SentPush(RequestModel):
     token: str
     title: str
     body: str
@@ -38,14 +31,14 @@ class SentPush(ControlSchema):
     badge_count: int | None
 
 
-class SentMail(ControlSchema):
+class SentMail(RequestModel):
     recipient_address: str
     subject: str
     text_body: str
     html_body: str
 
 
-class DemoPhoto(ControlSchema):
+class DemoPhoto(RequestModel):
     name: str
     url: str
 

@@ -14,7 +14,7 @@ TAKE_NEXT_JOB = text("""
 
 async def run_queued_jobs(context: AppContext) -> None:
     """Run until the queue is empty, including the jobs that these enqueue. A handler's error propagates."""
-    handlers = build_job_registry().handlers
+    handlers = build_job_registry().bind_handlers(context)
     job_types = {job_type.name: job_type for job_type in handlers}
     while True:
         async with context.database.begin_transaction() as db_session:
@@ -22,4 +22,4 @@ async def run_queued_jobs(context: AppContext) -> None:
         if job is None:
             return
         job_type = job_types[job.entrypoint]
-        await handlers[job_type](context, job_type.payload_type.model_validate_json(job.payload))
+        await handlers[job_type](job_type.payload_type.model_validate_json(job.payload))

@@ -37,6 +37,21 @@ def draw_novels() -> Canvas:
         (25, 54, ORANGE, "DRACULA"),
         (22, 50, PLUM, "EMMA"),
     ]
+    return draw_book_stack(canvas, spines)
+
+
+def draw_cookbooks() -> Canvas:
+    canvas = Canvas(wall_color="#F8E7B9", floor_color="#B9855A")
+    spines = [
+        (14, 72, GREEN, "MEZE"),
+        (20, 63, PLUM, "BREAD"),
+        (17, 60, RED, "SOUPS"),
+        (24, 55, TEAL, "BAKLAVA"),
+    ]
+    return draw_book_stack(canvas, spines)
+
+
+def draw_book_stack(canvas: Canvas, spines: list[tuple[int, int, str, str]]) -> Canvas:
     for index, (x, width, color, title) in enumerate(spines):
         y = 70 - index * 11.2
         canvas.draw_box(x, y, width, 11, color, radius=2)
@@ -199,6 +214,7 @@ def draw_moving_boxes() -> Canvas:
 ILLUSTRATIONS: dict[str, Callable[[], Canvas]] = {
     "book": draw_book,
     "novels": draw_novels,
+    "cookbooks": draw_cookbooks,
     "picture-books": draw_picture_books,
     "wooden-blocks": draw_wooden_blocks,
     "toy-train": draw_toy_train,

@@ -1,7 +1,7 @@
 import logging
 from uuid import uuid4
 
-from komshu.integrations.push import PushMessage, PushReceipt, PushTicket
+from komshu.integrations.push import PushMessage, PushReceipt, PushRequestRejectedError, PushTicket
 
 logger = logging.getLogger(__name__)
 
@@ -12,6 +12,8 @@ class FakePushSender:
     def __init__(self) -> None:
         self.sent_messages: list[PushMessage] = []
         self.error: Exception | None = None
+        # A request with one of these tokens fails as a whole.
+        self.rejected_tokens: set[str] = set()
         self.ticket_error_codes_by_token: dict[str, str] = {}
         self.receipt_error_codes_by_token: dict[str, str] = {}
         self._tokens_by_ticket_id: dict[str, str] = {}
@@ -19,6 +21,8 @@ class FakePushSender:
     async def send_messages(self, messages: list[PushMessage]) -> list[PushTicket]:
         if self.error:
             raise self.error
+        if any(message.token in self.rejected_tokens for message in messages):
+            raise PushRequestRejectedError("The request has a token of another project")
         return [self._send_message(message) for message in messages]
 
     async def fetch_receipts(self, ticket_ids: list[str]) -> list[PushReceipt]:

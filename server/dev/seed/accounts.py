@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy import update
 
-from dev.seed.neighborhood import Neighborhood, backdate
+from dev.seed.context import SeedContext, backdate
 from komshu.models.enums import UserRole
 from komshu.models.users import User
 
@@ -19,18 +19,16 @@ RESIDENTS = [
 ]
 
 
-async def seed_moderator(neighborhood: Neighborhood) -> None:
+async def seed_moderator(seed: SeedContext) -> None:
     profile = {"displayName": "Ayşe M.", "areaName": "Kadıköy", "homeLat": 40.9915, "homeLng": 29.0252}
-    await neighborhood.create_account("moderator", profile)
-    async with neighborhood.context.database.begin_transaction() as db_session:
+    await seed.create_account("moderator", profile)
+    async with seed.context.database.begin_transaction() as db_session:
         await db_session.execute(
-            update(User)
-            .where(User.id == neighborhood.accounts["moderator"].id)
-            .values(role=UserRole.MODERATOR)
+            update(User).where(User.id == seed.accounts["moderator"].id).values(role=UserRole.MODERATOR)
         )
 
 
-async def seed_residents(neighborhood: Neighborhood) -> None:
+async def seed_residents(seed: SeedContext) -> None:
     for account_name, display_name, locale, area_name, lat, lng, age_days in RESIDENTS:
         profile = {
             "displayName": display_name,
@@ -40,4 +38,4 @@ async def seed_residents(neighborhood: Neighborhood) -> None:
             "homeLng": lng,
         }
         with backdate(timedelta(days=age_days)):
-            await neighborhood.create_account(account_name, profile)
+            await seed.create_account(account_name, profile)

@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from dev.seed.neighborhood import Neighborhood, backdate
+from dev.seed.context import SeedContext, backdate
 from komshu.chat.schemas import MAX_SEQUENCE, MessageCreate
 from komshu.chat.sending import mark_messages_read, send_message
 from komshu.core.clock import get_current_time
@@ -61,48 +61,48 @@ CONVERSATIONS: dict[tuple[str, str], list[DemoMessage]] = {
 }
 
 
-async def seed_chat(neighborhood: Neighborhood) -> None:
+async def seed_chat(seed: SeedContext) -> None:
     for (sender_name, item_name), messages in CONVERSATIONS.items():
-        conversation = await find_conversation(neighborhood, sender_name, item_name)
+        conversation = await find_conversation(seed, sender_name, item_name)
         idle_time = get_current_time() - conversation.last_message_at
         for position, (author_name, content) in enumerate(messages, start=1):
             with backdate(idle_time - position * REPLY_DELAY):
-                await send_reply(neighborhood, conversation.id, author_name, content)
-    await read_old_conversations(neighborhood)
+                await send_reply(seed, conversation.id, author_name, content)
+    await read_old_conversations(seed)
 
 
-async def find_conversation(neighborhood: Neighborhood, sender_name: str, item_name: str) -> Conversation:
-    async with neighborhood.context.database.open_read_session() as db_session:
+async def find_conversation(seed: SeedContext, sender_name: str, item_name: str) -> Conversation:
+    async with seed.context.database.open_read_session() as db_session:
         conversations = await db_session.scalars(
             select(Conversation)
             .join(Offer)
-            .where(Offer.from_user_id == neighborhood.accounts[sender_name].id)
-            .where(Offer.listing_id == UUID(neighborhood.listing_ids[item_name]))
+            .where(Offer.from_user_id == seed.accounts[sender_name].id)
+            .where(Offer.listing_id == UUID(seed.listing_ids[item_name]))
         )
         return conversations.one()
 
 
 async def send_reply(
-    neighborhood: Neighborhood, conversation_id: UUID, author_name: str, content: str | DemoPhoto
+    seed: SeedContext, conversation_id: UUID, author_name: str, content: str | DemoPhoto
 ) -> None:
     body, image_url = None, None
     if isinstance(content, DemoPhoto):
-        image_url = await neighborhood.upload_photo(author_name, content.item_name, MediaPurpose.MESSAGE)
+        image_url = await seed.upload_photo(author_name, content.item_name, MediaPurpose.MESSAGE)
     else:
         body = content
     message = MessageCreate(
         conversation_id=conversation_id, client_id=uuid4(), body=body, image_url=image_url
     )
-    user_id = neighborhood.accounts[author_name].id
-    async with neighborhood.context.database.begin_transaction() as db_session:
+    user_id = seed.accounts[author_name].id
+    async with seed.context.database.begin_transaction() as db_session:
         await send_message(db_session, user_id=user_id, message=message)
         await mark_messages_read(
             db_session, user_id=user_id, conversation_id=conversation_id, sequence=MAX_SEQUENCE
         )
 
 
-async def read_old_conversations(neighborhood: Neighborhood) -> None:
-    async with neighborhood.context.database.begin_transaction() as db_session:
+async def read_old_conversations(seed: SeedContext) -> None:
+    async with seed.context.database.begin_transaction() as db_session:
         conversations = await db_session.scalars(
             select(Conversation).where(Conversation.last_message_at < get_current_time() - UNREAD_PERIOD)
         )

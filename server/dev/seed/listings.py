@@ -1,7 +1,7 @@
 from datetime import timedelta
 from itertools import cycle
 
-from dev.seed.neighborhood import Json, Neighborhood, backdate
+from dev.seed.context import Json, SeedContext, backdate
 
 ITEMS_BY_OWNER = {
     "deniz": [
@@ -34,7 +34,7 @@ ITEMS_BY_OWNER = {
     ],
     "anna": [
         "desk", "dining-chairs", "gray-sofa", "bellows-camera",
-        "lion-statue", "pine-seedling", "moving-boxes", "retro-camera",
+        "lion-statue", "pine-seedling", "moving-boxes", "retro-camera", "cookbooks",
     ],
 }  # fmt: skip
 DONATED_ITEMS = {
@@ -52,7 +52,7 @@ OLDEST_LISTING_AGE = timedelta(days=30)
 LISTING_INTERVAL = timedelta(hours=9)
 
 
-async def seed_listings(neighborhood: Neighborhood) -> None:
+async def seed_listings(seed: SeedContext) -> None:
     conditions = cycle(["good", "like_new", "good", "fair", "like_new", "new"])
     age = OLDEST_LISTING_AGE
     for owner_name, item_names in ITEMS_BY_OWNER.items():
@@ -63,7 +63,7 @@ async def seed_listings(neighborhood: Neighborhood) -> None:
                 "desiredCategories": DESIRED_CATEGORIES.get(item_name, []),
             }
             with backdate(age):
-                await neighborhood.create_listing(
+                await seed.create_listing(
                     owner_name, item_name, overrides, extra_photo_names=EXTRA_PHOTOS.get(item_name, [])
                 )
             age -= LISTING_INTERVAL

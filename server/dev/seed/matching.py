@@ -3,7 +3,7 @@
 from calendar import SATURDAY
 from datetime import datetime, time, timedelta, timezone
 
-from dev.seed.neighborhood import Json, Neighborhood
+from dev.seed.context import Json, SeedContext
 from dev.seed.offers import ACCEPTED_OFFER, DemoOffer, send_offer
 from komshu.core.clock import get_current_time
 
@@ -25,43 +25,41 @@ PLANT_REQUEST = DemoOffer(
 )
 
 
-async def seed_matching(neighborhood: Neighborhood) -> None:
-    await seed_favorites(neighborhood)
-    await seed_saved_searches(neighborhood)
-    await seed_confirmed_meetup(neighborhood)
-    await seed_proposed_meetup(neighborhood)
+async def seed_matching(seed: SeedContext) -> None:
+    await seed_favorites(seed)
+    await seed_saved_searches(seed)
+    await seed_confirmed_meetup(seed)
+    await seed_proposed_meetup(seed)
 
 
-async def seed_favorites(neighborhood: Neighborhood) -> None:
-    listing_ids = neighborhood.listing_ids
+async def seed_favorites(seed: SeedContext) -> None:
+    listing_ids = seed.listing_ids
     for account_name, item_names in FAVORITE_ITEMS_BY_ACCOUNT.items():
         for item_name in item_names:
-            await neighborhood.request(account_name, "PUT", f"/favorites/{listing_ids[item_name]}")
-    await neighborhood.request("anna", "POST", f"/listings/{listing_ids['retro-camera']}/pause")
+            await seed.request(account_name, "PUT", f"/favorites/{listing_ids[item_name]}")
+    await seed.request("anna", "POST", f"/listings/{listing_ids['retro-camera']}/pause")
 
 
-async def seed_saved_searches(neighborhood: Neighborhood) -> None:
-    profile = await neighborhood.request("deniz", "GET", "/profile")
+async def seed_saved_searches(seed: SeedContext) -> None:
+    profile = await seed.request("deniz", "GET", "/profile")
     home = {"lat": profile["homeLat"], "lng": profile["homeLng"], "areaName": profile["areaName"]}
     for filters in SAVED_SEARCHES:
-        await neighborhood.request("deniz", "POST", "/saved-searches", home | filters)
+        await seed.request("deniz", "POST", "/saved-searches", home | filters)
 
 
-async def seed_confirmed_meetup(neighborhood: Neighborhood) -> None:
-    listing_id = neighborhood.listing_ids[ACCEPTED_OFFER.item_name]
-    listing = await neighborhood.request("deniz", "GET", f"/listings/{listing_id}")
+async def seed_confirmed_meetup(seed: SeedContext) -> None:
+    listing_id = seed.listing_ids[ACCEPTED_OFFER.item_name]
+    listing = await seed.request("deniz", "GET", f"/listings/{listing_id}")
     path = f"/offers/{listing['viewerOffer']['id']}/meetup"
     proposal = {"scheduledAt": get_next_saturday_at(hour=11).isoformat(), "placeName": "Kadıköy ferry pier"}
-    meetup = await neighborhood.request("deniz", "PUT", path, proposal)
-    await neighborhood.request(
-        ACCEPTED_OFFER.owner_name, "POST", f"{path}/confirm", {"version": meetup["version"]}
-    )
+    meetup = await seed.request("deniz", "PUT", path, proposal)
+    await seed.request(ACCEPTED_OFFER.owner_name, "POST", f"{path}/confirm", {"version": meetup["version"]})
 
 
-async def seed_proposed_meetup(neighborhood: Neighborhood) -> None:
-    offer = await send_offer(neighborhood, PLANT_REQUEST, owner_actions=["accept"])
+async def seed_proposed_meetup(seed: SeedContext) -> None:
+    offer = await send_offer(seed, PLANT_REQUEST, owner_actions=["accept"])
     proposal = {"scheduledAt": get_next_saturday_at(hour=15).isoformat(), "placeName": "Üsküdar metro exit"}
-    await neighborhood.request(PLANT_REQUEST.owner_name, "PUT", f"/offers/{offer['id']}/meetup", proposal)
+    await seed.request(PLANT_REQUEST.owner_name, "PUT", f"/offers/{offer['id']}/meetup", proposal)
 
 
 def get_next_saturday_at(*, hour: int) -> datetime:

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
-from dev.seed.neighborhood import Json, Neighborhood, backdate
+from dev.seed.context import Json, SeedContext, backdate
 from komshu.integrations.vision import Decision, Verdict
 from komshu.models.enums import ModerationReason
 
@@ -10,7 +10,7 @@ COUNTERFEIT_SUSPICION = Verdict(Decision.NEEDS_REVIEW, ModerationReason.COUNTERF
 WEAPON_REJECTION = Verdict(Decision.REJECT, ModerationReason.WEAPONS)
 
 
-async def seed_moderation(neighborhood: Neighborhood) -> None:
+async def seed_moderation(seed: SeedContext) -> None:
     with backdate(timedelta(days=9)):
         for account_name, display_name in REPORTED_ACCOUNTS.items():
             profile = {
@@ -19,27 +19,27 @@ async def seed_moderation(neighborhood: Neighborhood) -> None:
                 "homeLat": 40.935,
                 "homeLng": 29.13,
             }
-            await neighborhood.create_account(account_name, profile)
-    await seed_history(neighborhood)
-    await seed_queued_listings(neighborhood)
-    await seed_open_reports(neighborhood)
+            await seed.create_account(account_name, profile)
+    await seed_history(seed)
+    await seed_queued_listings(seed)
+    await seed_open_reports(seed)
 
 
-async def seed_history(neighborhood: Neighborhood) -> None:
+async def seed_history(seed: SeedContext) -> None:
     with backdate(timedelta(days=6)):
-        listing = await create_judged_listing(
-            neighborhood, "burak", "knit-sneakers", COUNTERFEIT_SUSPICION, title="Designer sneakers, replica"
+        listing = await create_moderated_listing(
+            seed, "burak", "knit-sneakers", COUNTERFEIT_SUSPICION, title="Designer sneakers, replica"
         )
-        await decide_listing(neighborhood, listing, {"action": "remove", "reason": "counterfeits"})
+        await decide_listing(seed, listing, {"action": "remove", "reason": "counterfeits"})
     with backdate(timedelta(days=4)):
-        listing = await create_judged_listing(
-            neighborhood, "selin", "compact-camera", Verdict(Decision.NEEDS_REVIEW), title="Compact camera"
+        listing = await create_moderated_listing(
+            seed, "selin", "compact-camera", Verdict(Decision.NEEDS_REVIEW), title="Compact camera"
         )
-        await decide_listing(neighborhood, listing, {"action": "approve"})
+        await decide_listing(seed, listing, {"action": "approve"})
     with backdate(timedelta(days=2)):
-        reseller_id = str(neighborhood.accounts["reseller"].id)
-        report = await create_report(neighborhood, "mert", "user", reseller_id, {"reason": "other"})
-        await neighborhood.request(
+        reseller_id = str(seed.accounts["reseller"].id)
+        report = await create_report(seed, "mert", "user", reseller_id, {"reason": "other"})
+        await seed.request(
             "moderator",
             "POST",
             f"/admin/reports/{report['id']}/decision",
@@ -47,59 +47,59 @@ async def seed_history(neighborhood: Neighborhood) -> None:
         )
 
 
-async def seed_queued_listings(neighborhood: Neighborhood) -> None:
+async def seed_queued_listings(seed: SeedContext) -> None:
     with backdate(timedelta(hours=5)):
-        await create_judged_listing(
-            neighborhood, "anna", "boxing-gloves", COUNTERFEIT_SUSPICION, title="Boxing gloves, 12 oz"
+        await create_moderated_listing(
+            seed, "anna", "boxing-gloves", COUNTERFEIT_SUSPICION, title="Boxing gloves, 12 oz"
         )
     with backdate(timedelta(hours=3)):
-        listing = await create_judged_listing(
-            neighborhood, "selin", "garden-trowel", WEAPON_REJECTION, title="Garden trowel"
+        listing = await create_moderated_listing(
+            seed, "selin", "garden-trowel", WEAPON_REJECTION, title="Garden trowel"
         )
-        await neighborhood.request("selin", "POST", f"/listings/{listing['id']}/appeal")
+        await seed.request("selin", "POST", f"/listings/{listing['id']}/appeal")
     with backdate(timedelta(hours=1)):
         description = "Bir yaz giyildi. Ara: 0532 000 00 00"
-        await neighborhood.create_listing("emre", "knit-sneakers", {"description": description})
+        await seed.create_listing("emre", "knit-sneakers", {"description": description})
 
 
-async def seed_open_reports(neighborhood: Neighborhood) -> None:
+async def seed_open_reports(seed: SeedContext) -> None:
     with backdate(timedelta(hours=20)):
-        laptop = await neighborhood.create_listing("burak", "laptop")
+        laptop = await seed.create_listing("burak", "laptop")
         details = {"reason": "scam", "note": "He asked me for a deposit before I could see it."}
-        await create_report(neighborhood, "selin", "listing", laptop["id"], details)
+        await create_report(seed, "selin", "listing", laptop["id"], details)
     with backdate(timedelta(hours=7)):
         details = {"reason": "scam", "note": "Aynı fotoğrafı bir satış sitesinde gördüm."}
-        await create_report(neighborhood, "zeynep", "listing", laptop["id"], details)
+        await create_report(seed, "zeynep", "listing", laptop["id"], details)
     with backdate(timedelta(hours=2)):
-        message_id = await send_payment_request(neighborhood)
-        await create_report(neighborhood, "anna", "message", message_id, {"reason": "scam"})
+        message_id = await send_payment_request(seed)
+        await create_report(seed, "anna", "message", message_id, {"reason": "scam"})
 
 
-async def send_payment_request(neighborhood: Neighborhood) -> str:
+async def send_payment_request(seed: SeedContext) -> str:
     body = {
         "clientId": str(uuid4()),
-        "listingId": neighborhood.listing_ids["moving-boxes"],
+        "listingId": seed.listing_ids["moving-boxes"],
         "message": "My courier can collect these. Just send 150 TL for the insurance first.",
     }
-    offer = await neighborhood.request("burak", "POST", "/offers", body)
-    messages = await neighborhood.request("anna", "GET", f"/conversations/{offer['conversationId']}/messages")
+    offer = await seed.request("burak", "POST", "/offers", body)
+    messages = await seed.request("anna", "GET", f"/conversations/{offer['conversationId']}/messages")
     return str(messages["items"][0]["id"])
 
 
-async def create_judged_listing(
-    neighborhood: Neighborhood, account_name: str, item_name: str, verdict: Verdict, *, title: str
+async def create_moderated_listing(
+    seed: SeedContext, account_name: str, item_name: str, verdict: Verdict, *, title: str
 ) -> Json:
-    neighborhood.adapters.vision_model.verdicts_by_title[title] = verdict
-    return await neighborhood.create_listing(account_name, item_name, {"title": title})
+    seed.adapters.vision_model.verdicts_by_title[title] = verdict
+    return await seed.create_listing(account_name, item_name, {"title": title})
 
 
-async def decide_listing(neighborhood: Neighborhood, listing: Json, decision: Json) -> None:
+async def decide_listing(seed: SeedContext, listing: Json, decision: Json) -> None:
     body = decision | {"version": listing["version"]}
-    await neighborhood.request("moderator", "POST", f"/admin/listings/{listing['id']}/decision", body)
+    await seed.request("moderator", "POST", f"/admin/listings/{listing['id']}/decision", body)
 
 
 async def create_report(
-    neighborhood: Neighborhood, account_name: str, target_type: str, target_id: str, details: Json
+    seed: SeedContext, account_name: str, target_type: str, target_id: str, details: Json
 ) -> Json:
     body = {"targetType": target_type, "targetId": target_id} | details
-    return await neighborhood.request(account_name, "POST", "/reports", body)
+    return await seed.request(account_name, "POST", "/reports", body)

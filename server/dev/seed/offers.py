@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import uuid4
 
-from dev.seed.neighborhood import Json, Neighborhood, backdate
+from dev.seed.context import Json, SeedContext, backdate
 
 
 @dataclass(frozen=True)
@@ -84,51 +84,49 @@ CANCELLED_REQUEST = DemoOffer("emre", "zeynep", "tulips", [], "Bugün alabilirim
 RESPONSE_DELAY = timedelta(hours=1)
 
 
-async def seed_offers(neighborhood: Neighborhood) -> None:
+async def seed_offers(seed: SeedContext) -> None:
     for demo_offer, sender_review, owner_review in COMPLETED_OFFERS:
-        await seed_completed_offer(neighborhood, demo_offer, sender_review, owner_review)
-    await send_offer(neighborhood, DECLINED_OFFER, owner_actions=["decline"])
-    await seed_item_available_again(neighborhood)
-    await send_offer(neighborhood, HALF_CONFIRMED_OFFER, owner_actions=["accept", "complete"])
-    await send_offer(neighborhood, ACCEPTED_OFFER, owner_actions=["accept"])
+        await seed_completed_offer(seed, demo_offer, sender_review, owner_review)
+    await send_offer(seed, DECLINED_OFFER, owner_actions=["decline"])
+    await seed_item_available_again(seed)
+    await send_offer(seed, HALF_CONFIRMED_OFFER, owner_actions=["accept", "complete"])
+    await send_offer(seed, ACCEPTED_OFFER, owner_actions=["accept"])
     for demo_offer in PENDING_OFFERS:
-        await send_offer(neighborhood, demo_offer)
+        await send_offer(seed, demo_offer)
 
 
-async def send_offer(
-    neighborhood: Neighborhood, demo_offer: DemoOffer, *, owner_actions: Sequence[str] = ()
-) -> Json:
+async def send_offer(seed: SeedContext, demo_offer: DemoOffer, *, owner_actions: Sequence[str] = ()) -> Json:
     body = {
         "clientId": str(uuid4()),
-        "listingId": neighborhood.listing_ids[demo_offer.item_name],
-        "offeredListingIds": [neighborhood.listing_ids[name] for name in demo_offer.offered_item_names],
+        "listingId": seed.listing_ids[demo_offer.item_name],
+        "offeredListingIds": [seed.listing_ids[name] for name in demo_offer.offered_item_names],
         "message": demo_offer.message,
     }
     with backdate(demo_offer.age):
-        offer = await neighborhood.request(demo_offer.sender_name, "POST", "/offers", body)
+        offer = await seed.request(demo_offer.sender_name, "POST", "/offers", body)
     with backdate(demo_offer.age - RESPONSE_DELAY):
         for action in owner_actions:
-            await neighborhood.request(demo_offer.owner_name, "POST", f"/offers/{offer['id']}/{action}")
+            await seed.request(demo_offer.owner_name, "POST", f"/offers/{offer['id']}/{action}")
     return offer
 
 
 async def seed_completed_offer(
-    neighborhood: Neighborhood, demo_offer: DemoOffer, sender_review: DemoReview, owner_review: DemoReview
+    seed: SeedContext, demo_offer: DemoOffer, sender_review: DemoReview, owner_review: DemoReview
 ) -> None:
-    offer = await send_offer(neighborhood, demo_offer, owner_actions=["accept", "complete"])
+    offer = await send_offer(seed, demo_offer, owner_actions=["accept", "complete"])
     reviews = {demo_offer.sender_name: sender_review, demo_offer.owner_name: owner_review}
     with backdate(demo_offer.age - 2 * RESPONSE_DELAY):
-        await neighborhood.request(demo_offer.sender_name, "POST", f"/offers/{offer['id']}/complete")
+        await seed.request(demo_offer.sender_name, "POST", f"/offers/{offer['id']}/complete")
         for author_name, review in reviews.items():
             body = {"offerId": offer["id"], "stars": review.stars, "comment": review.comment}
-            await neighborhood.request(author_name, "POST", "/reviews", body)
+            await seed.request(author_name, "POST", "/reviews", body)
 
 
-async def seed_item_available_again(neighborhood: Neighborhood) -> None:
-    await send_offer(neighborhood, AUTO_DECLINED_REQUEST)
-    offer = await send_offer(neighborhood, CANCELLED_REQUEST, owner_actions=["accept"])
+async def seed_item_available_again(seed: SeedContext) -> None:
+    await send_offer(seed, AUTO_DECLINED_REQUEST)
+    offer = await send_offer(seed, CANCELLED_REQUEST, owner_actions=["accept"])
     with backdate(timedelta(days=3)):
-        await neighborhood.request(
+        await seed.request(
             CANCELLED_REQUEST.owner_name, "POST", f"/offers/{offer['id']}/cancel", {"reason": "no_show"}
         )
-        await neighborhood.run_jobs()
+        await seed.run_jobs()

@@ -5,10 +5,10 @@ from dev.demo_catalog.catalog import DemoCatalog
 from dev.fakes.adapters import create_fake_adapters
 from dev.seed.accounts import seed_moderator, seed_residents
 from dev.seed.chat import seed_chat
+from dev.seed.context import SeedContext
 from dev.seed.listings import seed_listings
 from dev.seed.matching import seed_matching
 from dev.seed.moderation import seed_moderation
-from dev.seed.neighborhood import Neighborhood
 from dev.seed.offers import seed_offers
 from dev.seed.safety import seed_safety
 from komshu.app import create_app
@@ -29,8 +29,8 @@ NEIGHBORHOOD_STEPS = (
 )
 
 
-async def seed_database(settings: Settings, catalog: DemoCatalog, *, with_neighborhood: bool) -> None:
-    """Give a database without users its moderator and, with `with_neighborhood`, the demo neighborhood."""
+async def seed_database(settings: Settings, catalog: DemoCatalog, *, with_demo_data: bool) -> None:
+    """Give a database without users its moderator and, with `with_demo_data`, the demo neighborhood."""
     adapters = create_fake_adapters(catalog=catalog)
     app = create_app(settings, adapters)
     context: AppContext = app.state.context
@@ -40,13 +40,13 @@ async def seed_database(settings: Settings, catalog: DemoCatalog, *, with_neighb
             return
         await execute_sql(context, f"CREATE TABLE {MARKER_TABLE_NAME} ()")
         async with httpx2.AsyncClient(transport=httpx2.ASGITransport(app), base_url="http://seed") as client:
-            neighborhood = Neighborhood(context, adapters, client, catalog)
-            await seed_moderator(neighborhood)
-            if with_neighborhood:
+            seed = SeedContext(context, adapters, client, catalog)
+            await seed_moderator(seed)
+            if with_demo_data:
                 print("Seeding the demo neighborhood...")
                 for seed_step in NEIGHBORHOOD_STEPS:
-                    await seed_step(neighborhood)
-                    await neighborhood.run_jobs()
+                    await seed_step(seed)
+                    await seed.run_jobs()
         await execute_sql(context, f"DROP TABLE {MARKER_TABLE_NAME}")
     finally:
         await context.database.dispose()

@@ -17,7 +17,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.app import create_app
 from komshu.core.database import Database
-from komshu.core.logging import RequestLoggingMiddleware, configure_logging
+from komshu.core.logging import configure_logging
+from komshu.core.request_logging import RequestLoggingMiddleware
 from komshu.core.settings import DatabaseSettings
 from komshu.http_server import run_http_server
 from komshu.migrations.runner import upgrade_database

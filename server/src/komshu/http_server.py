@@ -1,13 +1,15 @@
+import gc
 from contextlib import suppress
 from types import FrameType
 
 import uvicorn
 from starlette.types import ASGIApp
 
-from komshu.realtime.settings import UVICORN_SOCKET_OPTIONS, tune_garbage_collector
+from komshu.realtime.settings import UVICORN_SOCKET_OPTIONS
 
 # Above the longest request, an AI draft.
 SHUTDOWN_TIMEOUT_SECONDS = 22
+YOUNG_COLLECTION_THRESHOLD = 50_000
 
 
 class GracefulServer(uvicorn.Server):
@@ -35,3 +37,9 @@ def run_http_server(app: ASGIApp, *, host: str, port: int) -> None:
     # After shutting down, uvicorn raises the signal again.
     with suppress(KeyboardInterrupt):
         GracefulServer(config).run()
+
+
+def tune_garbage_collector() -> None:
+    """Make full collections rare and short: by default they stall every socket for over 200 ms."""
+    gc.freeze()
+    gc.set_threshold(YOUNG_COLLECTION_THRESHOLD)

@@ -37,14 +37,14 @@ async def test_owner_gets_private_values_only_from_profile_and_export(client, ac
     assert operations == {"GET /profile", "GET /profile/export"}
 
 
-@pytest.mark.parametrize("viewer", ["partner", "stranger", "moderator", "anonymous"])
+@pytest.mark.parametrize("viewer", ["partner", "third_user", "moderator", "anonymous"])
 async def test_no_response_reveals_home_or_email_to_others(client, factory, account, user, moderator, viewer):
     await create_flagged_listing(factory, account.user)
     await create_rejected_listing(factory, account.user)
     await client.post("/reports", json=build_report_body("user", account.user.id), headers=user.headers)
     headers_by_viewer = {
         "partner": account.partner.headers,
-        "stranger": user.headers,
+        "third_user": user.headers,
         "moderator": moderator.headers,
         "anonymous": {},
     }

@@ -1,4 +1,4 @@
-"""`user` is a stranger here: signed in, but party to nothing of `account`."""
+"""`user` is a third_user here: signed in, but party to nothing of `account`."""
 
 from uuid import uuid4
 
@@ -28,7 +28,7 @@ VALID_BODIES = {
 
 
 @pytest.mark.parametrize("operation", OWNER_OR_PARTICIPANT_OPERATIONS, ids=str)
-async def test_stranger_gets_404_and_changes_nothing(client, context, account, user, operation):
+async def test_third_user_gets_404_and_changes_nothing(client, context, account, user, operation):
     dump_before = await dump_database(context)
 
     response = await operation.send_request(
@@ -42,7 +42,7 @@ async def test_stranger_gets_404_and_changes_nothing(client, context, account, u
     assert await dump_database(context) == dump_before
 
 
-async def test_strangers_lists_are_empty(client, account, user):
+async def test_third_users_lists_are_empty(client, account, user):
     paths = ["/offers", "/conversations", "/favorites", "/matches", "/saved-searches", "/profile/listings"]
 
     responses = {path: await client.get(path, headers=user.headers) for path in paths}
@@ -50,7 +50,7 @@ async def test_strangers_lists_are_empty(client, account, user):
     assert [path for path, response in responses.items() if response.json()["items"]] == []
 
 
-async def test_stranger_cannot_list_the_offers_on_a_listing(client, account, user):
+async def test_third_user_cannot_list_the_offers_on_a_listing(client, account, user):
     params = {"listingId": str(account.pending_offer.listing.id)}
 
     assert (await client.get("/offers", params=params, headers=user.headers)).json()["items"] == []
@@ -59,21 +59,21 @@ async def test_stranger_cannot_list_the_offers_on_a_listing(client, account, use
 @pytest.mark.parametrize(
     "status", [ListingStatus.PENDING_REVIEW, ListingStatus.REJECTED, ListingStatus.PAUSED]
 )
-async def test_stranger_cannot_read_an_unpublished_listing(client, factory, neighbor, user, status):
+async def test_third_user_cannot_read_an_unpublished_listing(client, factory, neighbor, user, status):
     listing = await factory.create_listing(neighbor, status=status)
 
     assert (await client.get(f"/listings/{listing.id}", headers=user.headers)).status_code == 404
 
 
-async def test_stranger_cannot_offer_anothers_listing(client, factory, account, user):
+async def test_third_user_cannot_offer_anothers_listing(client, factory, account, user):
     body = build_offer_body(await factory.create_listing(account.partner), [account.listing])
 
-    assert (await client.post("/offers", json=body, headers=user.headers)).json()[
-        "code"
-    ] == "INVALID_OFFER_ITEM"
+    response = await client.post("/offers", json=body, headers=user.headers)
+
+    assert response.json()["code"] == "INVALID_OFFER_ITEM"
 
 
-async def test_stranger_cannot_review_the_swap(client, account, user):
+async def test_third_user_cannot_review_the_swap(client, account, user):
     body = {"offerId": str(account.completed_offer.id), "stars": 1}
 
     assert get_refusal(await client.post("/reviews", json=body, headers=user.headers)) == (
@@ -82,7 +82,7 @@ async def test_stranger_cannot_review_the_swap(client, account, user):
     )
 
 
-async def test_stranger_cannot_report_a_message(client, factory, account, user):
+async def test_third_user_cannot_report_a_message(client, factory, account, user):
     [message] = await factory.list_rows(Message, Message.kind == MessageKind.IMAGE)
 
     response = await client.post(
@@ -92,7 +92,7 @@ async def test_stranger_cannot_report_a_message(client, factory, account, user):
     assert get_refusal(response) == (404, "MESSAGE_NOT_FOUND")
 
 
-async def test_stranger_cannot_delete_a_saved_search(client, factory, account, user):
+async def test_third_user_cannot_delete_a_saved_search(client, factory, account, user):
     await client.delete(f"/saved-searches/{account.saved_search_id}", headers=user.headers)
 
     assert await factory.count_rows(SavedSearch) == 1
@@ -106,15 +106,15 @@ async def test_chat_photo_is_served_only_to_participants(client, account, user, 
     assert [response.status_code for response in responses] == [200, 404, 404, 404]
 
 
-async def test_stranger_cannot_list_with_anothers_photo(client, factory, account, user):
+async def test_third_user_cannot_list_with_anothers_photo(client, factory, account, user):
     body = await factory.build_listing_body(user, photoUrls=[build_media_url(account.listing.cover_media_id)])
 
-    assert (await client.post("/listings", json=body, headers=user.headers)).json()[
-        "code"
-    ] == "MEDIA_NOT_FOUND"
+    response = await client.post("/listings", json=body, headers=user.headers)
+
+    assert response.json()["code"] == "MEDIA_NOT_FOUND"
 
 
-async def test_stranger_cannot_take_anothers_avatar(client, account, user):
+async def test_third_user_cannot_take_anothers_avatar(client, account, user):
     response = await client.patch("/profile", json={"avatarUrl": account.avatar_url}, headers=user.headers)
 
     assert response.json()["code"] == "MEDIA_NOT_FOUND"

@@ -59,12 +59,19 @@ async def test_block_cancels_pending_offers_in_both_directions(client, factory, 
     assert await get_offer_outcome(factory, sent_offer) == CANCELLED
 
 
-async def test_block_cancels_accepted_offer_and_releases_its_items(client, factory, user, neighbor):
+async def test_block_cancels_accepted_offer(client, factory, user, neighbor):
     offer = await create_accepted_offer(factory, sender=neighbor, owner=user)
 
     await block_user(client, user, neighbor)
 
     assert await get_offer_outcome(factory, offer) == CANCELLED
+
+
+async def test_block_releases_the_items_of_an_accepted_offer(client, factory, user, neighbor):
+    offer = await create_accepted_offer(factory, sender=neighbor, owner=user)
+
+    await block_user(client, user, neighbor)
+
     assert await get_item_statuses(factory, offer) == [ListingStatus.ACTIVE] * 2
 
 
@@ -180,3 +187,19 @@ async def test_blocked_user_cannot_lift_the_block(client, factory, user, neighbo
     await unblock_user(client, neighbor, user)
 
     assert await factory.count_rows(Block) == 1
+
+
+async def test_block_hides_their_offers_from_the_blocker(client, factory, user, neighbor):
+    await create_offer(factory, sender=neighbor, owner=user)
+
+    await block_user(client, user, neighbor)
+
+    assert get_item_ids(await client.get("/offers", headers=user.headers)) == []
+
+
+async def test_blocked_user_still_lists_the_offer(client, factory, user, neighbor):
+    offer = await create_offer(factory, sender=neighbor, owner=user)
+
+    await block_user(client, user, neighbor)
+
+    assert get_item_ids(await client.get("/offers", headers=neighbor.headers)) == [str(offer.id)]

@@ -36,19 +36,19 @@ async def test_conversations_are_paged_in_twenties(client, factory, user):
 
 
 async def test_list_omits_other_users_conversations(client, factory, offer):
-    stranger = await factory.create_user()
+    third_user = await factory.create_user()
 
-    response = await client.get("/conversations", headers=stranger.headers)
+    response = await client.get("/conversations", headers=third_user.headers)
 
     assert get_item_ids(response) == []
 
 
 @pytest.mark.parametrize("path_suffix", ["", "/messages"])
 async def test_third_user_cannot_read_a_conversation(client, factory, offer, path_suffix):
-    stranger = await factory.create_user()
+    third_user = await factory.create_user()
 
     response = await client.get(
-        f"/conversations/{offer.conversation_id}{path_suffix}", headers=stranger.headers
+        f"/conversations/{offer.conversation_id}{path_suffix}", headers=third_user.headers
     )
 
     assert get_refusal(response) == (404, "CONVERSATION_NOT_FOUND")

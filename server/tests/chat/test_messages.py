@@ -115,9 +115,9 @@ async def test_recipient_can_load_a_sent_photo(client, factory, offer, user, nei
 
 async def test_third_user_cannot_load_a_sent_photo(client, factory, offer, neighbor, photo_url):
     await send_content(factory, offer, neighbor, image_url=photo_url)
-    stranger = await factory.create_user()
+    third_user = await factory.create_user()
 
-    response = await client.get(photo_url, headers=stranger.headers)
+    response = await client.get(photo_url, headers=third_user.headers)
 
     assert response.status_code == 404
 

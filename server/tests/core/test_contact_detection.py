@@ -135,3 +135,25 @@ def test_payment_mention_is_found(text):
 )
 def test_ordinary_message_is_not_a_payment_mention(text):
     assert not mentions_payment(text)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Call me (212) 555-0147",
+        "415-555-2671",
+        "1-800-555-0199",
+        "555.123.4567",
+        "07911 123456",
+        "0171 2345678",
+    ],
+)
+def test_national_phone_number_of_another_country_is_found(text):
+    assert find_contact_detail(text) == ContactKind.PHONE_NUMBER
+
+
+@pytest.mark.parametrize(
+    "text", ["Part KX-212-555-0147", "UPC 036000291452", "Issues 01 02 03 04 05 06", "Serial 120-450-7788"]
+)
+def test_product_number_in_a_similar_form_is_not_a_phone_number(text):
+    assert find_contact_detail(text) is None

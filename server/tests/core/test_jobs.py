@@ -90,6 +90,34 @@ async def test_worker_retries_a_failed_job(context, registry, handled_values):
         assert [await handled_values.get(), await handled_values.get()] == [-1, -1]
 
 
+@pytest.fixture
+def batch_registry(handled_values):
+    registry = JobRegistry()
+
+    @registry.handle_batch(COUNTER_JOB)
+    async def record_batch(_, payloads):
+        handled_values.put_nowait({payload.value for payload in payloads})
+        return [ValueError("negative value") if payload.value < 0 else None for payload in payloads]
+
+    return registry
+
+
+async def test_jobs_of_one_dequeue_share_a_batch(context, batch_registry, handled_values):
+    await enqueue_value(context, 1)
+    await enqueue_value(context, 2)
+
+    async with run_worker(context, batch_registry), asyncio.timeout(TIMEOUT_S):
+        assert await handled_values.get() == {1, 2}
+
+
+async def test_only_the_failed_job_of_a_batch_is_retried(context, batch_registry, handled_values):
+    await enqueue_value(context, 1)
+    await enqueue_value(context, -1)
+
+    async with run_worker(context, batch_registry), asyncio.timeout(TIMEOUT_S):
+        assert [await handled_values.get(), await handled_values.get()] == [{1, -1}, {-1}]
+
+
 async def test_worker_resumes_after_its_connection_is_terminated(context, registry, handled_values):
     async with run_worker(context, registry), asyncio.timeout(TIMEOUT_S):
         await enqueue_value(context, 1)
@@ -122,8 +150,8 @@ async def test_worker_resumes_although_a_job_hung_when_its_connection_was_termin
         assert await handled_values.get() == 2
 
 
-def test_limited_jobs_cannot_fill_a_worker():
-    limits = [job_type.concurrency_limit for job_type in build_job_registry().handlers]
+async def test_limited_jobs_cannot_fill_a_worker(context):
+    limits = [job_type.concurrency_limit for job_type in build_job_registry().bind_handlers(context)]
 
     assert sum(limits) < MAX_RUNNING_JOB_COUNT
 

@@ -5,7 +5,8 @@ import httpx2
 import pytest
 from fastapi import FastAPI
 
-from komshu.core.logging import RequestLoggingMiddleware, build_json_formatter
+from komshu.core.logging import build_json_formatter
+from komshu.core.request_logging import RequestLoggingMiddleware
 
 
 @pytest.fixture

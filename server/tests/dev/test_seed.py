@@ -9,7 +9,7 @@ from komshu.models.users import User
 def seed(context, monkeypatch):
     async def seed_with_steps(*steps):
         monkeypatch.setattr(runner, "NEIGHBORHOOD_STEPS", steps)
-        await runner.seed_database(context.settings, DemoCatalog(), with_neighborhood=True)
+        await runner.seed_database(context.settings, DemoCatalog(), with_demo_data=True)
 
     return seed_with_steps
 

@@ -55,13 +55,14 @@ async def test_list_matches_haversine_order(client, user, origin, radius, expect
     assert [item["id"] for item in items] == expected_ids
 
 
-@pytest.mark.parametrize("scan_row_limit", [0, 30, 1000], ids=["text_index", "both", "nearest_scan"])
-async def test_text_search_matches_haversine_order(
-    client, user, origin, radius, expected_ids, monkeypatch, scan_row_limit
+@pytest.mark.parametrize("scan_row_limit", [0, 30, 1000], ids=["filter_index", "both", "nearest_scan"])
+@pytest.mark.parametrize("filters", [{"q": "chair"}, {"category": "other"}], ids=["text", "category"])
+async def test_filtered_search_matches_haversine_order(
+    client, user, origin, radius, expected_ids, monkeypatch, scan_row_limit, filters
 ):
     monkeypatch.setattr(list_search, "SCAN_ROW_LIMIT", scan_row_limit)
 
-    items = await search_all_pages(client, user, origin, radius=radius, q="chair")
+    items = await search_all_pages(client, user, origin, radius=radius, **filters)
 
     assert [item["id"] for item in items] == expected_ids
 

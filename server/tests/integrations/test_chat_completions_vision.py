@@ -37,12 +37,18 @@ def drafting_model(model, http_server):
     return model
 
 
-async def test_request_goes_to_configured_model_with_api_key(model, http_server):
+async def test_request_goes_to_configured_model(model, http_server):
     await request_verdict(model)
 
     [request] = http_server.requests
     assert request.path == "/v1/chat/completions"
     assert request.json["model"] == "vision-model"
+
+
+async def test_request_carries_the_api_key(model, http_server):
+    await request_verdict(model)
+
+    [request] = http_server.requests
     assert request.headers["Authorization"] == "Bearer secret"
 
 

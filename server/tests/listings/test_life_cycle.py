@@ -20,9 +20,9 @@ async def test_editing_text_returns_the_listing_to_review(edit_listing, factory,
 async def test_editing_photos_returns_the_listing_to_review(edit_listing, factory, user):
     listing = await factory.create_listing(user)
 
-    assert (await edit_listing(listing, photoUrls=[await factory.create_media_url(user)])).json()[
-        "status"
-    ] == "pending_review"
+    response = await edit_listing(listing, photoUrls=[await factory.create_media_url(user)])
+
+    assert response.json()["status"] == "pending_review"
 
 
 async def test_editing_the_condition_keeps_the_listing_active(edit_listing, factory, user):
@@ -89,7 +89,9 @@ async def test_pause_and_resume_are_refused_in_other_statuses(client, factory, u
     assert get_refusal(response) == (409, "INVALID_LISTING_STATUS")
 
 
-@pytest.mark.parametrize("status", ["pending_review", "active", "rejected", "paused", "completed", "removed"])
+@pytest.mark.parametrize(
+    "status", ["pending_review", "active", "rejected", "paused", "reserved", "completed", "removed"]
+)
 async def test_listing_can_be_deleted_in_any_status(client, factory, user, status):
     listing = await factory.create_listing(user, status=status)
 

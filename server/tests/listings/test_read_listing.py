@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.factory import KADIKOY, get_point_north_of_kadikoy
+from tests.support.offers import create_offer
 from tests.support.responses import get_item_ids, get_refusal
 
 
@@ -20,9 +21,9 @@ async def test_distance_is_measured_from_home_by_default(get_listing, factory, n
 async def test_distance_is_measured_from_the_given_origin(get_listing, factory, neighbor):
     listing = await factory.create_listing(neighbor, point=KADIKOY)
 
-    assert (await get_listing(listing, **get_point_north_of_kadikoy(500)._asdict())).json()[
-        "distanceM"
-    ] == 500
+    response = await get_listing(listing, **get_point_north_of_kadikoy(500)._asdict())
+
+    assert response.json()["distanceM"] == 500
 
 
 async def test_latitude_without_longitude_is_refused(get_listing, factory, neighbor):
@@ -34,9 +35,9 @@ async def test_latitude_without_longitude_is_refused(get_listing, factory, neigh
 
 @pytest.mark.parametrize("status", ["reserved", "completed"])
 async def test_neighbor_sees_that_a_listing_is_taken(get_listing, factory, neighbor, status):
-    assert (await get_listing(await factory.create_listing(neighbor, status=status))).json()[
-        "status"
-    ] == status
+    response = await get_listing(await factory.create_listing(neighbor, status=status))
+
+    assert response.json()["status"] == status
 
 
 @pytest.mark.parametrize("status", ["pending_review", "rejected", "paused"])
@@ -99,3 +100,17 @@ async def test_profile_of_a_neighbor_lists_only_active_listings(client, factory,
     response = await client.get(f"/users/{neighbor.id}/listings", headers=user.headers)
 
     assert get_item_ids(response) == [str(active_listing.id)]
+
+
+async def test_item_offered_to_the_viewer_leads_to_that_offer(factory, get_listing, user, neighbor):
+    offer = await create_offer(factory, sender=neighbor, owner=user)
+
+    viewer_offer = (await get_listing(offer.offered_listings[0])).json()["viewerOffer"]
+
+    assert (viewer_offer["id"], viewer_offer["isOfferedToViewer"]) == (str(offer.id), True)
+
+
+async def test_item_offered_to_another_user_has_no_viewer_offer(factory, get_listing, neighbor):
+    offer = await create_offer(factory, sender=neighbor, owner=await factory.create_user())
+
+    assert (await get_listing(offer.offered_listings[0])).json()["viewerOffer"] is None

@@ -5,6 +5,7 @@ import pytest
 from komshu.core.pagination import PAGE_SIZE
 from komshu.models.enums import Category
 from komshu.models.listings import Listing
+from komshu.models.users import User
 from tests.support.factory import get_point_north_of_kadikoy
 from tests.support.matching import create_favorite, create_mutual_match
 from tests.support.moderation import ban_user
@@ -93,6 +94,14 @@ async def test_matches_of_one_kind_rank_by_distance(client, factory, user):
         await create_mutual_match(factory, user, neighbor)
 
     assert [match["distanceM"] for match in await get_matches(client, user)] == [2000, 5000, 8000]
+
+
+async def test_distance_is_measured_from_the_viewers_home(client, factory, user):
+    await create_mutual_match(factory, user, await factory.create_user(home=get_point_north_of_kadikoy(2000)))
+
+    await factory.update_row(User, user.id, home_lat=get_point_north_of_kadikoy(200).lat)
+
+    assert [match["distanceM"] for match in await get_matches(client, user)] == [1800]
 
 
 @pytest.mark.parametrize(("distance_m", "expected_count"), [(49_900, 1), (50_100, 0)])

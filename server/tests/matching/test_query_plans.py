@@ -2,7 +2,7 @@
 
 from random import Random
 
-from komshu.core.geo import Point
+from komshu.core.geo import Point, convert_to_ecef
 from komshu.matching.match_query import RANKED_MATCHES
 from komshu.matching.saved_searches import build_saved_search
 from komshu.matching.schemas import SavedSearchCreate
@@ -50,6 +50,8 @@ async def test_matches_do_not_read_nearby_listings_without_a_favorite(context, f
     await create_mutual_match(factory, user, neighbor)
     await analyze_tables(context)
 
-    plan = await explain_statement(context, RANKED_MATCHES, {"viewer_id": user.id})
+    plan = await explain_statement(
+        context, RANKED_MATCHES, {"viewer_id": user.id, "origin_ecef": convert_to_ecef(KADIKOY)}
+    )
 
     assert count_rows_read(list_scans(plan, "listings")) < 20

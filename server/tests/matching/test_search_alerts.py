@@ -8,10 +8,11 @@ from komshu.core.clock import get_current_time
 from komshu.listings.job_types import ListingPayload
 from komshu.matching.search_alerts import ALERT_INTERVAL
 from komshu.models.users import User
+from komshu.notifications import service as notification_service
 from komshu.workflows.listing_activation import announce_active_listing
 from tests.support.factory import KADIKOY, get_point_north_of_kadikoy
 from tests.support.matching import create_saved_search
-from tests.support.notifications import get_pushes, register_device
+from tests.support.notifications import build_push_token, get_pushes, register_device
 from tests.support.responses import get_item_ids
 
 
@@ -168,3 +169,42 @@ async def test_approving_an_edit_sends_no_alert(
     await run_jobs()
 
     assert get_pushes(adapters, user) == []
+
+
+@pytest.fixture
+async def searchers(client, factory):
+    users = [await factory.create_user() for _ in range(3)]
+    for searcher in users:
+        await register_device(client, searcher)
+        await create_saved_search(factory, searcher)
+    return users
+
+
+async def test_alert_reaches_every_user_across_batches(adapters, announce_listing, monkeypatch, searchers):
+    monkeypatch.setattr(notification_service, "SEARCH_ALERT_BATCH_SIZE", 2)
+
+    await announce_listing()
+
+    assert [len(get_pushes(adapters, searcher)) for searcher in searchers] == [1, 1, 1]
+
+
+async def test_token_that_the_push_service_rejects_costs_only_its_own_alert(
+    adapters, announce_listing, searchers
+):
+    adapters.push_sender.rejected_tokens.add(build_push_token(searchers[0]))
+
+    await announce_listing()
+
+    assert [len(get_pushes(adapters, searcher)) for searcher in searchers] == [0, 1, 1]
+
+
+async def test_account_deletion_keeps_the_queued_alerts_of_other_users(
+    adapters, client, context, factory, neighbor, run_jobs, searchers
+):
+    listing = await factory.create_listing(neighbor)
+    await announce_active_listing(context, ListingPayload(listing_id=listing.id))
+
+    await client.delete("/profile", headers=searchers[0].headers)
+    await run_jobs()
+
+    assert [len(get_pushes(adapters, searcher)) for searcher in searchers] == [0, 1, 1]

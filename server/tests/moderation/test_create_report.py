@@ -76,9 +76,9 @@ async def test_block_does_not_prevent_a_report(client, factory, user, neighbor):
 
 
 async def test_message_in_another_chat_is_not_found(client, factory, message):
-    stranger = await factory.create_user()
+    third_user = await factory.create_user()
 
-    response = await post_report(client, stranger, "message", message)
+    response = await post_report(client, third_user, "message", message)
 
     assert get_refusal(response) == (404, "MESSAGE_NOT_FOUND")
 

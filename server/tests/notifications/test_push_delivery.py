@@ -9,12 +9,13 @@ from komshu.integrations.push import (
     MESSAGE_RATE_EXCEEDED,
     PushRequestRejectedError,
     PushServiceUnavailableError,
+    PushTicket,
 )
 from komshu.models.notifications import DeviceToken, PendingPushReceipt
 from komshu.notifications import push_receipts
-from komshu.notifications.push_content import PushContent
-from komshu.notifications.push_delivery import deliver_push
-from komshu.notifications.push_receipts import check_receipts
+from komshu.notifications.push_content import Push, PushContent
+from komshu.notifications.push_delivery import deliver_push, deliver_pushes
+from komshu.notifications.push_receipts import DeviceTicket, check_receipts, record_tickets
 from komshu.notifications.schemas import MatchesPushData, PushData
 from tests.support.notifications import build_push_token, get_pushes, register_device
 
@@ -128,3 +129,17 @@ async def test_rejected_request_is_not_retried(context, adapters, phone):
     adapters.push_sender.error = PushRequestRejectedError()
 
     assert await deliver_push(context, CONTENT, recipient_id=phone.id) is False
+
+
+async def test_sign_out_during_a_push_leaves_no_pending_receipt(client, context, factory, phone):
+    await client.post("/auth/sign-out", headers=phone.headers)
+
+    await record_tickets(context, [DeviceTicket(build_push_token(phone), PushTicket(id="ticket"))])
+
+    assert await factory.count_rows(PendingPushReceipt) == 0
+
+
+async def test_two_pushes_to_one_user_in_a_batch_both_await_a_receipt(context, factory, phone):
+    await deliver_pushes(context, [Push(phone.id, CONTENT), Push(phone.id, CONTENT)])
+
+    assert await factory.count_rows(PendingPushReceipt) == 2

@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import text
 
-from komshu.notifications.job_types import PUSH_OFFER
+from komshu.notifications.job_types import PUSH_OFFER_JOB
 from tests.support.offers import create_accepted_offer, create_offer
 
 QUEUED_PAYLOADS = text("SELECT payload FROM pgqueuer WHERE entrypoint = :entrypoint ORDER BY id")
@@ -44,8 +44,8 @@ def get_notified_kinds(context):
 
     async def get_kinds(recipient):
         async with context.database.open_read_session() as db_session:
-            payloads = await db_session.scalars(QUEUED_PAYLOADS, {"entrypoint": PUSH_OFFER.name})
-        notifications = [PUSH_OFFER.payload_type.model_validate_json(payload) for payload in payloads]
+            payloads = await db_session.scalars(QUEUED_PAYLOADS, {"entrypoint": PUSH_OFFER_JOB.name})
+        notifications = [PUSH_OFFER_JOB.payload_type.model_validate_json(payload) for payload in payloads]
         return [item.kind for item in notifications if item.recipient_id == recipient.id]
 
     return get_kinds

@@ -13,7 +13,7 @@ from tests.support.offers import (
     get_system_messages,
     post_offer_action,
 )
-from tests.support.responses import get_refusal
+from tests.support.responses import get_item_ids, get_refusal
 
 
 async def test_accept_reserves_every_item(client, factory, user, neighbor):
@@ -176,3 +176,14 @@ async def test_accepted_offer_cannot_be_declined_or_withdrawn(client, accepted_o
     response = await post_offer_action(client, accepted_offer, action, getattr(accepted_offer, role))
 
     assert get_refusal(response) == (409, "INVALID_OFFER_STATUS")
+
+
+async def test_chat_of_the_accepted_offer_is_listed_above_the_declined_ones(client, factory, user, neighbor):
+    offer = await create_offer(factory, sender=neighbor, owner=user)
+    await create_offer(factory, sender=await factory.create_user(), owner=user, listing=offer.listing)
+
+    await post_offer_action(client, offer, "accept", user)
+
+    assert get_item_ids(await client.get("/conversations", headers=user.headers))[0] == str(
+        offer.conversation_id
+    )

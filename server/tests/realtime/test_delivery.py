@@ -56,14 +56,14 @@ async def test_message_crosses_server_processes(offer, second_process_port, conn
 
 
 async def test_third_user_gets_none_of_a_conversations_events(factory, offer, connect, user, neighbor):
-    stranger = await factory.create_user()
-    own_offer = await create_offer(factory, sender=stranger, owner=user)
-    stranger_socket = await connect(stranger)
+    third_user = await factory.create_user()
+    own_offer = await create_offer(factory, sender=third_user, owner=user)
+    third_user_socket = await connect(third_user)
 
     await send_text(factory, offer, neighbor, "Private")
-    await send_text(factory, own_offer, user, "For the stranger")
+    await send_text(factory, own_offer, user, "For the third user")
 
-    assert (await stranger_socket.receive_event())["message"]["body"] == "For the stranger"
+    assert (await third_user_socket.receive_event())["message"]["body"] == "For the third user"
 
 
 async def test_burst_of_messages_arrives_in_sequence_order(factory, offer, connect, user):

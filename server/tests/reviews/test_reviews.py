@@ -6,6 +6,7 @@ import time_machine
 
 from komshu.core.clock import get_current_time
 from komshu.models.users import User
+from tests.support.moderation import ban_user
 from tests.support.offers import create_accepted_offer, create_completed_offer
 from tests.support.responses import get_item_ids, get_refusal
 
@@ -142,3 +143,17 @@ async def test_offer_with_a_deleted_user_is_not_reviewable(client, factory, user
     await factory.update_row(User, neighbor.id, status="deleted")
 
     assert await get_reviewable_ids(client, user) == []
+
+
+async def test_comment_with_a_phone_number_is_refused(post_review, offer):
+    response = await post_review(offer, comment="Her number is 0532 000 00 00")
+
+    assert response.json()["code"] == "CONTACT_DETAILS_NOT_ALLOWED"
+
+
+async def test_comment_of_a_banned_author_is_hidden(client, post_review, get_reviews, moderator, offer):
+    await post_review(offer, comment="An insult")
+
+    await ban_user(client, moderator, offer.sender)
+
+    assert [review["comment"] for review in (await get_reviews()).json()["items"]] == [None]

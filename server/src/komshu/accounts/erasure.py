@@ -16,14 +16,14 @@ from komshu.models.moderation import Report, ReportPhoto
 from komshu.models.notifications import DeviceToken, MailThrottle
 from komshu.models.offers import Offer, OfferItem
 from komshu.models.users import Block, User, UserSession
-from komshu.notifications.job_types import PUSH_SEARCH_ALERTS
+from komshu.notifications.job_types import PUSH_SEARCH_ALERTS_JOB
 from komshu.offers.conditions import has_participant
 
 # A batch of search alerts has other recipients too, and skips a deleted user by itself.
 DELETE_QUEUED_JOBS = text(
     "DELETE FROM pgqueuer WHERE status = 'queued' AND position(:user_id IN payload) > 0"
     " AND entrypoint <> :batch_entrypoint"
-).bindparams(batch_entrypoint=PUSH_SEARCH_ALERTS.name)
+).bindparams(batch_entrypoint=PUSH_SEARCH_ALERTS_JOB.name)
 
 
 async def erase_personal_data(db_session: AsyncSession, *, user_id: UUID, auth_id_hash: str | None) -> None:

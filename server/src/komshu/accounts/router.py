@@ -2,17 +2,17 @@ from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter
-from limits import RateLimitItemPerHour
 
 from komshu.accounts import blocked_users, export
 from komshu.accounts.schemas import AccountExport
 from komshu.auth.dependencies import CurrentUser, SignedInUser
 from komshu.core.context import Context, DatabaseSession
 from komshu.core.pagination import Page, PageNumber
+from komshu.core.rate_limits import HOUR_SECONDS, RateLimit
 from komshu.users.schemas import UserSummary
 from komshu.workflows import account_deletion, blocking
 
-EXPORT_RATE_LIMIT = RateLimitItemPerHour(20)
+EXPORT_RATE_LIMIT = RateLimit(20, HOUR_SECONDS)
 
 router = APIRouter(tags=["accounts"])
 

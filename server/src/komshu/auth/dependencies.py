@@ -2,11 +2,11 @@ from typing import Annotated
 
 from fastapi import Depends, params
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from limits import RateLimitItem
 
 from komshu.auth.service import AuthenticatedUser, authenticate_token
 from komshu.core.context import Context
 from komshu.core.errors import ForbiddenError
+from komshu.core.rate_limits import RateLimit
 from komshu.models.enums import UserRole
 from komshu.users.errors import UnauthenticatedError
 
@@ -41,7 +41,7 @@ async def get_current_moderator(user: CurrentUser) -> AuthenticatedUser:
 CurrentModerator = Annotated[AuthenticatedUser, Depends(get_current_moderator)]
 
 
-def limit_rate(action: str, limit: RateLimitItem) -> params.Depends:
+def limit_rate(action: str, limit: RateLimit) -> params.Depends:
     """Return a route dependency that counts `action` against the caller's `limit`."""
 
     async def consume_rate_limit(user: CurrentUser, context: Context) -> None:

@@ -26,7 +26,7 @@ from komshu.users.service import require_active
 SESSION_LIFETIME = timedelta(days=180)
 
 # Built once, because every request runs it.
-SESSION_USER_STATEMENT = (
+SELECT_SESSION_USER = (
     select(
         User.id, UserSession.id, UserSession.expires_at, User.role, User.status, User.ban_reason, User.locale
     )
@@ -58,7 +58,7 @@ async def authenticate_token(
     connection: AsyncConnection, settings: Settings, *, token: str
 ) -> AuthenticatedUser:
     session_id = decode_session_id(settings.jwt_secret, token)
-    row = (await connection.execute(SESSION_USER_STATEMENT, {"session_id": session_id})).first()
+    row = (await connection.execute(SELECT_SESSION_USER, {"session_id": session_id})).first()
     if row is None:
         raise UnauthenticatedError(f"session_id={session_id} has ended")
     user = AuthenticatedUser(*row)

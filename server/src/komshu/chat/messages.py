@@ -14,13 +14,13 @@ from komshu.models.chat import Conversation, Message, MessageKind, SystemMessage
 
 # Built once and run without the ORM, which would halve the rate of messages that a process can take.
 # The update locks the conversation, so sequence numbers follow commit order.
-NEXT_SEQUENCE_STATEMENT = (
+ADVANCE_SEQUENCE = (
     update(Conversation)
     .where(Conversation.id == bindparam("conversation_id"))
     .values(last_sequence=Conversation.last_sequence + 1, last_message_at=bindparam("sent_at"))
     .returning(Conversation.last_sequence, Conversation.from_user_id, Conversation.to_user_id)
 )
-INSERT_MESSAGE_STATEMENT = insert(Message)
+INSERT_MESSAGE = insert(Message)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -45,12 +45,12 @@ async def append_message(db_session: AsyncSession, message: NewMessage) -> None:
     connection = await db_session.connection()
     sent_at = get_current_time()
     result = await connection.execute(
-        NEXT_SEQUENCE_STATEMENT, {"conversation_id": message.conversation_id, "sent_at": sent_at}
+        ADVANCE_SEQUENCE, {"conversation_id": message.conversation_id, "sent_at": sent_at}
     )
     sequence, from_user_id, to_user_id = result.one()
     default_recipient_id = to_user_id if message.sender_id == from_user_id else from_user_id
     await connection.execute(
-        INSERT_MESSAGE_STATEMENT,
+        INSERT_MESSAGE,
         {
             **vars(message),
             "sequence": sequence,

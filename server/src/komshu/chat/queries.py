@@ -38,7 +38,7 @@ REMOVED_SEQUENCES = func.array(
     select(Message.sequence).where(IS_IN_CONVERSATION, Message.is_removed).scalar_subquery()
 )
 # Built once, because the app fetches its list again after every message.
-DETAILS_STATEMENT = OWN_CONVERSATIONS.join(LastMessage, IS_LAST_MESSAGE).add_columns(
+SELECT_DETAILS = OWN_CONVERSATIONS.join(LastMessage, IS_LAST_MESSAGE).add_columns(
     Listing,
     User,
     LastMessage,
@@ -48,7 +48,7 @@ DETAILS_STATEMENT = OWN_CONVERSATIONS.join(LastMessage, IS_LAST_MESSAGE).add_col
     COUNTERPART_READ_SEQUENCE.label("counterpart_read_sequence"),
     REMOVED_SEQUENCES.label("removed_sequences"),
 )
-LIST_STATEMENT = DETAILS_STATEMENT.where(IS_NOT_BLOCKED).order_by(
+SELECT_LIST = SELECT_DETAILS.where(IS_NOT_BLOCKED).order_by(
     Conversation.last_message_at.desc(), Conversation.id
 )
 
@@ -56,14 +56,14 @@ LIST_STATEMENT = DETAILS_STATEMENT.where(IS_NOT_BLOCKED).order_by(
 async def list_conversations(
     db_session: AsyncSession, *, user_id: UUID, page: int
 ) -> Page[ConversationPublic]:
-    rows = await db_session.execute(paginate(LIST_STATEMENT, page), {"user_id": user_id})
+    rows = await db_session.execute(paginate(SELECT_LIST, page), {"user_id": user_id})
     return Page[ConversationPublic].from_items([build_conversation(row) for row in rows])
 
 
 async def get_conversation(
     db_session: AsyncSession, *, conversation_id: UUID, user_id: UUID
 ) -> ConversationPublic:
-    statement = DETAILS_STATEMENT.where(Conversation.id == conversation_id)
+    statement = SELECT_DETAILS.where(Conversation.id == conversation_id)
     row = (await db_session.execute(statement, {"user_id": user_id})).first()
     if row is None:
         raise ConversationNotFoundError(conversation_id)

@@ -22,25 +22,25 @@ from komshu.users.service import require_active
 # The statements are built once, because they run for every message.
 IS_REQUESTED_CONVERSATION = Conversation.id == bindparam("conversation_id")
 
-LOCK_PARTICIPANTS_STATEMENT = (
+LOCK_PARTICIPANTS = (
     select(User.id, User.status, User.ban_reason)
     .join(Conversation, User.id.in_([Conversation.from_user_id, Conversation.to_user_id]))
     .where(IS_REQUESTED_CONVERSATION, IS_PARTICIPANT)
     .order_by(User.id)
     .with_for_update(key_share=True, of=User)
 )
-SEND_STATE_STATEMENT = OWN_CONVERSATIONS.where(IS_REQUESTED_CONVERSATION).with_only_columns(
+SELECT_SEND_STATE = OWN_CONVERSATIONS.where(IS_REQUESTED_CONVERSATION).with_only_columns(
     READ_ONLY_REASON,
     select(Message.id)
     .where(Message.sender_id == USER_ID, Message.client_id == bindparam("client_id"))
     .scalar_subquery(),
 )
-LOCK_CONVERSATION_STATEMENT = (
+LOCK_CONVERSATION = (
     select(Conversation.from_user_id, Conversation.to_user_id)
     .where(IS_REQUESTED_CONVERSATION, IS_PARTICIPANT)
     .with_for_update(key_share=True)
 )
-MARK_READ_STATEMENT = (
+MARK_READ = (
     update(Message)
     .where(Message.conversation_id == bindparam("read_conversation_id"), Message.recipient_id == USER_ID)
     .where(Message.read_at.is_(None), Message.sequence <= bindparam("read_sequence"))
@@ -51,13 +51,13 @@ MARK_READ_STATEMENT = (
 
 async def send_message(db_session: AsyncSession, *, user_id: UUID, message: MessageCreate) -> None:
     """Store and publish the message. A repeated `client_id` only returns the stored one to its sender."""
-    recipient_id = await lock_participants(
+    recipient_id = await lock_conversation_users(
         db_session, conversation_id=message.conversation_id, user_id=user_id
     )
     # A statement of its own, so that it sees whatever committed while the locks were awaited.
     connection = await db_session.connection()
     result = await connection.execute(
-        SEND_STATE_STATEMENT,
+        SELECT_SEND_STATE,
         {"conversation_id": message.conversation_id, "user_id": user_id, "client_id": message.client_id},
     )
     read_only_reason, stored_message_id = result.one()
@@ -87,11 +87,11 @@ async def send_message(db_session: AsyncSession, *, user_id: UUID, message: Mess
     await notify_about_message(db_session, message_id=new_message.id, recipient_id=recipient_id)
 
 
-async def lock_participants(db_session: AsyncSession, *, conversation_id: UUID, user_id: UUID) -> UUID:
+async def lock_conversation_users(db_session: AsyncSession, *, conversation_id: UUID, user_id: UUID) -> UUID:
     """Lock both users, recheck that the caller may act, and return the counterpart's id."""
     connection = await db_session.connection()
     users = await connection.execute(
-        LOCK_PARTICIPANTS_STATEMENT, {"conversation_id": conversation_id, "user_id": user_id}
+        LOCK_PARTICIPANTS, {"conversation_id": conversation_id, "user_id": user_id}
     )
     users_by_id = {user.id: user for user in users}
     if not users_by_id:
@@ -108,7 +108,7 @@ async def mark_messages_read(
     """Mark what the user received up to `sequence` as read, and tell both participants."""
     connection = await db_session.connection()
     result = await connection.execute(
-        LOCK_CONVERSATION_STATEMENT, {"conversation_id": conversation_id, "user_id": user_id}
+        LOCK_CONVERSATION, {"conversation_id": conversation_id, "user_id": user_id}
     )
     participant_ids = result.first()
     if participant_ids is None:
@@ -119,7 +119,7 @@ async def mark_messages_read(
         "read_sequence": sequence,
         "read_time": get_current_time(),
     }
-    if read_messages := (await connection.execute(MARK_READ_STATEMENT, parameters)).all():
+    if read_messages := (await connection.execute(MARK_READ, parameters)).all():
         newest_message = max(read_messages, key=lambda message: message.sequence)
         await publish_event(
             db_session, EventType.MESSAGE_READ, resource_id=newest_message.id, recipient_ids=participant_ids

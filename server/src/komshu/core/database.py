@@ -11,6 +11,7 @@ from sqlalchemy.pool import ConnectionPoolEntry
 from komshu.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 10
+LISTENER_COMMAND_TIMEOUT_SECONDS = 10
 # Above the number of distinct statements that the server sends.
 PREPARED_STATEMENT_CACHE_SIZE = 500
 SERVER_SETTINGS = {
@@ -45,6 +46,15 @@ class Database:
         )
         self.begin_transaction = async_sessionmaker(self.write_engine, expire_on_commit=False).begin
         self.open_read_session = async_sessionmaker(self.read_engine)
+
+    async def open_listener_connection(self, *, application_name: str) -> "asyncpg.Connection[Any]":
+        """Open a connection outside the pools, which a LISTEN can keep. A command that hangs times out."""
+        return await asyncpg.connect(
+            self.url,
+            timeout=CONNECT_TIMEOUT_SECONDS,
+            command_timeout=LISTENER_COMMAND_TIMEOUT_SECONDS,
+            server_settings={"application_name": application_name},
+        )
 
     async def dispose(self) -> None:
         for engine in (self.write_engine, self.read_engine, self.search_engine):

@@ -9,7 +9,7 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 EVENT_CHANNEL = "komshu_events"
-NOTIFY_STATEMENT = select(func.pg_notify(EVENT_CHANNEL, bindparam("payload")))
+NOTIFY = select(func.pg_notify(EVENT_CHANNEL, bindparam("payload")))
 
 
 class EventType(StrEnum):
@@ -35,4 +35,4 @@ async def publish_event(
     db_session: AsyncSession, event_type: EventType, *, resource_id: UUID, recipient_ids: Iterable[UUID]
 ) -> None:
     event = Event(type=event_type, resource_id=resource_id, recipient_ids=list(recipient_ids))
-    await db_session.execute(NOTIFY_STATEMENT, {"payload": event.model_dump_json()})
+    await db_session.execute(NOTIFY, {"payload": event.model_dump_json()})

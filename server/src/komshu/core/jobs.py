@@ -1,10 +1,12 @@
 """Declares and enqueues background work. A job can run more than once, so handlers are idempotent."""
 
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Coroutine
 from dataclasses import dataclass, field
 from datetime import timedelta
+from functools import partial
 from typing import Any, Generic, TypeVar
 
+from aiodataloader import DataLoader
 from pgqueuer import AsyncpgDriver, Queries
 from pgqueuer.domain.settings import DBSettings
 from pydantic import BaseModel
@@ -15,6 +17,9 @@ from komshu.core.database import get_driver_connection
 
 PayloadT = TypeVar("PayloadT", bound=BaseModel)
 JobHandler = Callable[[AppContext, PayloadT], Awaitable[None]]
+# Returns one entry per payload: the error that fails its job, or None.
+BatchHandler = Callable[[AppContext, list[PayloadT]], Coroutine[Any, Any, list[Exception | None]]]
+BoundHandler = Callable[[Any], Awaitable[object]]
 PeriodicTask = Callable[[AppContext], Awaitable[None]]
 
 # Built once, because reading the settings takes longer than enqueuing a job.
@@ -36,11 +41,23 @@ class JobRegistry:
     """A domain's job handlers and periodic tasks, collected the way an `APIRouter` collects routes."""
 
     handlers: dict[JobType[Any], JobHandler[Any]] = field(default_factory=dict)
+    batch_handlers: dict[JobType[Any], BatchHandler[Any]] = field(default_factory=dict)
     intervals: dict[PeriodicTask, timedelta] = field(default_factory=dict)
 
     def handle(self, job_type: JobType[PayloadT]) -> Callable[[JobHandler[PayloadT]], JobHandler[PayloadT]]:
         def register_handler(handler: JobHandler[PayloadT]) -> JobHandler[PayloadT]:
             self.handlers[job_type] = handler
+            return handler
+
+        return register_handler
+
+    def handle_batch(
+        self, job_type: JobType[PayloadT]
+    ) -> Callable[[BatchHandler[PayloadT]], BatchHandler[PayloadT]]:
+        """Pass the jobs that start together to one call. If that raises, all of them are retried."""
+
+        def register_handler(handler: BatchHandler[PayloadT]) -> BatchHandler[PayloadT]:
+            self.batch_handlers[job_type] = handler
             return handler
 
         return register_handler
@@ -56,7 +73,17 @@ class JobRegistry:
 
     def include(self, registry: "JobRegistry") -> None:
         self.handlers.update(registry.handlers)
+        self.batch_handlers.update(registry.batch_handlers)
         self.intervals.update(registry.intervals)
+
+    def bind_handlers(self, context: AppContext) -> dict[JobType[Any], BoundHandler]:
+        """Return for each job type a function that takes one payload."""
+        bound_handlers: dict[JobType[Any], BoundHandler] = {}
+        for job_type, handler in self.handlers.items():
+            bound_handlers[job_type] = partial(handler, context)
+        for job_type, batch_handler in self.batch_handlers.items():
+            bound_handlers[job_type] = DataLoader(partial(batch_handler, context), cache=False).load
+        return bound_handlers
 
 
 async def enqueue_job(

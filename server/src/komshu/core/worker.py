@@ -8,7 +8,6 @@ from datetime import UTC, timedelta
 from functools import partial
 from typing import Any
 
-import asyncpg
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from pgqueuer import AsyncpgDriver, Job, Queries, QueueManager
 from pgqueuer.executors import DatabaseRetryEntrypointExecutor
@@ -17,15 +16,14 @@ from sqlalchemy import text
 
 from komshu.core.clock import get_current_time
 from komshu.core.context import AppContext
-from komshu.core.jobs import QUEUE_SETTINGS, JobHandler, JobRegistry, JobType, PeriodicTask
+from komshu.core.jobs import QUEUE_SETTINGS, BoundHandler, JobRegistry, JobType, PeriodicTask
 
 logger = logging.getLogger(__name__)
 
 RECONNECT_DELAY_SECONDS = 1
-DATABASE_TIMEOUT_SECONDS = 10
 SHUTDOWN_TIMEOUT_SECONDS = 5
 DEQUEUE_TIMEOUT = timedelta(seconds=1)
-DEQUEUE_DELAY_SECONDS = 0.04
+DEQUEUE_DELAY_SECONDS = 0.05
 DEQUEUE_BATCH_SIZE = 20
 # The jobs of a killed process restart after this long.
 HEARTBEAT_TIMEOUT = timedelta(seconds=10)
@@ -86,7 +84,7 @@ class QueueConsumer:
 
     def __init__(self, context: AppContext, registry: JobRegistry) -> None:
         self._context = context
-        self._registry = registry
+        self._handlers = registry.bind_handlers(context)
         self._manager: QueueManager | None = None
         self._is_stopped = False
 
@@ -107,17 +105,15 @@ class QueueConsumer:
             self._manager.shutdown.set()
 
     async def _consume_until_disconnected(self) -> None:
-        connection = await asyncpg.connect(
-            self._context.database.url,
-            timeout=DATABASE_TIMEOUT_SECONDS,
-            command_timeout=DATABASE_TIMEOUT_SECONDS,
+        connection = await self._context.database.open_listener_connection(
+            application_name="komshu_job_worker"
         )
         try:
             manager = self._manager = QueueManager(
                 ThrottledQueries(AsyncpgDriver(connection), settings=QUEUE_SETTINGS)
             )
             connection.add_termination_listener(lambda _: abort_manager(manager))
-            for job_type, handler in self._registry.handlers.items():
+            for job_type, handler in self._handlers.items():
                 self._add_entrypoint(manager, job_type, handler)
             if not self._is_stopped:
                 await manager.run(
@@ -131,9 +127,7 @@ class QueueConsumer:
         finally:
             connection.terminate()
 
-    def _add_entrypoint(
-        self, manager: QueueManager, job_type: JobType[Any], handler: JobHandler[Any]
-    ) -> None:
+    def _add_entrypoint(self, manager: QueueManager, job_type: JobType[Any], handler: BoundHandler) -> None:
         @manager.entrypoint(
             job_type.name,
             concurrency_limit=job_type.concurrency_limit,
@@ -141,7 +135,7 @@ class QueueConsumer:
         )
         async def run_job(job: Job) -> None:
             with manager.get_context(job.id).cancellation:
-                await handler(self._context, job_type.payload_type.model_validate_json(job.payload))
+                await handler(job_type.payload_type.model_validate_json(job.payload))
 
 
 def abort_manager(manager: QueueManager) -> None:

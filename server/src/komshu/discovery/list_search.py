@@ -48,8 +48,8 @@ async def fetch_possibly_rare_rows(
 ) -> CardRows:
     """Look among the nearest listings first, then in the text or category index.
 
-    The planner cannot make this choice: it underestimates the rows within a cube, and so walks a whole city
-    for a rare word or category.
+    The planner cannot make this choice: it underestimates the rows within a cube, and so scans every listing
+    within the radius for a rare word or category.
     """
     scan_radius_m = await connection.scalar(
         SELECT_NTH_NEAREST_DISTANCE, parameters | {"skipped_count": SCAN_ROW_LIMIT}

@@ -37,7 +37,9 @@ def is_favorite(
 
 def build_card(row: Row[*tuple[Any, ...]], *, origin: Point | None) -> ListingCard:
     """Build a card from a row of `CARD_COLUMNS` followed by `is_favorite`."""
-    listing_id, owner_id, title, category, mode, status, cover_media_id, lat, lng, area_name, is_saved = row
+    listing_id, owner_id, title, category, mode, status, cover_media_id, lat, lng, area_name, is_favorited = (
+        row
+    )
     return ListingCard(
         id=listing_id,
         owner_id=owner_id,
@@ -50,7 +52,7 @@ def build_card(row: Row[*tuple[Any, ...]], *, origin: Point | None) -> ListingCa
         lng=lng,
         area_name=area_name,
         distance_m=round_distance_m(origin, Point(lat, lng)),
-        is_favorite=is_saved,
+        is_favorite=is_favorited,
     )
 
 

@@ -37,14 +37,20 @@ SELECT_DETAILS = SELECT_VISIBLE_LISTING.join(Viewer, Viewer.id == VIEWER_ID).add
 IS_PENDING_FROM_VIEWER = and_(
     Offer.status == OfferStatus.PENDING, Offer.listing_id == LISTING_ID, Offer.from_user_id == VIEWER_ID
 )
+IS_OFFERED_TO_VIEWER = and_(
+    Offer.status == OfferStatus.PENDING, Offer.listing_id != LISTING_ID, Offer.to_user_id == VIEWER_ID
+)
 IS_ACCEPTED_WITH_VIEWER = and_(
     Offer.status == OfferStatus.ACCEPTED, or_(Offer.from_user_id == VIEWER_ID, Offer.to_user_id == VIEWER_ID)
 )
 SELECT_VIEWER_OFFER = (
-    select(Offer.id, Conversation.id.label("conversation_id"))
+    select(
+        Offer.id, Conversation.id.label("conversation_id"), IS_OFFERED_TO_VIEWER.label("is_offered_to_viewer")
+    )
     .join_from(Offer, Conversation)
     .where(Offer.id.in_(select_involving_offer_ids(LISTING_ID)))
-    .where(or_(IS_PENDING_FROM_VIEWER, IS_ACCEPTED_WITH_VIEWER))
+    .where(or_(IS_PENDING_FROM_VIEWER, IS_OFFERED_TO_VIEWER, IS_ACCEPTED_WITH_VIEWER))
+    .order_by("is_offered_to_viewer", Offer.created_at.desc())
 )
 
 

@@ -91,7 +91,7 @@ def build_approved_summary(listing: Listing) -> ListingSummary:
     summary = ListingSummary.model_validate(listing)
     if listing.approved_title is None:
         return summary
-    return summary.model_copy(update={"title": listing.approved_title, "cover_media_id": None})
+    return summary.model_copy(update={"title": listing.public_title, "cover_media_id": None})
 
 
 async def list_own_listings(

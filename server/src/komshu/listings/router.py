@@ -2,13 +2,13 @@ from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter
-from limits import RateLimitItemPerHour
 
 from komshu.auth.dependencies import CurrentUser, limit_rate
 from komshu.core.context import Context, DatabaseSession
 from komshu.core.errors import ValidationFailedError
 from komshu.core.geo import Point
 from komshu.core.pagination import Page, PageNumber
+from komshu.core.rate_limits import HOUR_SECONDS, RateLimit
 from komshu.core.schemas import Latitude, Longitude
 from komshu.listings import ai_draft, details, queries, service
 from komshu.listings.schemas import (
@@ -23,8 +23,8 @@ from komshu.listings.schemas import (
 from komshu.models.enums import ListingStatus
 from komshu.workflows import listing_changes
 
-AI_DRAFT_RATE_LIMIT = RateLimitItemPerHour(60)
-EDIT_RATE_LIMIT = RateLimitItemPerHour(120)
+AI_DRAFT_RATE_LIMIT = RateLimit(60, HOUR_SECONDS)
+EDIT_RATE_LIMIT = RateLimit(120, HOUR_SECONDS)
 
 router = APIRouter(tags=["listings"])
 

@@ -100,6 +100,7 @@ class OwnListingPage(Page[OwnListing]):
 class ViewerOffer(ApiModel):
     id: UUID
     conversation_id: UUID
+    is_offered_to_viewer: bool = Field(description="A pending offer gives this listing to the caller.")
 
 
 class ListingPublic(OwnListing):
@@ -119,5 +120,6 @@ class ListingPublic(OwnListing):
     is_own: bool
     is_favorite: bool
     viewer_offer: ViewerOffer | None = Field(
-        description="The caller's pending offer on this listing, or the accepted offer that reserves it."
+        description="The caller's pending offer on this listing, a pending offer of it to the caller, or the "
+        "accepted offer that reserves it."
     )

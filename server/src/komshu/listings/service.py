@@ -50,11 +50,11 @@ async def lock_own_listing(db_session: AsyncSession, *, listing_id: UUID, owner_
 async def create_listing(db_session: AsyncSession, *, owner_id: UUID, body: ListingCreate) -> Listing:
     owner = await lock_acting_user(db_session, user_id=owner_id)
     require_profile(owner)
-    earlier_result = await db_session.scalar(
+    existing_listing = await db_session.scalar(
         select(Listing).where(Listing.owner_id == owner_id, Listing.client_id == body.client_id)
     )
-    if earlier_result:
-        return earlier_result
+    if existing_listing:
+        return existing_listing
 
     await enforce_daily_limit(db_session, owner_id=owner_id)
     photo_ids = await resolve_media_urls(

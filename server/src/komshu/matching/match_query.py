@@ -21,6 +21,7 @@ from sqlalchemy.orm import aliased
 
 from komshu.core.geo import convert_arc_to_chord_m
 from komshu.core.statements import LISTING_ID, VIEWER_ID
+from komshu.discovery.filters import ORIGIN_ECEF
 from komshu.discovery.schemas import MAX_RADIUS_KM
 from komshu.matching.schemas import MatchKind
 from komshu.models.enums import ListingMode, ListingStatus
@@ -31,12 +32,12 @@ from komshu.users.blocks import is_not_blocked
 
 MAX_CHORD_DISTANCE_M = convert_arc_to_chord_m(MAX_RADIUS_KM * 1000)
 
-OwnListing = aliased(Listing, name="own_listing")
+ViewerListing = aliased(Listing, name="own_listing")
 OtherListing = aliased(Listing, name="other_listing")
 ViewerFavorite = aliased(Favorite, name="viewer_favorite")
 NeighborFavorite = aliased(Favorite, name="neighbor_favorite")
 
-CHORD_DISTANCE_M = OwnListing.position_ecef.op("<->", return_type=Float)(OtherListing.position_ecef)
+CHORD_DISTANCE_M = ViewerListing.position_ecef.op("<->", return_type=Float)(OtherListing.position_ecef)
 
 
 def select_pairs(kind: MatchKind) -> Select[*tuple[Any, ...]]:
@@ -45,30 +46,30 @@ def select_pairs(kind: MatchKind) -> Select[*tuple[Any, ...]]:
         ViewerFavorite.user_id == VIEWER_ID, ViewerFavorite.listing_id == OtherListing.id
     )
     has_neighbor_favorite = exists().where(
-        NeighborFavorite.user_id == OtherListing.owner_id, NeighborFavorite.listing_id == OwnListing.id
+        NeighborFavorite.user_id == OtherListing.owner_id, NeighborFavorite.listing_id == ViewerListing.id
     )
     interest_conditions: dict[MatchKind, list[ColumnElement[bool]]] = {
         MatchKind.MUTUAL_FAVORITES: [has_viewer_favorite, has_neighbor_favorite],
         MatchKind.VIEWER_FAVORITE: [
             has_viewer_favorite,
             ~has_neighbor_favorite,
-            OwnListing.category == any_(OtherListing.desired_categories),
+            ViewerListing.category == any_(OtherListing.desired_categories),
         ],
         MatchKind.NEIGHBOR_FAVORITE: [
             has_neighbor_favorite,
             ~has_viewer_favorite,
-            OtherListing.category == any_(OwnListing.desired_categories),
+            OtherListing.category == any_(ViewerListing.desired_categories),
         ],
     }
     return (
         select(
             literal(kind).label("kind"),
-            OwnListing.id.label("own_listing_id"),
+            ViewerListing.id.label("own_listing_id"),
             OtherListing.id.label("other_listing_id"),
             OtherListing.owner_id.label("neighbor_id"),
-            CHORD_DISTANCE_M.label("chord_distance_m"),
+            OtherListing.position_ecef.label("position_ecef"),
         )
-        .join_from(OwnListing, OtherListing, OtherListing.owner_id != OwnListing.owner_id)
+        .join_from(ViewerListing, OtherListing, OtherListing.owner_id != ViewerListing.owner_id)
         .where(*interest_conditions[kind], *build_eligibility_conditions())
     )
 
@@ -77,16 +78,18 @@ def build_eligibility_conditions() -> list[ColumnElement[bool]]:
     """Return every condition of a match but the owners' interest. A banned owner has no active listing."""
     pending_offer = exists().where(Offer.status == OfferStatus.PENDING)
     return [
-        OwnListing.owner_id == VIEWER_ID,
-        OwnListing.status == ListingStatus.ACTIVE,
-        OwnListing.mode == ListingMode.SWAP,
+        ViewerListing.owner_id == VIEWER_ID,
+        ViewerListing.status == ListingStatus.ACTIVE,
+        ViewerListing.mode == ListingMode.SWAP,
         OtherListing.status == ListingStatus.ACTIVE,
         OtherListing.mode == ListingMode.SWAP,
         CHORD_DISTANCE_M <= MAX_CHORD_DISTANCE_M,
         is_not_blocked(OtherListing.owner_id, viewer_id=VIEWER_ID),
         # A pending offer between the two, on either listing, replaces the match.
         ~pending_offer.where(Offer.listing_id == OtherListing.id, Offer.from_user_id == VIEWER_ID),
-        ~pending_offer.where(Offer.listing_id == OwnListing.id, Offer.from_user_id == OtherListing.owner_id),
+        ~pending_offer.where(
+            Offer.listing_id == ViewerListing.id, Offer.from_user_id == OtherListing.owner_id
+        ),
     ]
 
 
@@ -98,12 +101,14 @@ def select_ranked_matches() -> Select[*tuple[Any, ...]]:
         MatchRecord.other_listing_id == pairs.c.other_listing_id,
         MatchRecord.is_dismissed,
     )
+    # From the viewer's home, as on the listing's card.
+    chord_distance_m = pairs.c.position_ecef.op("<->", return_type=Float)(func.cube(ORIGIN_ECEF))
     return (
-        select(pairs, func.count().over().label("total_count"))
+        select(pairs, chord_distance_m.label("chord_distance_m"), func.count().over().label("total_count"))
         .where(~is_dismissed)
         .order_by(
             pairs.c.kind != MatchKind.MUTUAL_FAVORITES,
-            pairs.c.chord_distance_m,
+            "chord_distance_m",
             pairs.c.other_listing_id,
             pairs.c.own_listing_id,
         )
@@ -111,4 +116,4 @@ def select_ranked_matches() -> Select[*tuple[Any, ...]]:
 
 
 RANKED_MATCHES = select_ranked_matches()
-MUTUAL_MATCHES = select_pairs(MatchKind.MUTUAL_FAVORITES).where(OwnListing.id == LISTING_ID)
+MUTUAL_MATCHES = select_pairs(MatchKind.MUTUAL_FAVORITES).where(ViewerListing.id == LISTING_ID)

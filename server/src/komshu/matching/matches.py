@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from komshu.core.geo import convert_chord_to_arc_m
+from komshu.core.geo import convert_chord_to_arc_m, convert_to_ecef
 from komshu.core.jobs import JobType
 from komshu.core.pagination import paginate
 from komshu.listings.errors import ListingNotFoundError
@@ -14,6 +14,7 @@ from komshu.matching.match_query import MUTUAL_MATCHES, RANKED_MATCHES
 from komshu.matching.schemas import MatchPage, MatchPublic
 from komshu.models.listings import Listing
 from komshu.models.matching import MatchRecord
+from komshu.models.users import User
 from komshu.notifications.kinds import ListingNotificationKind
 from komshu.notifications.service import notify_about_listing
 from komshu.users.service import get_user_summaries, lock_acting_user, lock_users
@@ -22,7 +23,11 @@ NOTIFY_NEW_MATCHES_JOB = JobType("notify_new_matches", ListingPayload)
 
 
 async def list_matches(db_session: AsyncSession, *, user_id: UUID, page: int) -> MatchPage:
-    rows = (await db_session.execute(paginate(RANKED_MATCHES, page), {"viewer_id": user_id})).all()
+    user = await db_session.get_one(User, user_id)
+    if user.home is None:
+        return MatchPage.from_items([], total_count=0)
+    parameters = {"viewer_id": user_id, "origin_ecef": convert_to_ecef(user.home)}
+    rows = (await db_session.execute(paginate(RANKED_MATCHES, page), parameters)).all()
     listings = await get_listing_summaries(
         db_session, [row.own_listing_id for row in rows] + [row.other_listing_id for row in rows]
     )

@@ -2,16 +2,16 @@ from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter
-from limits import RateLimitItemPerHour
 
 from komshu.auth.dependencies import CurrentUser, limit_rate
 from komshu.core.context import DatabaseSession
 from komshu.core.pagination import Page, PageNumber
+from komshu.core.rate_limits import HOUR_SECONDS, RateLimit
 from komshu.matching import favorites, matches, saved_searches
 from komshu.matching.schemas import FavoritePublic, MatchPage, SavedSearchCreate, SavedSearchPublic
 
-FAVORITE_RATE_LIMIT = RateLimitItemPerHour(600)
-DISMISSAL_RATE_LIMIT = RateLimitItemPerHour(600)
+FAVORITE_RATE_LIMIT = RateLimit(600, HOUR_SECONDS)
+DISMISSAL_RATE_LIMIT = RateLimit(600, HOUR_SECONDS)
 
 router = APIRouter(tags=["matching"])
 

@@ -35,6 +35,6 @@ async def delete_unreferenced_media(context: AppContext) -> None:
             update(Media).where(~is_marked, is_unreferenced).values(unreferenced_since=now)
         )
 
-        await service.delete_unreferenced_media(
+        await service.delete_if_unreferenced(
             db_session, Media.unreferenced_since < now - UNREFERENCED_RETENTION
         )

@@ -5,12 +5,12 @@ from uuid import UUID
 from fastapi import APIRouter, Form, UploadFile
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
-from limits import RateLimitItemPerHour
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.auth.dependencies import BearerCredentials, CurrentUser, limit_rate
 from komshu.auth.service import authenticate_token
 from komshu.core.context import AppContext, Context, DatabaseSession
+from komshu.core.rate_limits import HOUR_SECONDS, RateLimit
 from komshu.media import access, service
 from komshu.media.errors import MediaNotFoundError
 from komshu.media.images import process_image
@@ -23,7 +23,7 @@ from komshu.users.service import lock_acting_user
 
 # The app sends at most 2 MB; the rest is room for the multipart framing and other clients.
 MAX_UPLOAD_BODY_BYTES = 3 * 1024 * 1024
-UPLOAD_RATE_LIMIT = RateLimitItemPerHour(300)
+UPLOAD_RATE_LIMIT = RateLimit(300, HOUR_SECONDS)
 PUBLIC_CACHE_CONTROL = "public, max-age=31536000, immutable"
 PRIVATE_CACHE_CONTROL = "private, max-age=86400"
 JPEG_MEDIA_TYPE = "image/jpeg"

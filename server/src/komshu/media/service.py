@@ -85,7 +85,7 @@ async def delete_media(db_session: AsyncSession, condition: ColumnElement[bool])
         await enqueue_job(db_session, DELETE_FILES_JOB, DeleteFilesPayload(media_ids=media_ids))
 
 
-async def delete_unreferenced_media(db_session: AsyncSession, condition: ColumnElement[bool]) -> None:
+async def delete_if_unreferenced(db_session: AsyncSession, condition: ColumnElement[bool]) -> None:
     # Lock first, so that the DELETE's own snapshot sees any reference committed in the meantime.
     await db_session.execute(select(Media.id).where(condition).order_by(Media.id).with_for_update())
     await delete_media(db_session, and_(condition, is_unreferenced()))

@@ -1,14 +1,14 @@
 from uuid import UUID
 
 from fastapi import APIRouter
-from limits import RateLimitItemPerHour
 
 from komshu.auth.dependencies import CurrentUser, limit_rate
 from komshu.core.context import DatabaseSession
+from komshu.core.rate_limits import HOUR_SECONDS, RateLimit
 from komshu.meetups import service
 from komshu.meetups.schemas import MeetupConfirmation, MeetupProposal, MeetupPublic
 
-PROPOSAL_RATE_LIMIT = RateLimitItemPerHour(60)
+PROPOSAL_RATE_LIMIT = RateLimit(60, HOUR_SECONDS)
 
 router = APIRouter(tags=["meetups"])
 

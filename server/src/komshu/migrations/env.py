@@ -20,7 +20,7 @@ def run_migrations(connection: Connection) -> None:
         connection=connection, target_metadata=Base.metadata, include_name=is_application_object
     )
     with context.begin_transaction():
-        # Processes that migrate at the same time take turns.
+        # Serializes processes that migrate at the same time.
         connection.execute(select(func.pg_advisory_xact_lock(func.hashtext("komshu.migrations"))))
         context.run_migrations()
 

@@ -10,7 +10,7 @@ from komshu.models.enums import UserRole, UserStatus
 from komshu.models.users import User
 from komshu.moderation.queue.counts import count_queue_items
 from komshu.notifications import texts
-from komshu.notifications.job_types import MAIL_QUEUE_SUMMARY, Notification
+from komshu.notifications.job_types import MAIL_QUEUE_SUMMARY_JOB, Notification
 from komshu.notifications.mail_delivery import acquire_mail_throttle, deliver_mail
 
 SUMMARY_INTERVAL = timedelta(hours=24)
@@ -33,10 +33,10 @@ async def enqueue_queue_summaries(context: AppContext) -> None:
             if await acquire_mail_throttle(
                 db_session, user_id=moderator_id, topic="queue_summary", interval=SUMMARY_INTERVAL
             ):
-                await enqueue_job(db_session, MAIL_QUEUE_SUMMARY, Notification(recipient_id=moderator_id))
+                await enqueue_job(db_session, MAIL_QUEUE_SUMMARY_JOB, Notification(recipient_id=moderator_id))
 
 
-@jobs.handle(MAIL_QUEUE_SUMMARY)
+@jobs.handle(MAIL_QUEUE_SUMMARY_JOB)
 async def mail_queue_summary(context: AppContext, notification: Notification) -> None:
     async with context.database.open_read_session() as db_session:
         moderator = await db_session.get_one(User, notification.recipient_id)

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.clock import get_current_time
-from komshu.media.service import delete_unreferenced_media
+from komshu.media.service import delete_if_unreferenced
 from komshu.models.media import Media
 from komshu.models.moderation import Report, ReportPhoto, ReportStatus
 from komshu.moderation.schemas import ReportCreate
@@ -76,4 +76,4 @@ async def delete_expired_reports(db_session: AsyncSession) -> None:
     is_expired = Report.resolved_at <= get_current_time() - RESOLVED_REPORT_RETENTION
     photo_ids = list(await db_session.scalars(select(ReportPhoto.media_id).join(Report).where(is_expired)))
     await db_session.execute(delete(Report).where(is_expired))
-    await delete_unreferenced_media(db_session, Media.id.in_(photo_ids))
+    await delete_if_unreferenced(db_session, Media.id.in_(photo_ids))

@@ -2,16 +2,16 @@ from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter
-from limits import RateLimitItemPerHour
 
 from komshu.auth.dependencies import CurrentUser, limit_rate
 from komshu.core.context import DatabaseSession
+from komshu.core.rate_limits import HOUR_SECONDS, RateLimit
 from komshu.listings.details import get_listing
 from komshu.listings.schemas import ListingPublic
 from komshu.moderation import admin_router, reports, verdicts
 from komshu.moderation.schemas import ReportCreate, ReportPublic
 
-REPORT_RATE_LIMIT = RateLimitItemPerHour(30)
+REPORT_RATE_LIMIT = RateLimit(30, HOUR_SECONDS)
 
 router = APIRouter(tags=["moderation"])
 router.include_router(admin_router.router)

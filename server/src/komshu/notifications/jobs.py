@@ -12,8 +12,12 @@ from komshu.models.users import User
 from komshu.notifications import job_types, texts
 from komshu.notifications.kinds import ListingNotificationKind, OfferNotificationKind
 from komshu.notifications.mail_delivery import acquire_mail_throttle, deliver_mail
-from komshu.notifications.push_content import build_listing_pushes, build_message_push, build_offer_push
-from komshu.notifications.push_delivery import deliver_push, deliver_pushes
+from komshu.notifications.push_content import (
+    build_listing_pushes,
+    build_message_pushes,
+    build_offer_push,
+)
+from komshu.notifications.push_delivery import deliver_push, deliver_pushes, find_rate_error
 from komshu.notifications.push_receipts import RECEIPT_DELAY, check_receipts
 
 MAILED_OFFER_KINDS = {
@@ -27,40 +31,46 @@ jobs = JobRegistry()
 jobs.repeat(RECEIPT_DELAY)(check_receipts)
 
 
-@jobs.handle(job_types.PUSH_MESSAGE)
-async def push_message(context: AppContext, notification: job_types.MessageNotification) -> None:
+@jobs.handle_batch(job_types.PUSH_MESSAGE_JOB)
+async def push_messages(
+    context: AppContext, notifications: list[job_types.MessageNotification]
+) -> list[Exception | None]:
+    message_ids = [notification.message_id for notification in notifications]
     async with context.database.read_engine.connect() as connection:
-        content = await build_message_push(connection, notification)
-    if content:
-        await deliver_push(context, content, recipient_id=notification.recipient_id)
+        pushes = await build_message_pushes(connection, message_ids=message_ids)
+    tickets_by_recipient = await deliver_pushes(context, pushes)
+    return [
+        find_rate_error(tickets_by_recipient[notification.recipient_id]) for notification in notifications
+    ]
 
 
-@jobs.handle(job_types.PUSH_LISTING)
+@jobs.handle(job_types.PUSH_LISTING_JOB)
 async def push_listing(context: AppContext, notification: job_types.ListingNotification) -> None:
     async with context.database.open_read_session() as db_session:
-        contents = await build_listing_pushes(
+        pushes = await build_listing_pushes(
             db_session,
             notification.kind,
             listing_id=notification.listing_id,
             recipient_ids=[notification.recipient_id],
         )
-    if content := contents.get(notification.recipient_id):
-        await deliver_push(context, content, recipient_id=notification.recipient_id)
+    for push in pushes:
+        await deliver_push(context, push.content, recipient_id=push.recipient_id)
 
 
-@jobs.handle(job_types.PUSH_SEARCH_ALERTS)
+@jobs.handle(job_types.PUSH_SEARCH_ALERTS_JOB)
 async def push_search_alerts(context: AppContext, alerts: job_types.SearchAlerts) -> None:
     async with context.database.open_read_session() as db_session:
-        contents = await build_listing_pushes(
+        pushes = await build_listing_pushes(
             db_session,
             ListingNotificationKind.SEARCH_ALERT,
             listing_id=alerts.listing_id,
             recipient_ids=alerts.recipient_ids,
         )
-    await deliver_pushes(context, contents)
+    # A device over its message rate misses this alert, because a retry would reach the whole batch again.
+    await deliver_pushes(context, pushes)
 
 
-@jobs.handle(job_types.PUSH_OFFER)
+@jobs.handle(job_types.PUSH_OFFER_JOB)
 async def push_offer(context: AppContext, notification: job_types.OfferNotification) -> None:
     async with context.database.open_read_session() as db_session:
         content = await build_offer_push(db_session, notification)
@@ -80,10 +90,10 @@ async def enqueue_offer_mail(context: AppContext, notification: job_types.OfferN
             topic=f"listing:{offer.listing_id}",
             interval=OFFER_MAIL_INTERVAL,
         ):
-            await enqueue_job(db_session, job_types.MAIL_OFFER, notification)
+            await enqueue_job(db_session, job_types.MAIL_OFFER_JOB, notification)
 
 
-@jobs.handle(job_types.MAIL_OFFER)
+@jobs.handle(job_types.MAIL_OFFER_JOB)
 async def mail_offer(context: AppContext, notification: job_types.OfferNotification) -> None:
     async with context.database.open_read_session() as db_session:
         recipient = await db_session.get_one(User, notification.recipient_id)
@@ -99,7 +109,7 @@ async def mail_offer(context: AppContext, notification: job_types.OfferNotificat
         )
 
 
-@jobs.handle(job_types.MAIL_MODERATION)
+@jobs.handle(job_types.MAIL_MODERATION_JOB)
 async def mail_moderation(context: AppContext, notification: job_types.ModerationNotification) -> None:
     async with context.database.open_read_session() as db_session:
         recipient = await db_session.get_one(User, notification.recipient_id)
@@ -114,7 +124,7 @@ async def mail_moderation(context: AppContext, notification: job_types.Moderatio
     )
 
 
-@jobs.handle(job_types.MAIL_DELETION)
+@jobs.handle(job_types.MAIL_DELETION_JOB)
 async def mail_deletion(context: AppContext, confirmation: job_types.DeletionConfirmation) -> None:
     await deliver_mail(
         context, texts.DELETION_MAIL, address=confirmation.recipient_address, locale=confirmation.locale

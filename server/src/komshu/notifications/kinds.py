@@ -20,7 +20,10 @@ class OfferNotificationKind(StrEnum):
 
 
 class ListingNotificationKind(StrEnum):
+    # Only after a moderator's approval, which can take days.
+    APPROVED = auto()
     REJECTED = auto()
+    REMOVED = auto()
     SEARCH_ALERT = auto()
     MATCH = auto()
 

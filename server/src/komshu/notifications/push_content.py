@@ -1,10 +1,11 @@
 """Decides, from the state at the time of sending, whether a notification is still due and what it says."""
 
 from dataclasses import dataclass
+from typing import Any, NamedTuple
 from uuid import UUID
 
 import regex
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import Row, and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -15,32 +16,39 @@ from komshu.models.listings import Listing
 from komshu.models.offers import Offer
 from komshu.models.users import User
 from komshu.notifications import texts
-from komshu.notifications.job_types import MessageNotification, OfferNotification
+from komshu.notifications.job_types import OfferNotification
 from komshu.notifications.kinds import ListingNotificationKind, OfferNotificationKind
 from komshu.notifications.schemas import ChatPushData, ListingPushData, MatchesPushData, PushData
 from komshu.users.blocks import is_not_blocked
 
 # At 12 bytes for an escaped emoji, this keeps a push under the service's limit of 4,096 bytes.
 MAX_PREVIEW_LENGTH = 140
+# The pushes about a user's own listing, which no toggle turns off, and the status that each reports.
+VERDICT_STATUSES = {
+    ListingNotificationKind.APPROVED: ListingStatus.ACTIVE,
+    ListingNotificationKind.REJECTED: ListingStatus.REJECTED,
+    ListingNotificationKind.REMOVED: ListingStatus.REMOVED,
+}
 
 Sender = aliased(User, name="sender")
 # In these statements, `User` is the recipient.
-IS_RECIPIENT = User.id == bindparam("recipient_id")
 IS_ACTIVE = User.status == UserStatus.ACTIVE
 IS_REACHABLE_BY_SENDER = and_(IS_ACTIVE, is_not_blocked(Sender.id, viewer_id=User.id))
 
-SELECT_UNREAD_MESSAGE = (
-    select(Message.conversation_id, Message.kind, Message.body, Sender.display_name, User.locale)
+SELECT_UNREAD_MESSAGES = (
+    select(Message.conversation_id, Message.kind, Message.body, Message.recipient_id)
+    .add_columns(Sender.display_name, User.locale)
     .join_from(Message, Sender, Sender.id == Message.sender_id)
-    .join(User, IS_RECIPIENT)
-    .where(Message.id == bindparam("message_id"), Message.read_at.is_(None), ~Message.is_removed)
+    .join(User, User.id == Message.recipient_id)
+    .where(Message.id == ANY_OF_IDS, Message.read_at.is_(None), ~Message.is_removed)
+    .order_by(Message.sent_at)
     .where(User.push_messages, IS_REACHABLE_BY_SENDER, Sender.status == UserStatus.ACTIVE)
 )
 SELECT_OFFER = (
     select(Listing, Sender, User.locale, Conversation.id.label("conversation_id"))
     .join_from(Offer, Listing)
     .join(Conversation, Conversation.offer_id == Offer.id)
-    .join(User, IS_RECIPIENT)
+    .join(User, User.id == bindparam("recipient_id"))
     .join(Sender, and_(Sender.id.in_([Offer.from_user_id, Offer.to_user_id]), Sender.id != User.id))
     .where(Offer.id == OFFER_ID, User.push_offers, IS_REACHABLE_BY_SENDER)
 )
@@ -56,12 +64,17 @@ class PushContent:
     data: PushData
 
 
-async def build_message_push(
-    connection: AsyncConnection, notification: MessageNotification
-) -> PushContent | None:
-    message = (await connection.execute(SELECT_UNREAD_MESSAGE, notification.model_dump())).first()
-    if message is None:
-        return None
+class Push(NamedTuple):
+    recipient_id: UUID
+    content: PushContent
+
+
+async def build_message_pushes(connection: AsyncConnection, *, message_ids: list[UUID]) -> list[Push]:
+    messages = await connection.execute(SELECT_UNREAD_MESSAGES, {"ids": message_ids})
+    return [Push(message.recipient_id, build_message_content(message)) for message in messages]
+
+
+def build_message_content(message: Row[*tuple[Any, ...]]) -> PushContent:
     is_photo = message.kind is MessageKind.IMAGE
     return PushContent(
         title=message.display_name or texts.UNNAMED_USER.format(message.locale),
@@ -89,20 +102,18 @@ async def build_offer_push(db_session: AsyncSession, notification: OfferNotifica
 
 async def build_listing_pushes(
     db_session: AsyncSession, kind: ListingNotificationKind, *, listing_id: UUID, recipient_ids: list[UUID]
-) -> dict[UUID, PushContent]:
-    """Return the content for each recipient who should still get the push."""
+) -> list[Push]:
     listing = await db_session.get_one(Listing, listing_id)
-    is_rejection = kind is ListingNotificationKind.REJECTED
-    if listing.status is not (ListingStatus.REJECTED if is_rejection else ListingStatus.ACTIVE):
-        return {}
+    if listing.status is not VERDICT_STATUSES.get(kind, ListingStatus.ACTIVE):
+        return []
     recipients = await db_session.execute(
         SELECT_LISTING_RECIPIENTS, {"ids": recipient_ids, "viewer_id": listing.owner_id}
     )
-    return {
-        recipient.id: build_listing_content(kind, listing=listing, locale=recipient.locale)
+    return [
+        Push(recipient.id, build_listing_content(kind, listing=listing, locale=recipient.locale))
         for recipient in recipients
-        if is_rejection or recipient.push_alerts
-    }
+        if kind in VERDICT_STATUSES or recipient.push_alerts
+    ]
 
 
 def build_listing_content(kind: ListingNotificationKind, *, listing: Listing, locale: Locale) -> PushContent:

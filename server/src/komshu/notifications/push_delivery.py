@@ -1,6 +1,7 @@
 """Sends pushes to users' devices. A temporary failure raises, so that the job is retried."""
 
 import logging
+from collections import defaultdict
 from uuid import UUID
 
 from sqlalchemy import select
@@ -16,8 +17,8 @@ from komshu.integrations.push import (
     PushTicket,
 )
 from komshu.models.notifications import DeviceToken
-from komshu.notifications.push_content import PushContent
-from komshu.notifications.push_receipts import record_tickets
+from komshu.notifications.push_content import Push, PushContent
+from komshu.notifications.push_receipts import DeviceTicket, record_tickets
 from komshu.users.unread_counts import count_unread_messages
 
 logger = logging.getLogger(__name__)
@@ -29,48 +30,53 @@ SELECT_DEVICES = select(
 
 async def deliver_push(context: AppContext, content: PushContent, *, recipient_id: UUID) -> bool:
     """Return whether any device's push was queued."""
-    try:
-        tickets = await send_pushes(context, {recipient_id: content})
-    except PushRequestRejectedError as error:
-        logger.error("Push to user_id=%s was rejected: %s", recipient_id, error)
-        return False
-    if any(ticket.error_code == MESSAGE_RATE_EXCEEDED for ticket in tickets):
-        raise PushServiceUnavailableError(f"A device of user_id={recipient_id} exceeded its message rate")
+    tickets = (await deliver_pushes(context, [Push(recipient_id, content)]))[recipient_id]
+    if error := find_rate_error(tickets):
+        raise error
     return any(ticket.id for ticket in tickets)
 
 
-async def deliver_pushes(context: AppContext, contents: dict[UUID, PushContent]) -> None:
-    """Send to many users at once. A device over its message rate is skipped: a retry would reach everyone."""
-    try:
-        await send_pushes(context, contents)
-    except PushRequestRejectedError:
-        # One token of another Expo project makes the service reject the whole request.
-        for recipient_id, content in contents.items():
-            await deliver_push(context, content, recipient_id=recipient_id)
+def find_rate_error(tickets: list[PushTicket]) -> PushServiceUnavailableError | None:
+    if any(ticket.error_code == MESSAGE_RATE_EXCEEDED for ticket in tickets):
+        return PushServiceUnavailableError("A device of the recipient exceeded its message rate")
+    return None
 
 
-async def send_pushes(context: AppContext, contents: dict[UUID, PushContent]) -> list[PushTicket]:
+async def deliver_pushes(context: AppContext, pushes: list[Push]) -> defaultdict[UUID, list[PushTicket]]:
+    """Send in as few requests as possible, and return the tickets by recipient."""
     async with context.database.read_engine.connect() as connection:
-        devices = await connection.execute(SELECT_DEVICES, {"ids": list(contents)})
-    messages = [
-        build_message(contents[device.user_id], token=device.token, badge_count=device.badge_count)
-        for device in devices
-    ]
-    tickets = []
+        result = await connection.execute(SELECT_DEVICES, {"ids": [push.recipient_id for push in pushes]})
+    recipient_ids_by_token, messages = {}, []
+    for user_id, token, badge_count in result:
+        recipient_ids_by_token[token] = user_id
+        contents = (push.content for push in pushes if push.recipient_id == user_id)
+        messages += [build_message(content, token=token, badge_count=badge_count) for content in contents]
+
+    tickets_by_recipient = defaultdict(list)
     for start in range(0, len(messages), MAX_MESSAGES_PER_REQUEST):
-        tickets += await send_request(context, messages[start : start + MAX_MESSAGES_PER_REQUEST])
-    return tickets
+        for token, ticket in await send_request(context, messages[start : start + MAX_MESSAGES_PER_REQUEST]):
+            tickets_by_recipient[recipient_ids_by_token[token]].append(ticket)
+    return tickets_by_recipient
 
 
 def build_message(content: PushContent, *, token: str, badge_count: int) -> PushMessage:
     return PushMessage(token, content.title, content.body, content.data.model_dump(mode="json"), badge_count)
 
 
-async def send_request(context: AppContext, messages: list[PushMessage]) -> list[PushTicket]:
+async def send_request(context: AppContext, messages: list[PushMessage]) -> list[DeviceTicket]:
     try:
         tickets = await context.adapters.push_sender.send_messages(messages)
     except PushServiceUnavailableError as error:
-        logger.warning("Push to device_count=%d will be retried: %s", len(messages), error)
+        logger.warning("A push request with message_count=%d will be retried: %s", len(messages), error)
         raise
-    await record_tickets(context, dict(zip((message.token for message in messages), tickets, strict=True)))
-    return tickets
+    except PushRequestRejectedError as error:
+        if len(messages) == 1:
+            logger.error("A push was rejected: %s", error)
+            return []
+        # One token of another Expo project makes the service reject the whole request.
+        return [ticket for message in messages for ticket in await send_request(context, [message])]
+    device_tickets = [
+        DeviceTicket(message.token, ticket) for message, ticket in zip(messages, tickets, strict=True)
+    ]
+    await record_tickets(context, device_tickets)
+    return device_tickets

@@ -2,6 +2,7 @@
 
 import logging
 from datetime import timedelta
+from typing import NamedTuple
 
 from sqlalchemy import Text, bindparam, delete, func, insert, select
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -33,14 +34,19 @@ INSERT_PENDING_RECEIPTS = insert(PendingPushReceipt).from_select(
 )
 
 
-async def record_tickets(context: AppContext, tickets_by_token: dict[str, PushTicket]) -> None:
-    ticket_ids_by_token = {token: ticket.id for token, ticket in tickets_by_token.items() if ticket.id}
+class DeviceTicket(NamedTuple):
+    token: str
+    ticket: PushTicket
+
+
+async def record_tickets(context: AppContext, device_tickets: list[DeviceTicket]) -> None:
+    tokens_by_ticket_id = {ticket.id: token for token, ticket in device_tickets if ticket.id}
     async with context.database.write_engine.begin() as connection:
         await connection.execute(
             INSERT_PENDING_RECEIPTS,
-            {"ticket_ids": list(ticket_ids_by_token.values()), "tokens": list(ticket_ids_by_token)},
+            {"ticket_ids": list(tokens_by_ticket_id), "tokens": list(tokens_by_ticket_id.values())},
         )
-        for token, ticket in tickets_by_token.items():
+        for token, ticket in device_tickets:
             if ticket.error_code:
                 await handle_delivery_error(connection, token=token, error_code=ticket.error_code)
 

@@ -76,6 +76,14 @@ LISTING_PUSHES = {
     ListingKind.REJECTED: LocalizedText(
         "We couldn't publish your listing. Reason: {reason}.", "İlanını yayımlayamadık. Nedeni: {reason}."
     ),
+    ListingKind.APPROVED: LocalizedText(
+        "A moderator approved your listing. Neighbors can see it now.",
+        "Bir moderatör ilanını onayladı. Komşuların artık görebilir.",
+    ),
+    ListingKind.REMOVED: LocalizedText(
+        "A moderator removed your listing. Reason: {reason}.",
+        "Bir moderatör ilanını kaldırdı. Nedeni: {reason}.",
+    ),
     ListingKind.SEARCH_ALERT: LocalizedText(
         "A new listing nearby matches your saved search.",
         "Yakınında, kayıtlı aramana uyan yeni bir ilan var.",

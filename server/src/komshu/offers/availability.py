@@ -15,7 +15,7 @@ from komshu.models.users import User
 from komshu.notifications.kinds import OfferNotificationKind
 from komshu.notifications.service import notify_about_offer
 from komshu.offers.conditions import IS_AWAITING_AVAILABILITY, IS_PENDING, involves_listing
-from komshu.offers.states import announce_change, publish_offer_change
+from komshu.offers.states import post_offer_update, publish_offer_change
 from komshu.users.blocks import is_not_blocked
 
 SELECT_PENDING_OFFERS = select(Offer).where(IS_PENDING, involves_listing(LISTING_ID))
@@ -43,7 +43,7 @@ async def announce_availability(db_session: AsyncSession, *, listing_id: UUID) -
     offers = await execute_lock(db_session, LOCK_UNANNOUNCED_OFFERS, listing_id=listing_id)
     for offer in offers.values():
         offer.is_availability_announced = True
-        await announce_change(db_session, offer, SystemMessageCode.ITEM_AVAILABLE_AGAIN, actor_id=None)
+        await post_offer_update(db_session, offer, SystemMessageCode.ITEM_AVAILABLE_AGAIN, actor_id=None)
         await notify_about_offer(
             db_session,
             OfferNotificationKind.AVAILABLE_AGAIN,

@@ -17,7 +17,7 @@ from komshu.notifications.kinds import OfferNotificationKind
 from komshu.notifications.service import notify_about_offer
 from komshu.offers import errors
 from komshu.offers.conditions import IS_PENDING
-from komshu.offers.limits import MAX_MESSAGE_LENGTH, MAX_OFFERED_LISTING_COUNT, RESPONSE_REMINDER_DELAY
+from komshu.offers.limits import MAX_OFFER_MESSAGE_LENGTH, MAX_OFFERED_LISTING_COUNT, RESPONSE_REMINDER_DELAY
 from komshu.offers.locking import lock_offer
 from komshu.offers.queries import get_participant_offer
 from komshu.offers.schemas import CounterOfferCreate, OfferCreate
@@ -36,8 +36,8 @@ async def create_offer(db_session: AsyncSession, *, sender_id: UUID, body: Offer
     if owner_id == sender_id:
         raise errors.OfferOnOwnListingError(f"listing_id={body.listing_id} belongs to the caller")
     users = await lock_users(db_session, sender_id, owner_id)
-    if earlier_result := await find_by_client_id(db_session, sender_id=sender_id, client_id=body.client_id):
-        return earlier_result
+    if existing_offer := await find_by_client_id(db_session, sender_id=sender_id, client_id=body.client_id):
+        return existing_offer
     await require_can_interact(db_session, user=users[sender_id], other_user=users[owner_id])
 
     listings = await lock_new_offer_items(db_session, body=body)
@@ -55,8 +55,8 @@ async def create_counter_offer(
     reverse_body = OfferCreate(**dict(body), offered_listing_ids=[offer.listing_id])
     require_within_limits(reverse_body)
     users = await lock_users(db_session, *offer.participant_ids)
-    if earlier_result := await find_by_client_id(db_session, sender_id=user_id, client_id=body.client_id):
-        return earlier_result
+    if existing_offer := await find_by_client_id(db_session, sender_id=user_id, client_id=body.client_id):
+        return existing_offer
     await require_can_interact(db_session, user=users[user_id], other_user=users[offer.from_user_id])
 
     owner_id = await get_owner_id(db_session, listing_id=body.listing_id)
@@ -84,9 +84,9 @@ def require_within_limits(body: OfferCreate) -> None:
             f"offeredListingIds has {len(body.offered_listing_ids)} items; "
             f"the maximum is {MAX_OFFERED_LISTING_COUNT}"
         )
-    if body.message and len(body.message) > MAX_MESSAGE_LENGTH:
+    if body.message and len(body.message) > MAX_OFFER_MESSAGE_LENGTH:
         raise errors.OfferMessageTooLongError(
-            f"message has {len(body.message)} characters; the maximum is {MAX_MESSAGE_LENGTH}"
+            f"message has {len(body.message)} characters; the maximum is {MAX_OFFER_MESSAGE_LENGTH}"
         )
 
 

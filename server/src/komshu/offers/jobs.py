@@ -1,3 +1,4 @@
+from collections.abc import Awaitable, Callable
 from datetime import timedelta
 
 from sqlalchemy import ColumnElement, select
@@ -23,29 +24,25 @@ jobs = JobRegistry()
 @jobs.repeat(timedelta(minutes=5))
 async def expire_offers(context: AppContext) -> None:
     is_expired = IS_PENDING & (Offer.created_at <= get_current_time() - OFFER_LIFETIME)
-    while True:
-        async with context.database.begin_transaction() as db_session:
-            offers = await lock_batch(db_session, is_expired)
-            for offer in offers:
-                await change_status(
-                    db_session,
-                    offer,
-                    OfferStatus.EXPIRED,
-                    actor_id=None,
-                    close_reason=OfferCloseReason.EXPIRED,
-                )
-        if not offers:
-            return
+    await update_offers(context, is_expired, expire_offer)
 
 
 @jobs.repeat(timedelta(minutes=5))
 async def send_offer_reminders(context: AppContext) -> None:
-    is_due = Offer.reminder_due_at <= get_current_time()
+    await update_offers(context, Offer.reminder_due_at <= get_current_time(), send_reminder)
+
+
+async def update_offers(
+    context: AppContext,
+    condition: ColumnElement[bool],
+    update_offer: Callable[[AsyncSession, Offer], Awaitable[None]],
+) -> None:
+    """Call `update_offer` on every matching offer, after which that offer must no longer match."""
     while True:
         async with context.database.begin_transaction() as db_session:
-            offers = await lock_batch(db_session, is_due)
+            offers = await lock_batch(db_session, condition)
             for offer in offers:
-                await send_reminder(db_session, offer)
+                await update_offer(db_session, offer)
         if not offers:
             return
 
@@ -54,6 +51,12 @@ async def lock_batch(db_session: AsyncSession, condition: ColumnElement[bool]) -
     offer_ids = (await db_session.scalars(select(Offer.id).where(condition).limit(BATCH_SIZE))).all()
     # The condition is checked again under the lock, which drops an offer that has changed in between.
     return list((await lock_rows(db_session, Offer, Offer.id.in_(offer_ids), condition)).values())
+
+
+async def expire_offer(db_session: AsyncSession, offer: Offer) -> None:
+    await change_status(
+        db_session, offer, OfferStatus.EXPIRED, actor_id=None, close_reason=OfferCloseReason.EXPIRED
+    )
 
 
 async def send_reminder(db_session: AsyncSession, offer: Offer) -> None:

@@ -3,11 +3,11 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from limits import RateLimitItemPerHour
 
 from komshu.auth.dependencies import CurrentUser, limit_rate
 from komshu.core.context import DatabaseSession
 from komshu.core.pagination import Page, PageNumber
+from komshu.core.rate_limits import HOUR_SECONDS, RateLimit
 from komshu.models.offers import OfferStatus
 from komshu.offers import candidates, creation, queries, service
 from komshu.offers.schemas import (
@@ -21,7 +21,7 @@ from komshu.offers.schemas import (
     OfferPublic,
 )
 
-OFFER_RATE_LIMIT = RateLimitItemPerHour(120)
+OFFER_RATE_LIMIT = RateLimit(120, HOUR_SECONDS)
 
 router = APIRouter(tags=["offers"])
 

@@ -9,11 +9,11 @@ from komshu.core.schemas import ApiModel, RequestModel, Text, WithoutDuplicates
 from komshu.listings.schemas import ListingSummary
 from komshu.models.enums import ListingMode
 from komshu.models.offers import OfferCloseReason, OfferStatus
-from komshu.offers.limits import MAX_MESSAGE_LENGTH, MAX_OFFERED_LISTING_COUNT
+from komshu.offers.limits import MAX_OFFER_MESSAGE_LENGTH, MAX_OFFERED_LISTING_COUNT
 from komshu.users.schemas import UserSummary
 
 # The service checks both limits, because each has its own error code.
-OfferMessage = Annotated[Text, Field(description=f"At most {MAX_MESSAGE_LENGTH} characters.")]
+OfferMessage = Annotated[Text, Field(description=f"At most {MAX_OFFER_MESSAGE_LENGTH} characters.")]
 OfferedListingIds = Annotated[
     list[UUID],
     Field(description=f"1 to {MAX_OFFERED_LISTING_COUNT} for a swap, and none for a donation."),

@@ -29,14 +29,14 @@ from komshu.offers.locking import (
 )
 from komshu.offers.schemas import CancelReason
 from komshu.offers.states import (
-    announce_change,
     change_status,
+    post_offer_update,
     require_recipient,
     require_sender,
     require_status,
 )
 
-# The canceller no longer has their items, so these must not return to Discover.
+# The user who cancels no longer has their items, so these must not return to Discover.
 PAUSING_REASONS = {CancelReason.ITEM_UNAVAILABLE, CancelReason.ALREADY_HANDED_OVER}
 
 
@@ -54,13 +54,14 @@ async def accept_offer(
 
     for item in items.values():
         await apply_transition(db_session, item, ListingTransition.RESERVE)
-    await change_status(db_session, offer, OfferStatus.ACCEPTED, actor_id=user_id)
     for competing_offer in competing_offers.values():
         if competing_offer.listing_id in items:
             status, reason = OfferStatus.DECLINED, OfferCloseReason.LISTING_RESERVED
         else:
             status, reason = OfferStatus.CANCELLED, OfferCloseReason.OFFERED_ITEM_RESERVED
         await change_status(db_session, competing_offer, status, actor_id=None, close_reason=reason)
+    # Last, so that its chat is listed above those of the closed offers.
+    await change_status(db_session, offer, OfferStatus.ACCEPTED, actor_id=user_id)
 
 
 def require_acceptable(offer: Offer, *, items: Iterable[Listing], seen_versions: dict[UUID, int]) -> None:
@@ -138,7 +139,7 @@ async def confirm_completion(db_session: AsyncSession, *, offer_id: UUID, user_i
         offer.completed_by_to = True
     counterpart_id = offer.get_counterpart_id(user_id)
     if not offer.is_confirmed_by(counterpart_id):
-        await announce_change(db_session, offer, SystemMessageCode.COMPLETION_CONFIRMED, actor_id=user_id)
+        await post_offer_update(db_session, offer, SystemMessageCode.COMPLETION_CONFIRMED, actor_id=user_id)
         await notify_about_offer(
             db_session,
             OfferNotificationKind.COMPLETION_REQUESTED,

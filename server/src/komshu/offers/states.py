@@ -106,7 +106,7 @@ def get_notification_recipient_ids(offer: Offer, *, actor_id: UUID | None) -> li
     return [user_id for user_id in offer.participant_ids if user_id != actor_id]
 
 
-async def announce_change(
+async def post_offer_update(
     db_session: AsyncSession, offer: Offer, code: Code, *, actor_id: UUID | None
 ) -> None:
     """Post a system message in the offer's chat, and make both participants' apps reload the offer."""

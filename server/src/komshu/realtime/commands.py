@@ -3,7 +3,6 @@
 import logging
 from uuid import UUID
 
-from limits import RateLimitItemPerSecond
 from pydantic import BaseModel, Field, ValidationError
 from sqlalchemy.exc import DBAPIError
 
@@ -12,6 +11,7 @@ from komshu.chat.sending import mark_messages_read, send_message
 from komshu.core.context import AppContext
 from komshu.core.error_handlers import DATABASE_OUTAGE_ERRORS
 from komshu.core.errors import ApiError, ErrorCode, RateLimitedError, ValidationFailedError
+from komshu.core.rate_limits import RateLimit
 from komshu.realtime.client_socket import ClientSocket
 from komshu.realtime.schemas import (
     ClientCommand,
@@ -27,8 +27,8 @@ from komshu.realtime.schemas import (
 logger = logging.getLogger(__name__)
 
 # Both count per user. Exceeding the first refuses the message; exceeding the second closes the socket.
-MESSAGE_RATE_LIMIT = RateLimitItemPerSecond(60, 10)
-FRAME_RATE_LIMIT = RateLimitItemPerSecond(200, 10)
+MESSAGE_RATE_LIMIT = RateLimit(60, window_seconds=10)
+FRAME_RATE_LIMIT = RateLimit(200, window_seconds=10)
 PONG_FRAME = PongEvent(type="pong").model_dump_json()
 CLOSE_CODES = {
     ErrorCode.UNAUTHENTICATED: CloseCode.UNAUTHENTICATED,

@@ -6,12 +6,13 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, Uuid, bindparam, select
+from sqlalchemy import Row, Select, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from komshu.chat.schemas import MessagePublic
 from komshu.core.events import Event, EventType
 from komshu.core.schemas import ApiModel
+from komshu.core.statements import ANY_OF_IDS
 from komshu.models.chat import Message
 from komshu.models.listings import Listing
 from komshu.models.offers import Offer
@@ -19,14 +20,15 @@ from komshu.realtime import schemas
 
 ResourceRow = Row[*tuple[Any, ...]]
 
-RESOURCE_IDS = bindparam("resource_ids", type_=Uuid(), expanding=True)
-MESSAGES_STATEMENT = select(Message).where(Message.id.in_(RESOURCE_IDS))
-OFFERS_STATEMENT = select(Offer.id, Offer.status).where(Offer.id.in_(RESOURCE_IDS))
-LISTINGS_STATEMENT = select(Listing.id, Listing.status).where(Listing.id.in_(RESOURCE_IDS))
+SELECT_MESSAGES = select(Message).where(Message.id == ANY_OF_IDS)
+SELECT_OFFERS = select(Offer.id, Offer.status).where(Offer.id == ANY_OF_IDS)
+SELECT_LISTINGS = select(Listing.id, Listing.status).where(Listing.id == ANY_OF_IDS)
 
 
 def build_message_new(message: ResourceRow) -> ApiModel:
-    return schemas.MessageNewEvent(type="message.new", message=MessagePublic.model_validate(message))
+    return schemas.MessageNewEvent(
+        type="message.new", message=MessagePublic.model_validate(message._asdict())
+    )
 
 
 def build_message_read(message: ResourceRow) -> ApiModel:
@@ -60,11 +62,11 @@ class FrameSource:
 
 
 FRAME_SOURCES = {
-    EventType.MESSAGE_NEW: FrameSource(MESSAGES_STATEMENT, build_message_new),
-    EventType.MESSAGE_READ: FrameSource(MESSAGES_STATEMENT, build_message_read),
-    EventType.MESSAGE_REMOVED: FrameSource(MESSAGES_STATEMENT, build_message_removed),
-    EventType.OFFER_STATUS: FrameSource(OFFERS_STATEMENT, build_offer_status),
-    EventType.LISTING_STATUS: FrameSource(LISTINGS_STATEMENT, build_listing_status),
+    EventType.MESSAGE_NEW: FrameSource(SELECT_MESSAGES, build_message_new),
+    EventType.MESSAGE_READ: FrameSource(SELECT_MESSAGES, build_message_read),
+    EventType.MESSAGE_REMOVED: FrameSource(SELECT_MESSAGES, build_message_removed),
+    EventType.OFFER_STATUS: FrameSource(SELECT_OFFERS, build_offer_status),
+    EventType.LISTING_STATUS: FrameSource(SELECT_LISTINGS, build_listing_status),
 }
 
 
@@ -79,6 +81,6 @@ async def load_frames(
     frames = {}
     for event_type, ids in resource_ids.items():
         source = FRAME_SOURCES[event_type]
-        for row in await connection.execute(source.statement, {"resource_ids": ids}):
+        for row in await connection.execute(source.statement, {"ids": ids}):
             frames[event_type, row.id] = source.build_event(row).model_dump_json()
     return frames

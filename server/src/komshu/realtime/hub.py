@@ -20,7 +20,7 @@ logger = logging.getLogger(__name__)
 LISTENER_APPLICATION_NAME = "komshu_event_listener"
 RECONNECT_DELAY_SECONDS = 1
 HEALTH_CHECK_INTERVAL_SECONDS = 5
-DATABASE_TIMEOUT_SECONDS = 10
+FRAME_QUERY_TIMEOUT_SECONDS = 10
 MAX_BATCH_SIZE = 100
 MAX_SOCKETS_PER_USER = 20
 
@@ -65,12 +65,7 @@ class SocketHub:
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen_until_failure(self) -> None:
-        connection = await asyncpg.connect(
-            self._database.url,
-            timeout=DATABASE_TIMEOUT_SECONDS,
-            command_timeout=DATABASE_TIMEOUT_SECONDS,
-            server_settings={"application_name": LISTENER_APPLICATION_NAME},
-        )
+        connection = await self._database.open_listener_connection(application_name=LISTENER_APPLICATION_NAME)
         try:
             await connection.add_listener(EVENT_CHANNEL, self._handle_notification)
             self.is_listening = True
@@ -99,7 +94,7 @@ class SocketHub:
             while not self._events.empty() and len(events) < MAX_BATCH_SIZE:
                 events.append(self._events.get_nowait())
             async with (
-                asyncio.timeout(DATABASE_TIMEOUT_SECONDS),
+                asyncio.timeout(FRAME_QUERY_TIMEOUT_SECONDS),
                 self._database.read_engine.connect() as connection,
             ):
                 frames = await load_frames(connection, events)

@@ -1,11 +1,9 @@
 """What an entry point sets so that one process can serve thousands of sockets."""
 
-import gc
 from typing import TypedDict
 
 # The longest message is 12 KB when every character is an escaped surrogate pair.
 MAX_FRAME_BYTES = 16 * 1024
-YOUNG_COLLECTION_THRESHOLD = 50_000
 
 
 class SocketOptions(TypedDict):
@@ -15,9 +13,3 @@ class SocketOptions(TypedDict):
 
 # Compression would keep two zlib contexts per socket, for frames that are mostly under 1 KB.
 UVICORN_SOCKET_OPTIONS = SocketOptions(ws_max_size=MAX_FRAME_BYTES, ws_per_message_deflate=False)
-
-
-def tune_garbage_collector() -> None:
-    """Make full collections rare and short: by default they stall every socket for over 200 ms."""
-    gc.freeze()
-    gc.set_threshold(YOUNG_COLLECTION_THRESHOLD)

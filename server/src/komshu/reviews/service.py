@@ -15,11 +15,12 @@ from komshu.reviews.errors import ReviewExistsError, ReviewPeriodEndedError
 from komshu.reviews.schemas import ReviewCreate, ReviewPublic
 from komshu.users.errors import UserUnavailableError
 from komshu.users.schemas import UserSummary
-from komshu.users.service import get_visible_user
+from komshu.users.service import get_visible_user, require_no_contact_details
 
 
 async def create_review(db_session: AsyncSession, *, author_id: UUID, body: ReviewCreate) -> ReviewPublic:
     """A block does not prevent a review, or blocking would be a way to avoid a bad one."""
+    require_no_contact_details(body.comment, field_name="comment")
     users = await lock_participants(db_session, offer_id=body.offer_id, user_id=author_id)
     offer = await lock_offer(db_session, offer_id=body.offer_id)
     subject = users[offer.get_counterpart_id(author_id)]
@@ -71,6 +72,6 @@ def build_review(review: Review, *, author: User) -> ReviewPublic:
         id=review.id,
         author=UserSummary.model_validate(author),
         stars=review.stars,
-        comment=review.comment,
+        comment=None if author.ban_reason else review.comment,
         created_at=review.created_at,
     )

@@ -60,6 +60,12 @@ def require_profile(user: User) -> None:
         )
 
 
+def require_no_contact_details(text: str | None, *, field_name: str) -> None:
+    """For public text that moderation does not review."""
+    if text and (contact_kind := find_contact_detail(text)):
+        raise ContactDetailsNotAllowedError(f"{field_name} contains a contact detail of kind={contact_kind}")
+
+
 async def get_user_summaries(db_session: AsyncSession, user_ids: Iterable[UUID]) -> dict[UUID, UserSummary]:
     users = await db_session.scalars(SELECT_USERS, {"ids": list(user_ids)})
     return {user.id: UserSummary.model_validate(user) for user in users}
@@ -89,11 +95,8 @@ async def get_profile(db_session: AsyncSession, *, user_id: UUID) -> ProfilePubl
 
 
 async def apply_profile_update(db_session: AsyncSession, *, user: User, update: ProfileUpdate) -> None:
-    for field_name, text in (("displayName", update.display_name), ("areaName", update.area_name)):
-        if text and (contact_kind := find_contact_detail(text)):
-            raise ContactDetailsNotAllowedError(
-                f"{field_name} contains a contact detail of kind={contact_kind}"
-            )
+    require_no_contact_details(update.display_name, field_name="displayName")
+    require_no_contact_details(update.area_name, field_name="areaName")
     if update.home and user.is_new and not update.display_name:
         raise ProfileIncompleteError("displayName is required with the first homeLat and homeLng")
 

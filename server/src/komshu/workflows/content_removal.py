@@ -13,8 +13,8 @@ from komshu.models.media import Media
 from komshu.models.moderation import Report, ReportPhoto, ReportTargetType
 from komshu.models.users import User
 from komshu.moderation.reports import IS_OPEN, resolve_reports
-from komshu.notifications.kinds import ModerationNotificationKind
-from komshu.notifications.service import notify_about_moderation
+from komshu.notifications.kinds import ListingNotificationKind, ModerationNotificationKind
+from komshu.notifications.service import notify_about_listing, notify_about_moderation
 from komshu.offers.closing import lock_listing_for_removal
 from komshu.workflows.listing_changes import remove_listing
 
@@ -41,6 +41,10 @@ async def remove_content(
             photo_ids += await get_photo_ids(db_session, listing_id=target_id)
             await remove_listing(db_session, listing=listing, actor_id=None)
             listing.approved_title = ""
+            listing.moderation_reason = reason
+            await notify_about_listing(
+                db_session, ListingNotificationKind.REMOVED, listing_id=target_id, recipient_id=author_id
+            )
         case ReportTargetType.MESSAGE:
             await remove_message(db_session, message_id=target_id)
         case ReportTargetType.USER:

@@ -13,7 +13,7 @@ from komshu.models.listings import Listing
 from komshu.models.offers import Offer
 from komshu.offers.closing import close_offers_of_listing, lock_listing_for_removal
 from komshu.offers.conditions import IS_PENDING, involves_listing
-from komshu.offers.states import announce_change
+from komshu.offers.states import post_offer_update
 from komshu.users.service import lock_acting_user
 
 
@@ -29,7 +29,7 @@ async def edit_listing(
     has_changed = await listing_service.apply_listing_update(db_session, listing=listing, update=update)
     if has_changed:
         for offer in pending_offers.values():
-            await announce_change(db_session, offer, SystemMessageCode.ITEM_EDITED, actor_id=owner_id)
+            await post_offer_update(db_session, offer, SystemMessageCode.ITEM_EDITED, actor_id=owner_id)
 
 
 async def delete_own_listing(db_session: AsyncSession, *, listing_id: UUID, owner_id: UUID) -> None:

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from komshu.chat.service import remove_message
 from komshu.core.errors import NotFoundError
 from komshu.listings.errors import InvalidListingStatusError, ListingNotFoundError
 from komshu.listings.service import lock_listing
@@ -15,7 +16,10 @@ from komshu.moderation.errors import AlreadyModeratedError
 from komshu.moderation.reports import resolve_reports
 from komshu.moderation.schemas import ListingDecision, ListingSanction, ReportDecision, ReportSanction
 from komshu.moderation.verdicts import approve_listing, reject_listing
-from komshu.workflows.ban import ban_accounts, erase_unneeded_hashes, lock_accounts
+from komshu.notifications.kinds import ListingNotificationKind
+from komshu.notifications.service import notify_about_listing
+from komshu.workflows.account_groups import erase_unneeded_hashes, lock_accounts
+from komshu.workflows.ban import ban_accounts
 from komshu.workflows.content_removal import remove_content
 
 
@@ -42,6 +46,9 @@ async def decide_listing(
 
     if decision.action is Kind.APPROVE:
         await approve_listing(db_session, listing=await lock_listing(db_session, listing_id=listing_id))
+        await notify_about_listing(
+            db_session, ListingNotificationKind.APPROVED, listing_id=listing_id, recipient_id=listing.owner_id
+        )
     elif decision.action is Kind.SEND_BACK:
         await lock_listing(db_session, listing_id=listing_id)
         await reject_listing(db_session, listing=listing, reason=decision.reason, is_by_moderator=True)
@@ -107,6 +114,9 @@ async def decide_report(
         )
     else:
         await ban_accounts(db_session, accounts=accounts, reason=decision.reason)
+        # A ban hides listings and the profile, but the chats stay readable.
+        if report.target_type is ReportTargetType.MESSAGE:
+            await remove_message(db_session, message_id=report.target_id)
         await resolve_reports(db_session, has_same_target)
     await erase_unneeded_hashes(db_session, accounts=accounts)
 

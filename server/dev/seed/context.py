@@ -28,7 +28,7 @@ class DemoAccount:
 
 
 @dataclass
-class Neighborhood:
+class SeedContext:
     context: AppContext
     adapters: FakeAdapters
     client: httpx2.AsyncClient
