@@ -56,7 +56,7 @@ test("a neighbor's listing", async ({ api, openApp, t }) => {
   await expect(page.getByText(t('listing.detail.unavailable.reserved'))).toBeVisible();
   await capture(page, 'listing-detail-reserved');
 
-  const viewerOffer = { id: randomUUID(), conversationId: randomUUID() };
+  const viewerOffer = { id: randomUUID(), conversationId: randomUUID(), isOfferedToViewer: false };
   await openVariant({ status: 'reserved', viewerOffer });
   await expect(page.getByText(t('listing.detail.reservedForViewer'))).toBeVisible();
   await capture(page, 'listing-detail-reserved-for-viewer');
@@ -79,6 +79,10 @@ test("a neighbor's listing", async ({ api, openApp, t }) => {
   await page.getByRole('button', { name: t('common.delete') }).click();
   await capture(page, 'listing-detail-own-delete');
   await page.getByRole('button', { name: t('common.cancel') }).click();
+
+  await openVariant({ viewerOffer: { ...viewerOffer, isOfferedToViewer: true } });
+  await expect(page.getByText(t('listing.detail.viewReceivedOffer'))).toBeVisible();
+  await capture(page, 'listing-detail-offered-to-viewer');
 
   await openVariant({ viewerOffer });
   await expect(page.getByRole('button', { name: t('listing.detail.viewOffer') })).toBeVisible();

@@ -49,6 +49,7 @@ export const listing = {
       },
     },
     viewOffer: 'View your offer',
+    viewReceivedOffer: 'View their offer',
     viewRequest: 'View your request',
     openChat: 'Open chat',
     reservedForViewer: 'This item is reserved for you. Agree on a time and a place in the chat.',

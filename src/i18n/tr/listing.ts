@@ -40,6 +40,7 @@ export const listing: typeof english = {
       donation: { one: '1 istek yanıtını bekliyor', other: '{{count}} istek yanıtını bekliyor' },
     },
     viewOffer: 'Teklifini gör',
+    viewReceivedOffer: 'Gelen teklifi gör',
     viewRequest: 'İsteğini gör',
     openChat: 'Sohbeti aç',
     reservedForViewer: 'Bu eşya senin için ayrıldı. Yeri ve zamanı sohbette kararlaştırın.',

@@ -16,7 +16,7 @@ import { ListingDetailScreen } from './ListingDetailScreen';
 
 const { id: listingId, title } = buildListing();
 const listingPath = `/listings/${listingId}`;
-const viewerOffer = { id: 'offer-1', conversationId: 'conversation-1' };
+const viewerOffer = { id: 'offer-1', conversationId: 'conversation-1', isOfferedToViewer: false };
 
 async function renderDetail(): Promise<void> {
   await renderScreen('ListingDetail', ListingDetailScreen, { params: { listingId } });
@@ -127,6 +127,12 @@ describe('the actions', () => {
       name: 'Chat',
       params: { conversationId: viewerOffer.conversationId },
     });
+  });
+
+  test("an item offered to the viewer leads to the owner's offer", async () => {
+    await renderListing({ viewerOffer: { ...viewerOffer, isOfferedToViewer: true } });
+
+    expect(screen.getByRole('button', { name: 'View their offer' })).toBeOnTheScreen();
   });
 
   test('the flag reports the listing', async () => {

@@ -4,11 +4,17 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { MODE_ICONS } from '@/constants/listings';
+import type { TranslationKey } from '@/i18n/translate';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ListingPublic } from '@/services/apis/schema.generated';
 
 import { OfferChatButton } from './OfferChatButton';
+
+function getChatLabelKey({ mode, viewerOffer }: ListingPublic): TranslationKey {
+  if (viewerOffer?.isOfferedToViewer) return 'listing.detail.viewReceivedOffer';
+  return mode === 'donation' ? 'listing.detail.viewRequest' : 'listing.detail.viewOffer';
+}
 
 /** What someone other than the owner can do with the listing, or why they cannot. */
 export function ViewerAction({ listing }: { listing: ListingPublic }): ReactElement {
@@ -28,7 +34,7 @@ export function ViewerAction({ listing }: { listing: ListingPublic }): ReactElem
       )}
       {viewerOffer && (
         <OfferChatButton
-          label={t(isDonation ? 'listing.detail.viewRequest' : 'listing.detail.viewOffer')}
+          label={t(getChatLabelKey(listing))}
           conversationId={viewerOffer.conversationId}
         />
       )}
