@@ -39,6 +39,12 @@ test('an own listing keeps its card when no neighbor has a listing', async () =>
   expect(screen.getByText(ownLamp.title)).toBeOnTheScreen();
 });
 
+test("an own listing's card shows no distance", async () => {
+  await renderDiscover([ownLamp]);
+
+  expect(screen.queryByText('500 m')).not.toBeOnTheScreen();
+});
+
 test('the row is absent without own listings', async () => {
   await renderDiscover([chair]);
 
