@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/text/AppText';
 import { useTranslation } from '@/i18n/useTranslation';
-import type { ModerationReason, QueueUser } from '@/services/apis/schema.generated';
+import type {
+  ModerationReason,
+  QueueUser,
+  ReportTargetType,
+} from '@/services/apis/schema.generated';
 import { getDisplayName } from '@/utils/users';
 
 import { ReasonSheet } from './ReasonSheet';
@@ -22,11 +26,12 @@ const BAN_REASONS: ModerationReason[] = [
 
 type BanSheetProps = {
   user: QueueUser;
+  targetType: ReportTargetType;
   onBan: (reason: ModerationReason) => void;
   onClose: () => void;
 };
 
-export function BanSheet({ user, onBan, onClose }: BanSheetProps): ReactElement {
+export function BanSheet({ user, targetType, onBan, onClose }: BanSheetProps): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -39,6 +44,9 @@ export function BanSheet({ user, onBan, onClose }: BanSheetProps): ReactElement 
       onClose={onClose}
     >
       <AppText color="muted">{t('admin.sanction.banConsequence')}</AppText>
+      {targetType === 'message' && (
+        <AppText color="muted">{t('admin.sanction.banRemovesMessage')}</AppText>
+      )}
     </ReasonSheet>
   );
 }

@@ -82,6 +82,7 @@ export function DecisionButtons({
       {openSheet === 'ban' && (
         <BanSheet
           user={author}
+          targetType={targetType}
           onBan={(reason) => onSanction('ban', reason)}
           onClose={closeSheet}
         />

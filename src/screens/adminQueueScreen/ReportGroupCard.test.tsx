@@ -79,3 +79,11 @@ test("preselects the reporter's reason for a removal", async () => {
 
   expect(screen.getByRole('radio', { name: 'Scam' })).toBeChecked();
 });
+
+test('says that a ban removes the reported message', async () => {
+  await renderCard({ targetType: 'message' });
+
+  await pressButton('Ban user');
+
+  expect(screen.getByText('The reported message is removed too.')).toBeOnTheScreen();
+});
