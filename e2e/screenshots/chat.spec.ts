@@ -1,12 +1,19 @@
 import type { Page } from '@playwright/test';
 
 import type { Translate } from '@/i18n/translate';
+import type {
+  ConversationPublic,
+  ReportCreate,
+  ReportPublic,
+} from '@/services/apis/schema.generated';
 
+import type { TestApi, TestUser } from '../support/api';
 import { capture } from '../support/capture';
 import {
   createChat,
   getComposer,
   getMessageList,
+  longPressMessage,
   openChat,
   sendTexts,
   SocketProxy,
@@ -28,6 +35,30 @@ async function pickFromGallery(page: Page, t: Translate, optionName: string): Pr
   await getButton(page, t('chat.composer.addPhoto')).click();
   await getButton(page, t('device.photos.gallery')).click();
   await choosePhotoOption(page, optionName);
+}
+
+async function removeAsModerator(
+  api: TestApi,
+  reporter: TestUser,
+  target: Pick<ReportCreate, 'targetType' | 'targetId'>,
+): Promise<void> {
+  const report = await reporter.request<ReportPublic>('POST', '/reports', {
+    ...target,
+    reason: 'scam',
+  });
+  const moderator = await api.signIn('moderator');
+  await moderator.request('POST', `/admin/reports/${report.id}/decision`, {
+    action: 'remove',
+    reason: 'scam',
+  });
+}
+
+async function closeSheet(page: Page, t: Translate): Promise<void> {
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common.close') })
+    .last()
+    .click();
 }
 
 async function waitForRetry(page: Page, t: Translate): Promise<void> {
@@ -91,11 +122,7 @@ test('the chat of an accepted swap', async ({ api, openApp, t }) => {
 
   await getButton(page, t('common.more')).click();
   await capture(page, 'chat-menu');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('common.close') })
-    .last()
-    .click();
+  await closeSheet(page, t);
 
   proxy.dropEvents();
   await typeAndSend(page, t, 'I will bring the pegs too.');
@@ -104,6 +131,7 @@ test('the chat of an accepted swap', async ({ api, openApp, t }) => {
   await waitForRetry(page, t);
   await capture(page, 'chat-failed');
 
+  await getButton(page, t('common.delete')).click();
   await goOffline(page);
   await typeAndSend(page, t, 'Running five minutes late');
   await capture(page, 'chat-offline');
@@ -124,14 +152,10 @@ test('a photo, a payment reminder and a removed listing', async ({ api, openApp,
   await expect(page.getByText(t('chat.paymentReminder'))).toBeVisible();
   await capture(page, 'chat-photo-and-payment');
 
-  await getMessageList(page).getByText('150 TL').click({ delay: 800 });
+  await longPressMessage(page, '150 TL');
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture(page, 'chat-message-menu');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('common.close') })
-    .last()
-    .click();
+  await closeSheet(page, t);
 
   await owner.request('DELETE', `/listings/${offer.listing.id}`);
   await expect(page.getByText(t('chat.readOnly.listing_removed'))).toBeVisible();
@@ -149,6 +173,50 @@ test('a read message, then a blocked neighbor', async ({ api, openApp, t }) => {
   await owner.request('PUT', `/users/${requester.id}/block`);
   await expect(page.getByText(t('chat.readOnly.user_unavailable'))).toBeVisible();
   await capture(page, 'chat-unavailable');
+});
+
+test('a draft and a failed message in the list of chats', async ({ api, openApp, t }) => {
+  const { requester, offer } = await createChat(api);
+  const swapOffer = await createSwapOffer(requester, await api.createUser());
+  const page = await openApp(requester);
+  await openChat(page, swapOffer);
+  await getComposer(page, t).fill('Could we meet on Saturday?');
+  await openTab(page, 'Chats');
+  await expect(getMessageList(page)).toHaveCount(0);
+
+  await failRequests(page, '/media');
+  await openChat(page, offer);
+  await pickFromGallery(page, t, 'bonsai');
+  await waitForRetry(page, t);
+  await capture(page, 'chat-photo-failed');
+
+  await openTab(page, 'Chats');
+  await expect(page.getByText(t('chat.draft'))).toBeVisible();
+  await capture(page, 'chats-unsent');
+});
+
+test('a message and a listing that a moderator removed', async ({ api, openApp, t }) => {
+  const { owner, requester, offer } = await createChat(api);
+  await sendTexts(owner, offer, ['Pay the deposit first.']);
+  const { lastMessage } = await owner.request<ConversationPublic>(
+    'GET',
+    `/conversations/${offer.conversationId}`,
+  );
+  await removeAsModerator(api, requester, { targetType: 'message', targetId: lastMessage.id });
+  await removeAsModerator(api, requester, { targetType: 'listing', targetId: offer.listingId });
+  const page = await openApp(requester);
+  await openTab(page, 'Offers');
+  await page.getByRole('radio', { name: t('offers.directions.sent') }).click();
+  await expect(page.getByText(t('offers.removedListing'))).toBeVisible();
+  await capture(page, 'offers-removed-listing');
+
+  await openTab(page, 'Chats');
+  await expect(page.getByText(t('chat.system.donation.closedAutomatically'))).toBeVisible();
+  await capture(page, 'chats-removed-listing');
+
+  await openChat(page, offer);
+  await expect(getMessageList(page)).toContainText(t('chat.removedMessage'));
+  await capture(page, 'chat-removed-content');
 });
 
 test('the longest texts', async ({ api, openApp, t }) => {

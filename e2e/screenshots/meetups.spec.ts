@@ -6,7 +6,7 @@ import { capture } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { pickMeetupTime, proposeMeetup } from '../support/meetups';
 import { navigateTo } from '../support/navigation';
-import { failRequests, goOffline, stallRequests } from '../support/network';
+import { failRequests, goOffline, stallRequests, stubResponse } from '../support/network';
 import { acceptOffer, createSwapOffer } from '../support/offers';
 
 const LONGEST_PLACE_NAME =
@@ -50,6 +50,24 @@ test('a meetup, from proposal to confirmation', async ({ api, openApp, t }) => {
   await goOffline(page);
   await expect(page.getByText(t('offers.offlineForm'))).toBeVisible();
   await capture(page, 'meetup-form-offline');
+});
+
+test('a proposal that was not confirmed in time', async ({ api, openApp, t }) => {
+  const user = await api.createUser();
+  const neighbor = await api.createUser({ displayName: 'Elif A.' });
+  const offer = await acceptOffer(neighbor, await createSwapOffer(user, neighbor));
+  const meetup = await proposeMeetup(neighbor, offer, {
+    scheduledAt: addDays(Date.now(), 1),
+    placeName: 'Moda Park',
+  });
+  const page = await openApp(user);
+  await stubResponse(page, `/offers/${offer.id}/meetup`, {
+    ...meetup,
+    scheduledAt: addDays(Date.now(), -1),
+  });
+  await navigateTo(page, 'Chat', { conversationId: offer.conversationId });
+  await expect(page.getByText(t('meetups.stages.expired'))).toBeVisible();
+  await capture(page, 'meetup-expired');
 });
 
 test('the meetup form without data', async ({ api, openApp, t }) => {

@@ -101,7 +101,7 @@ test('Make offer when no offer can be sent', async ({ api, openApp, t }) => {
   const { owner, requester, offer } = await createChat(api);
   const page = await openApp(requester);
   await navigateTo(page, 'MakeOffer', { listingId: offer.listingId });
-  await expect(getButton(page, t('offers.make.alreadySent.action'))).toBeVisible();
+  await expect(getButton(page, t('offers.make.openOffer.action'))).toBeVisible();
   await capture(page, 'make-offer-already-sent');
 
   const reservedOffer = await acceptOffer(

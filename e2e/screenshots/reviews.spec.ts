@@ -3,8 +3,8 @@ import { createChat } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/locators';
 import { navigateTo } from '../support/navigation';
-import { failRequests, goOffline, stallRequests } from '../support/network';
-import { acceptOffer, completeOffer, createSwapOffer } from '../support/offers';
+import { failRequests, goOffline, stallRequests, stubResponse } from '../support/network';
+import { acceptOffer, completeOffer, createSwapOffer, getOffer } from '../support/offers';
 
 test('Review of a swap', async ({ api, openApp, t }) => {
   const owner = await api.createUser({ displayName: 'Elif A.' });
@@ -20,9 +20,20 @@ test('Review of a swap', async ({ api, openApp, t }) => {
   await page.getByRole('radio', { name: t('common.starCount', { count: 4 }) }).click();
   await capture(page, 'review-filled');
 
+  await page.getByLabel(t('reviews.commentLabel')).fill('Write to elif@example.com');
+  await getButton(page, t('reviews.send')).click();
+  await expect(page.getByText(t('errors.CONTACT_DETAILS_NOT_ALLOWED'))).toBeVisible();
+  await capture(page, 'review-contact-details');
+
   await sender.request('POST', '/reviews', { offerId: offer.id, stars: 4 });
   await expect(getButton(page, t('common.done'))).toBeVisible();
   await capture(page, 'review-sent');
+
+  const closedOffer = { ...(await getOffer(sender, offer)), ownReviewStars: null };
+  await stubResponse(page, '/offers/closed', closedOffer);
+  await navigateTo(page, 'Review', { offerId: 'closed' });
+  await expect(page.getByText(t('reviews.closed'))).toBeVisible();
+  await capture(page, 'review-closed');
 
   await stallRequests(page, /stalled/);
   await navigateTo(page, 'Review', { offerId: 'stalled' });

@@ -13,18 +13,23 @@ const PHOTO_CLASS_NAMES = {
   large: 'h-[120px] w-[120px] rounded-card',
 };
 
-type OfferPhotosProps = { offer: OfferPublic; size: keyof typeof PHOTO_CLASS_NAMES };
+type OfferPhotosProps = {
+  offer: OfferPublic;
+  size: keyof typeof PHOTO_CLASS_NAMES;
+  fadesIn?: boolean;
+};
 
 /** The first offered item beside the requested one. Decorative for screen readers. */
-export function OfferPhotos({ offer, size }: OfferPhotosProps): ReactElement {
+export function OfferPhotos({ offer, size, fadesIn }: OfferPhotosProps): ReactElement {
   const [firstOfferedItem, ...furtherItems] = offer.offeredListings;
+  const photoProps = { className: PHOTO_CLASS_NAMES[size], fadesIn };
 
   return (
     <View aria-hidden className="flex-row items-center gap-1">
       {firstOfferedItem && (
         <>
           <View>
-            <Photo url={firstOfferedItem.thumbnailUrl} className={PHOTO_CLASS_NAMES[size]} />
+            <Photo url={firstOfferedItem.thumbnailUrl} {...photoProps} />
             {furtherItems.length > 0 && (
               <View className="absolute bottom-1 right-1 rounded-full bg-black/70 px-1.5">
                 <AppText variant="micro" color="white">
@@ -36,7 +41,7 @@ export function OfferPhotos({ offer, size }: OfferPhotosProps): ReactElement {
           <Icon icon={ArrowLeftRight} color="primary" size={size === 'large' ? 24 : 18} />
         </>
       )}
-      <Photo url={offer.listing.thumbnailUrl} className={PHOTO_CLASS_NAMES[size]} />
+      <Photo url={offer.listing.thumbnailUrl} {...photoProps} />
     </View>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/text/AppText';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { OfferPublic } from '@/services/apis/schema.generated';
 
@@ -15,34 +14,26 @@ const NARROW_WINDOW_WIDTH = 370;
 /** What is exchanged, and where the offer stands. */
 export function OfferSummary({ offer }: { offer: OfferPublic }): ReactElement {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
-  const hasLargeText = useHasLargeText();
-  const isSwap = offer.mode === 'swap';
-  const isCompact = isSwap && (width < NARROW_WINDOW_WIDTH || hasLargeText);
-  const { headline, detail } = isSwap ? describeSwap(offer, t) : describeRequest(offer, t);
-  const progress = (
-    <AppText variant="caption" color="muted">
-      {describeProgress(offer, t)}
-    </AppText>
-  );
+  const { headline, detail } =
+    offer.mode === 'swap' ? describeSwap(offer, t) : describeRequest(offer, t);
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 
   return (
-    <View className="gap-2">
-      <View className="flex-row items-center gap-3">
-        <OfferPhotos offer={offer} size={isCompact ? 'small' : 'medium'} />
-        <View className="flex-1">
-          <AppText variant="captionStrong" numberOfLines={2}>
-            {headline}
+    <View className="flex-row items-center gap-3">
+      <OfferPhotos offer={offer} size={isNarrow ? 'small' : 'medium'} />
+      <View className="flex-1">
+        <AppText variant="captionStrong" numberOfLines={2}>
+          {headline}
+        </AppText>
+        {detail ? (
+          <AppText variant="caption" color="muted" numberOfLines={2}>
+            {detail}
           </AppText>
-          {detail ? (
-            <AppText variant="caption" color="muted" numberOfLines={2}>
-              {detail}
-            </AppText>
-          ) : null}
-          {!isCompact && progress}
-        </View>
+        ) : null}
+        <AppText variant="caption" color="muted">
+          {describeProgress(offer, t)}
+        </AppText>
       </View>
-      {isCompact && progress}
     </View>
   );
 }

@@ -157,8 +157,12 @@ export const offers = {
       action: "See what's nearby",
     },
     offline: "You're offline. This is saved as a draft.",
-    alreadySent: {
-      title: { swap: "You've already made an offer", donation: "You've already asked for this" },
+    openOffer: {
+      title: {
+        swap: "You've already made an offer",
+        donation: "You've already asked for this",
+        received: 'This has been offered to you',
+      },
       message: 'See where it stands and talk it over in the chat.',
       action: 'Open the chat',
     },

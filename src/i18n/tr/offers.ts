@@ -163,8 +163,12 @@ export const offers: typeof english = {
       action: 'Yakındakilere göz at',
     },
     offline: 'Çevrimdışısın. Taslağın kaydedildi.',
-    alreadySent: {
-      title: { swap: 'Zaten teklif verdin', donation: 'Bu eşyayı zaten istedin' },
+    openOffer: {
+      title: {
+        swap: 'Zaten teklif verdin',
+        donation: 'Bu eşyayı zaten istedin',
+        received: 'Bu eşya sana teklif edildi',
+      },
       message: 'Son durumu sohbetten takip edebilirsin.',
       action: 'Sohbeti aç',
     },

@@ -190,12 +190,20 @@ test('no offer can be sent on a reserved listing', async () => {
 });
 
 test('a listing that already has an offer from the user leads to its chat', async () => {
-  const viewerOffer = { id: 'offer-1', conversationId: 'conversation-7' };
+  const viewerOffer = { id: 'offer-1', conversationId: 'conversation-7', isOfferedToViewer: false };
   await renderMakeOffer({ listing: buildListing({ viewerOffer }) });
 
   await pressButton('Open the chat');
 
   expect(getCurrentRoute()).toEqual({ name: 'Chat', params: { conversationId: 'conversation-7' } });
+});
+
+test('a listing that is offered to the user says so', async () => {
+  const viewerOffer = { id: 'offer-1', conversationId: 'conversation-7', isOfferedToViewer: true };
+
+  await renderMakeOffer({ listing: buildListing({ viewerOffer }) });
+
+  expect(await screen.findByText('This has been offered to you')).toBeOnTheScreen();
 });
 
 test('an offer sent while offline stays as a draft', async () => {

@@ -8,7 +8,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ListingPublic } from '@/services/apis/schema.generated';
 
-/** Replaces the fields when the user has an open offer, the listing is inactive, or the user has no items. */
+/** Replaces the fields when an open offer involves the listing, it is inactive, or the user has no items. */
 export function OfferBlockedState({ listing }: { listing: ListingPublic }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -19,10 +19,12 @@ export function OfferBlockedState({ listing }: { listing: ListingPublic }): Reac
       <EmptyState
         isCompact
         icon={MessageCircle}
-        title={t(`offers.make.alreadySent.title.${mode}`)}
-        message={t('offers.make.alreadySent.message')}
+        title={t(
+          `offers.make.openOffer.title.${viewerOffer.isOfferedToViewer ? 'received' : mode}`,
+        )}
+        message={t('offers.make.openOffer.message')}
         action={{
-          label: t('offers.make.alreadySent.action'),
+          label: t('offers.make.openOffer.action'),
           onPress: () => navigation.replace('Chat', { conversationId: viewerOffer.conversationId }),
         }}
       />

@@ -26,7 +26,7 @@ export function CompletionSummary({ offer }: { offer: OfferPublic }): ReactEleme
   return (
     <View className="items-center gap-3">
       <Animated.View entering={ZoomIn.springify()}>
-        <OfferPhotos offer={offer} size={isShortWindow ? 'medium' : 'large'} />
+        <OfferPhotos offer={offer} size={isShortWindow ? 'medium' : 'large'} fadesIn={false} />
       </Animated.View>
       <AppText variant="title" className="mt-2 text-center">
         {t(`reviews.title.${offer.mode}`)}

@@ -15,6 +15,7 @@ import { MAX_REVIEW_COMMENT_LENGTH } from '@/constants/offers';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { getErrorTranslationKey, hasErrorCode } from '@/services/apis/apiError';
 import type { OfferPublic } from '@/services/apis/schema.generated';
 import { useCreateReviewMutation } from '@/services/mutations/reviewMutations';
 import { getFirstName } from '@/utils/users';
@@ -34,7 +35,7 @@ export function ReviewForm({ offer }: { offer: OfferPublic }): ReactElement {
     initialValues: { stars: 0, comment: '' },
     validationSchema: object({ stars: number().min(1, t('reviews.starsRequired')) }),
     onSubmit: (values) =>
-      mutation.mutateAsync({ offerId: offer.id, ...values }).then(closeScreen, showApiError),
+      mutation.mutateAsync({ offerId: offer.id, ...values }).then(closeScreen, showFailure),
   });
   const { stars, comment } = form.values;
   const starsError = form.submitCount > 0 ? form.errors.stars : undefined;
@@ -44,6 +45,14 @@ export function ReviewForm({ offer }: { offer: OfferPublic }): ReactElement {
     showSuccess(t('reviews.success'));
     allowNavigation();
     navigation.goBack();
+  }
+
+  function showFailure(error: unknown): void {
+    if (hasErrorCode(error, 'CONTACT_DETAILS_NOT_ALLOWED')) {
+      form.setFieldError('comment', t(getErrorTranslationKey(error)));
+    } else {
+      showApiError(error);
+    }
   }
 
   return (
@@ -80,6 +89,7 @@ export function ReviewForm({ offer }: { offer: OfferPublic }): ReactElement {
         placeholder={t('reviews.commentPlaceholder')}
         hint={t('reviews.commentHint')}
         value={comment}
+        error={form.errors.comment}
         onChangeText={form.handleChange('comment')}
         maxLength={MAX_REVIEW_COMMENT_LENGTH}
         multiline

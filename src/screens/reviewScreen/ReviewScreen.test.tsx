@@ -116,6 +116,16 @@ test('a failure keeps the comment', async () => {
   expect(screen.getByLabelText('Comment (optional)')).toHaveDisplayValue('Right on time.');
 });
 
+test('shows a refusal of contact details under the comment', async () => {
+  apiMock.onPost('/reviews').reply(422, buildErrorResponse('CONTACT_DETAILS_NOT_ALLOWED'));
+  await fillReview();
+
+  await pressButton('Send review');
+
+  expect(await screen.findByText(/^Leave out phone numbers/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Your review is public/)).not.toBeOnTheScreen();
+});
+
 test('closing asks before discarding a comment', async () => {
   await fillReview();
 
