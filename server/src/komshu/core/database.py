@@ -1,4 +1,3 @@
-from math import ceil
 from typing import Any, cast
 
 import asyncpg
@@ -33,7 +32,7 @@ class Database:
 
     def __init__(self, settings: DatabaseSettings) -> None:
         self.url = str(settings.database_url)
-        read_pool_size = ceil(settings.database_pool_size / 2)
+        read_pool_size = max(settings.database_pool_size // 2, 1)
         self.write_engine = create_engine(
             self.url, isolation_level="READ COMMITTED", pool_size=settings.database_pool_size
         )
