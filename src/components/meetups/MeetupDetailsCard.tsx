@@ -49,6 +49,7 @@ export function MeetupDetailsCard({
           title={formatDateTime(meetup.scheduledAt)}
           subtitle={meetup.placeName}
           status={t(`meetups.stages.${stage}`, { name: getFirstName(offer.counterpart, t) })}
+          statusColor={stage === 'expired' ? 'warning' : 'primary'}
           className="flex-1"
         />
         {canChange && (

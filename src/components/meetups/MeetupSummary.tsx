@@ -11,6 +11,7 @@ type MeetupSummaryProps = {
   title: string;
   subtitle: string;
   status?: string;
+  statusColor?: 'primary' | 'warning';
   className?: string;
 };
 
@@ -19,6 +20,7 @@ export function MeetupSummary({
   title,
   subtitle,
   status,
+  statusColor = 'primary',
   className,
 }: MeetupSummaryProps): ReactElement {
   return (
@@ -32,7 +34,7 @@ export function MeetupSummary({
           {subtitle}
         </AppText>
         {status ? (
-          <AppText variant="captionStrong" color="primary">
+          <AppText variant="captionStrong" color={statusColor}>
             {status}
           </AppText>
         ) : null}

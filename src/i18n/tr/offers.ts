@@ -174,7 +174,7 @@ export const offers: typeof english = {
     },
   },
   candidates: {
-    savedBy: '{{name}} beğendi',
+    savedBy: '{{name}} istiyor',
     savedByYou: 'Favorin',
     desired: 'Aranan tür',
     showMore: 'Daha fazla göster',

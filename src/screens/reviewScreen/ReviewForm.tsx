@@ -12,6 +12,7 @@ import { Screen } from '@/components/layout/Screen';
 import { useToast } from '@/components/overlays/useToast';
 import { AppText } from '@/components/text/AppText';
 import { MAX_REVIEW_COMMENT_LENGTH } from '@/constants/offers';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -29,6 +30,7 @@ export function ReviewForm({ offer }: { offer: OfferPublic }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { showSuccess, showApiError } = useToast();
+  const isShortWindow = useIsShortWindow();
   const mutation = useCreateReviewMutation();
 
   const form = useFormik({
@@ -48,11 +50,10 @@ export function ReviewForm({ offer }: { offer: OfferPublic }): ReactElement {
   }
 
   function showFailure(error: unknown): void {
-    if (hasErrorCode(error, 'CONTACT_DETAILS_NOT_ALLOWED')) {
-      form.setFieldError('comment', t(getErrorTranslationKey(error)));
-    } else {
-      showApiError(error);
-    }
+    const isCommentError = hasErrorCode(error, 'CONTACT_DETAILS_NOT_ALLOWED');
+    if (isCommentError) form.setFieldError('comment', t(getErrorTranslationKey(error)));
+    // In a short window, the footer hides the error under the field.
+    if (!isCommentError || isShortWindow) showApiError(error);
   }
 
   return (

@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import * as shortWindow from '@/hooks/useIsShortWindow';
 import type { OfferPublic } from '@/services/apis/schema.generated';
 import { apiMock, buildErrorResponse, getRequestBodies, replyNever } from '@test/apiMock';
 import { buildOffer, buildRequest } from '@test/fixtures/offers';
@@ -124,6 +125,17 @@ test('shows a refusal of contact details under the comment', async () => {
 
   expect(await screen.findByText(/^Leave out phone numbers/)).toBeOnTheScreen();
   expect(screen.queryByText(/^Your review is public/)).not.toBeOnTheScreen();
+});
+
+test('repeats a refusal of contact details in a toast in a short window', async () => {
+  const useIsShortWindow = jest.spyOn(shortWindow, 'useIsShortWindow').mockReturnValue(true);
+  apiMock.onPost('/reviews').reply(422, buildErrorResponse('CONTACT_DETAILS_NOT_ALLOWED'));
+  await fillReview();
+
+  await pressButton('Send review');
+
+  await waitFor(() => expect(screen.getAllByText(/^Leave out phone numbers/)).toHaveLength(2));
+  useIsShortWindow.mockRestore();
 });
 
 test('closing asks before discarding a comment', async () => {
