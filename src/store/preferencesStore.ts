@@ -10,6 +10,7 @@ type ThemePreference = 'light' | 'dark' | 'system';
 export type Preferences = { theme: ThemePreference; locale: Locale };
 
 type PreferencesState = Preferences & {
+  hasPromptedForPush: boolean;
   updatePreferences: (changes: Partial<Preferences>) => void;
 };
 
@@ -23,6 +24,7 @@ export const usePreferencesStore = create<PreferencesState>()(
     (set) => ({
       theme: 'system',
       locale: getDeviceLocale(),
+      hasPromptedForPush: false,
       updatePreferences: (changes) => set(changes),
     }),
     {

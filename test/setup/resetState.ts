@@ -32,7 +32,7 @@ beforeEach(async () => {
   apiMock.reset();
   onlineManager.setOnline(true);
   useSessionStore.setState(useSessionStore.getInitialState());
-  usePreferencesStore.setState({ theme: 'light', locale: 'en' });
+  usePreferencesStore.setState({ theme: 'light', locale: 'en', hasPromptedForPush: false });
   queryClient.clear();
   clearUserData();
   await AsyncStorage.clear();

@@ -142,6 +142,7 @@ def test_ordinary_message_is_not_a_payment_mention(text):
     [
         "Call me (212) 555-0147",
         "415-555-2671",
+        "(415) 555 2671",
         "1-800-555-0199",
         "555.123.4567",
         "07911 123456",
@@ -153,7 +154,15 @@ def test_national_phone_number_of_another_country_is_found(text):
 
 
 @pytest.mark.parametrize(
-    "text", ["Part KX-212-555-0147", "UPC 036000291452", "Issues 01 02 03 04 05 06", "Serial 120-450-7788"]
+    "text",
+    [
+        "Part KX-212-555-0147",
+        "UPC 036000291452",
+        "Ölçüler 800-600-1800",
+        "815-605-1825 mm",
+        "Issues 01 02 03 04 05 06",
+        "Serial 120-450-7788",
+    ],
 )
 def test_product_number_in_a_similar_form_is_not_a_phone_number(text):
     assert find_contact_detail(text) is None

@@ -3,6 +3,7 @@
 import pytest
 
 from komshu.models.chat import Message
+from komshu.models.listings import Listing
 from tests.support.chat import send_text
 from tests.support.moderation import (
     ban_user,
@@ -92,3 +93,20 @@ async def test_ban_for_a_message_removes_that_message(client, factory, moderator
     await decide_report(client, moderator, report_id, "ban")
 
     assert (await factory.get_row(Message, message.id)).is_removed
+
+
+async def test_ban_for_a_listing_removes_that_listing(client, factory, moderator, offer):
+    report_id = await create_report(client, offer.sender, "listing", offer.listing)
+
+    await decide_report(client, moderator, report_id, "ban")
+
+    assert (await factory.get_row(Listing, offer.listing.id)).status == "removed"
+
+
+async def test_push_about_a_removal_opens_help(client, adapters, factory, user, remove_listing, run_jobs):
+    await register_device(client, user)
+
+    await remove_listing(await factory.create_listing(user))
+    await run_jobs()
+
+    assert [push.data for push in get_pushes(adapters, user)] == [{"screen": "help"}]

@@ -143,3 +143,9 @@ async def test_two_pushes_to_one_user_in_a_batch_both_await_a_receipt(context, f
     await deliver_pushes(context, [Push(phone.id, CONTENT), Push(phone.id, CONTENT)])
 
     assert await factory.count_rows(PendingPushReceipt) == 2
+
+
+async def test_each_push_of_a_batch_gets_the_tickets_of_its_own_devices(context, neighbor, phone, tablet):
+    tickets_by_push = await deliver_pushes(context, [Push(neighbor.id, CONTENT), Push(phone.id, CONTENT)])
+
+    assert [len(tickets) for tickets in tickets_by_push] == [0, 2]

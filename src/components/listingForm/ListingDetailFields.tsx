@@ -7,6 +7,7 @@ import { Badge } from '@/components/badges/Badge';
 import { FormTextField } from '@/components/inputs/FormTextField';
 import { SelectField } from '@/components/inputs/SelectField';
 import { OptionSheet } from '@/components/overlays/OptionSheet';
+import { useToast } from '@/components/overlays/useToast';
 import { CATEGORY_ICONS, LISTING_CATEGORIES } from '@/constants/listings';
 import { useTranslation } from '@/i18n/useTranslation';
 import {
@@ -18,6 +19,7 @@ import {
 /** The fields that the AI draft can fill: title, description and category. */
 export function ListingDetailFields({ isAiFilled }: { isAiFilled?: boolean }): ReactElement {
   const { t } = useTranslation();
+  const { showError } = useToast();
   const { values, errors, touched, submitCount, setFieldValue, validateForm } =
     useFormikContext<ListingFormValues>();
   const [isCategorySheetVisible, setIsCategorySheetVisible] = useState(false);
@@ -29,12 +31,14 @@ export function ListingDetailFields({ isAiFilled }: { isAiFilled?: boolean }): R
     if (submitCount === 0) return;
     void validateForm().then((currentErrors) => {
       if (currentErrors.title) {
+        // Focusing a field that has the focus would not scroll to it.
+        if (titleRef.current?.isFocused()) showError(currentErrors.title);
         titleRef.current?.focus();
       } else if (currentErrors.category) {
         setIsCategorySheetVisible(true);
       }
     });
-  }, [submitCount, validateForm]);
+  }, [submitCount, validateForm, showError]);
 
   return (
     <>

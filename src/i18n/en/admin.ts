@@ -67,7 +67,10 @@ export const admin = {
     banTitle: 'Ban {{name}}?',
     banConsequence:
       "They lose access at once, their listings are hidden and their offers are canceled. We'll email them the reason. You can lift the ban from the history.",
-    banRemovesMessage: 'The reported message is removed too.',
+    banRemoves: {
+      listing: 'The reported listing is removed too.',
+      message: 'The reported message is removed too.',
+    },
     removalTitles: {
       listing: 'Remove this listing?',
       user: 'Remove name and photo?',

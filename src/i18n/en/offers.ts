@@ -161,7 +161,6 @@ export const offers = {
       title: {
         swap: "You've already made an offer",
         donation: "You've already asked for this",
-        received: 'This has been offered to you',
       },
       message: 'See where it stands and talk it over in the chat.',
       action: 'Open the chat',

@@ -73,7 +73,10 @@ export const admin: typeof english = {
     banTitle: '{{name}} yasaklansın mı?',
     banConsequence:
       'Erişimi hemen kesilir, ilanları gizlenir ve teklifleri iptal edilir. Nedenini e-postayla bildiririz. Yasağı geçmiş ekranından kaldırabilirsin.',
-    banRemovesMessage: 'Şikâyet edilen mesaj da kaldırılır.',
+    banRemoves: {
+      listing: 'Şikâyet edilen ilan da kaldırılır.',
+      message: 'Şikâyet edilen mesaj da kaldırılır.',
+    },
     removalTitles: {
       listing: 'İlan kaldırılsın mı?',
       user: 'Adı ve fotoğrafı kaldırılsın mı?',

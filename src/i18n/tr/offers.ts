@@ -167,7 +167,6 @@ export const offers: typeof english = {
       title: {
         swap: 'Zaten teklif verdin',
         donation: 'Bu eşyayı zaten istedin',
-        received: 'Bu eşya sana teklif edildi',
       },
       message: 'Son durumu sohbetten takip edebilirsin.',
       action: 'Sohbeti aç',

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useBottomBarRegistration } from '@/components/overlays/toastClearance';
 import { useUnreadCountsQuery } from '@/services/queries/conversationQueries';
@@ -20,7 +21,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     Chats: unreadCounts?.unreadMessageCount,
   };
   const isFocused = useIsFocused();
-  useBottomBarRegistration(isFocused ? TAB_BAR_HEIGHT + TAB_BAR_OVERHANG : 0);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  useBottomBarRegistration(isFocused && !isKeyboardVisible ? TAB_BAR_HEIGHT + TAB_BAR_OVERHANG : 0);
 
   function renderTab(name: keyof TabParamList): ReactElement {
     const route = state.routes.find((candidate) => candidate.name === name);

@@ -2,11 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/text/AppText';
 import { useTranslation } from '@/i18n/useTranslation';
-import type {
-  ModerationReason,
-  QueueUser,
-  ReportTargetType,
-} from '@/services/apis/schema.generated';
+import type { ModerationReason, QueueUser } from '@/services/apis/schema.generated';
 import { getDisplayName } from '@/utils/users';
 
 import { ReasonSheet } from './ReasonSheet';
@@ -26,12 +22,13 @@ const BAN_REASONS: ModerationReason[] = [
 
 type BanSheetProps = {
   user: QueueUser;
-  targetType: ReportTargetType;
+  /** The reported content that the ban removes. */
+  removedType?: 'listing' | 'message';
   onBan: (reason: ModerationReason) => void;
   onClose: () => void;
 };
 
-export function BanSheet({ user, targetType, onBan, onClose }: BanSheetProps): ReactElement {
+export function BanSheet({ user, removedType, onBan, onClose }: BanSheetProps): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -44,8 +41,8 @@ export function BanSheet({ user, targetType, onBan, onClose }: BanSheetProps): R
       onClose={onClose}
     >
       <AppText color="muted">{t('admin.sanction.banConsequence')}</AppText>
-      {targetType === 'message' && (
-        <AppText color="muted">{t('admin.sanction.banRemovesMessage')}</AppText>
+      {removedType && (
+        <AppText color="muted">{t(`admin.sanction.banRemoves.${removedType}`)}</AppText>
       )}
     </ReasonSheet>
   );

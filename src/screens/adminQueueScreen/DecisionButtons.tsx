@@ -39,6 +39,7 @@ export function DecisionButtons({
   onSanction,
   onSendBack,
 }: DecisionButtonsProps): ReactElement {
+  const isReport = acceptAction === 'dismiss';
   const { t } = useTranslation();
   const profile = useProfile();
   const [openSheet, setOpenSheet] = useState<Sanction>();
@@ -82,7 +83,7 @@ export function DecisionButtons({
       {openSheet === 'ban' && (
         <BanSheet
           user={author}
-          targetType={targetType}
+          removedType={isReport && targetType !== 'user' ? targetType : undefined}
           onBan={(reason) => onSanction('ban', reason)}
           onClose={closeSheet}
         />

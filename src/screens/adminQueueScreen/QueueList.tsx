@@ -28,7 +28,8 @@ export function QueueList<Item>({ tab, ...listProps }: QueueListProps<Item>): Re
   const isLocked = earlierItemKeys.some((key) => !itemKeys.includes(key));
 
   return (
-    <View pointerEvents={isLocked ? 'none' : 'auto'} className="flex-1">
+    // Without `collapsable`, each change of `pointerEvents` would detach the native list.
+    <View collapsable={false} pointerEvents={isLocked ? 'none' : 'auto'} className="flex-1">
       <PagedList
         {...listProps}
         skeleton={<CardsSkeleton />}

@@ -80,10 +80,13 @@ test("preselects the reporter's reason for a removal", async () => {
   expect(screen.getByRole('radio', { name: 'Scam' })).toBeChecked();
 });
 
-test('says that a ban removes the reported message', async () => {
-  await renderCard({ targetType: 'message' });
+test.each(['listing', 'message'] as const)(
+  'says that a ban removes the reported %s',
+  async (targetType) => {
+    await renderCard({ targetType });
 
-  await pressButton('Ban user');
+    await pressButton('Ban user');
 
-  expect(screen.getByText('The reported message is removed too.')).toBeOnTheScreen();
-});
+    expect(screen.getByText(`The reported ${targetType} is removed too.`)).toBeOnTheScreen();
+  },
+);

@@ -11,7 +11,7 @@ import { usePushPermissionQuery } from '@/services/queries/pushPermissionQueries
 export function PushPermissionNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { system } = useAdapters();
-  const promptForPushPermission = usePushPermissionPrompt();
+  const promptForPushPermission = usePushPermissionPrompt({ isRequestedByUser: true });
   const { data: status, refetch } = usePushPermissionQuery();
 
   if (status === undefined || status === 'granted') return null;

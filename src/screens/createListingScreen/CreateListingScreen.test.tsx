@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import type { RootStackParamList } from '@/navigation/types';
 import type { ListingPublic } from '@/services/apis/schema.generated';
@@ -230,6 +231,16 @@ describe('Publish', () => {
 
     expect(await screen.findByText(/at least 3 characters/)).toBeOnTheScreen();
     expect(getRequestBodies('post', '/listings')).toEqual([]);
+  });
+
+  test('repeats the error of a title that has the focus in a toast', async () => {
+    await openDraft();
+    await fireEvent.changeText(screen.getByLabelText('Title'), 'ab');
+    jest.mocked(TextInput.prototype.isFocused).mockReturnValueOnce(true);
+
+    await pressButton('Publish');
+
+    await waitFor(() => expect(screen.getAllByText(/at least 3 characters/)).toHaveLength(2));
   });
 
   test('opens the categories when only the category is missing', async () => {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SaveSearchButton } from '@/components/savedSearches/SaveSearchButton';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { TranslationKey } from '@/i18n/translate';
 import { useTranslation } from '@/i18n/useTranslation';
 import type { DiscoverFilters } from '@/store/discoverStore';
@@ -22,12 +22,12 @@ function getMessageKey(filters: DiscoverFilters): TranslationKey {
 
 export function DiscoverEmptyState({ search }: { search: DiscoverSearch }): ReactElement {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow(MIN_HEIGHT_FOR_LARGE_ILLUSTRATION);
   const [action, secondaryAction] = useEmptyResultActions(search.filters);
 
   return (
     <EmptyState
-      isCompact={height / fontScale < MIN_HEIGHT_FOR_LARGE_ILLUSTRATION}
+      isCompact={isShortWindow}
       title={t('discover.empty.title', { radius: search.filters.radiusKm })}
       message={t(getMessageKey(search.filters))}
       action={action}

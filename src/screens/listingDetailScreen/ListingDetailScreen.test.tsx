@@ -135,6 +135,12 @@ describe('the actions', () => {
     expect(screen.getByRole('button', { name: 'View their offer' })).toBeOnTheScreen();
   });
 
+  test('an item offered to the viewer can still get their own offer', async () => {
+    await renderListing({ viewerOffer: { ...viewerOffer, isOfferedToViewer: true } });
+
+    expect(screen.getByRole('button', { name: 'Make offer' })).toBeOnTheScreen();
+  });
+
   test('the flag reports the listing', async () => {
     await renderListing();
 

@@ -8,6 +8,7 @@ import type { TranslationKey } from '@/i18n/translate';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ListingPublic } from '@/services/apis/schema.generated';
+import { canMakeOffer } from '@/utils/viewerOffer';
 
 import { OfferChatButton } from './OfferChatButton';
 
@@ -38,8 +39,9 @@ export function ViewerAction({ listing }: { listing: ListingPublic }): ReactElem
           conversationId={viewerOffer.conversationId}
         />
       )}
-      {status === 'active' && !viewerOffer && (
+      {canMakeOffer(listing) && (
         <Button
+          variant={viewerOffer ? 'secondary' : 'primary'}
           label={t(isDonation ? 'listing.detail.requestItem' : 'listing.detail.makeOffer')}
           icon={MODE_ICONS[listing.mode]}
           onPress={() => navigation.navigate('MakeOffer', { listingId: listing.id })}

@@ -198,12 +198,12 @@ test('a listing that already has an offer from the user leads to its chat', asyn
   expect(getCurrentRoute()).toEqual({ name: 'Chat', params: { conversationId: 'conversation-7' } });
 });
 
-test('a listing that is offered to the user says so', async () => {
+test('a listing that is offered to the user can still get their own offer', async () => {
   const viewerOffer = { id: 'offer-1', conversationId: 'conversation-7', isOfferedToViewer: true };
 
   await renderMakeOffer({ listing: buildListing({ viewerOffer }) });
 
-  expect(await screen.findByText('This has been offered to you')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Send offer' })).toBeOnTheScreen();
 });
 
 test('an offer sent while offline stays as a draft', async () => {

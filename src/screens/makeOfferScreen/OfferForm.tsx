@@ -18,9 +18,10 @@ import { useTranslation } from '@/i18n/useTranslation';
 import type { ListingPublic } from '@/services/apis/schema.generated';
 import { useOfferCandidatesQuery } from '@/services/queries/offerQueries';
 import { getDisplayName, getFirstName } from '@/utils/users';
+import { canMakeOffer } from '@/utils/viewerOffer';
 
 import { ListItemTile } from './ListItemTile';
-import { OfferBlockedState } from './OfferBlockedState';
+import { OfferUnavailableState } from './OfferUnavailableState';
 import { useFirstItemSelection } from './useFirstItemSelection';
 import { useOfferForm } from './useOfferForm';
 
@@ -38,7 +39,7 @@ export function OfferForm({ listing, preselectedIds }: OfferFormProps): ReactEle
   const { mode, distanceM } = listing;
   const ownerName = getDisplayName(listing.owner, t);
   const hasNoItems = mode === 'swap' && candidatesQuery.isSuccess && candidates.length === 0;
-  const isBlocked = listing.viewerOffer !== null || listing.status !== 'active' || hasNoItems;
+  const canSendOffer = canMakeOffer(listing) && !hasNoItems;
 
   const title = t(`offers.make.title.${mode}`);
   const listingCard = (
@@ -52,11 +53,11 @@ export function OfferForm({ listing, preselectedIds }: OfferFormProps): ReactEle
   );
 
   // The offer being sent becomes `viewerOffer` before the chat has replaced this screen.
-  if (isBlocked && !form.isSubmitting) {
+  if (!canSendOffer && !form.isSubmitting) {
     return (
       <Screen title={title} navigationIcon="close" isScrollable>
         {listingCard}
-        <OfferBlockedState listing={listing} />
+        <OfferUnavailableState listing={listing} />
       </Screen>
     );
   }

@@ -13,6 +13,8 @@ function getPushRoute(notification: PushNotification): RootRoute | null {
       return { name: 'ListingDetail', params: { listingId: data.listingId } };
     case 'matches':
       return { name: 'Matches', params: undefined };
+    case 'help':
+      return { name: 'Help', params: undefined };
     default:
       return null;
   }

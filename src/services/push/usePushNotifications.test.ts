@@ -73,6 +73,7 @@ describe('a tap', () => {
     [{ screen: 'chat', conversationId: 'c1' }, 'Chat', { conversationId: 'c1' }],
     [{ screen: 'listing', listingId: 'l1' }, 'ListingDetail', { listingId: 'l1' }],
     [{ screen: 'matches' }, 'Matches', undefined],
+    [{ screen: 'help' }, 'Help', undefined],
   ])('on %j opens %s', async (data, name, params) => {
     await mountHook();
 

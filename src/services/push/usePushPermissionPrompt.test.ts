@@ -5,8 +5,10 @@ import { renderHookWithProviders } from '@test/render';
 
 import { usePushPermissionPrompt } from './usePushPermissionPrompt';
 
-async function renderPrompt(initialStatus: PushPermissionStatus) {
-  const { result, adapters } = await renderHookWithProviders(usePushPermissionPrompt);
+async function renderPrompt(initialStatus: PushPermissionStatus, isRequestedByUser = false) {
+  const { result, adapters } = await renderHookWithProviders(() =>
+    usePushPermissionPrompt({ isRequestedByUser }),
+  );
   const push = jest.mocked(adapters.push);
   push.getPermissionStatus.mockResolvedValueOnce(initialStatus);
   return { promptForPermission: result.current, push };
@@ -31,4 +33,18 @@ test('resolves to false when the prompt fails', async () => {
   push.requestPermission.mockRejectedValue(new Error('No activity'));
 
   expect(await promptForPermission()).toBe(false);
+});
+
+test.each([
+  { isRequestedByUser: false, expectedCount: 1 },
+  { isRequestedByUser: true, expectedCount: 2 },
+])('repeats a refused prompt only on request: %j', async ({ isRequestedByUser, expectedCount }) => {
+  const { promptForPermission, push } = await renderPrompt('undetermined', isRequestedByUser);
+  push.getPermissionStatus.mockResolvedValue('undetermined');
+  push.requestPermission.mockResolvedValue('undetermined');
+
+  await promptForPermission();
+  await promptForPermission();
+
+  expect(push.requestPermission).toHaveBeenCalledTimes(expectedCount);
 });

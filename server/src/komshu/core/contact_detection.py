@@ -31,11 +31,12 @@ DISGUISED_AT_SIGN_PATTERN = re.compile(r" ?[\[(](?:@|at)[\])] ?", re.IGNORECASE)
 TURKISH_MOBILE_PATTERN = re.compile(r"(?<!\d)(?:0|\+ ?90)[ (.-]{0,2}5(?:[ ).-]{0,2}\d){9}(?!\d)")
 # National forms of other countries: "(212) 555-0147" or "212-555-0147", and 11 digits such as "07911 123456".
 NORTH_AMERICAN_PATTERN = re.compile(
-    r"(?<![\w.-])(?:1[.-])?(?:\([2-9]\d\d\) ?|[2-9]\d\d[.-])\d{3}[.-]\d{4}(?![\w-])"
+    r"(?<![\w.-])(?:1[ .-])?(?:\([2-9]\d\d\) ?|[2-9]\d\d[ .-])\d{3}[ .-]\d{4}(?![\w-])"
 )
 TRUNK_PREFIX_PATTERN = re.compile(r"(?<![\w.,-])(?<!\d )0[1-9]\d(?:[ -]?\d){8}(?![ -]?\d)")
-PHONE_PATTERNS = (TURKISH_MOBILE_PATTERN, NORTH_AMERICAN_PATTERN, TRUNK_PREFIX_PATTERN)
 DATE_PATTERN = re.compile(r"(?<![\d.])\d{1,2}[./-]\d{1,2}[./-](?:19|20)\d\d(?!\d)")
+# Three measurements, round or with a unit, as in "800-600-1800" and "815-605-1825 mm".
+DIMENSIONS_PATTERN = re.compile(r"(?<!\d)(?:\d\d0[ .-]\d\d0[ .-]\d{3}0|\d{3}[ .-]\d{3}[ .-]\d{4} ?[cm]m)\b")
 ISBN_PATTERN = re.compile(r"ISBN(?:-1[03])?:? ?[\dX-]{10,17}|(?<![\d-])97[89]-[\d-]{10,13}", re.IGNORECASE)
 IBAN_CANDIDATE_PATTERN = re.compile(r"(?=([A-Z]{2} ?\d{2}(?:[ -]?[A-Z\d]){11,30}))", re.IGNORECASE)
 # Without a scheme, "temiz.az" and "120.cm" are valid domains, so only these count as links.
@@ -129,7 +130,9 @@ def _is_sentence_boundary(host: str) -> bool:
 
 def _contains_phone_number(text: str) -> bool:
     searched_text = DATE_PATTERN.sub("#", ISBN_PATTERN.sub("#", text))
-    if any(pattern.search(searched_text) for pattern in PHONE_PATTERNS):
+    if TURKISH_MOBILE_PATTERN.search(searched_text) or TRUNK_PREFIX_PATTERN.search(searched_text):
+        return True
+    if NORTH_AMERICAN_PATTERN.search(DIMENSIONS_PATTERN.sub("#", searched_text)):
         return True
     matcher = phonenumbers.PhoneNumberMatcher(
         searched_text, DEFAULT_PHONE_REGION, leniency=phonenumbers.Leniency.STRICT_GROUPING

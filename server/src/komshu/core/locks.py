@@ -1,4 +1,4 @@
-"""Row locks, `FOR NO KEY UPDATE`. Each function returns the current state of the rows by id.
+"""Row locks, `FOR NO KEY UPDATE`. Taking one returns the current state of the rows by id.
 
 To rule out deadlocks, a transaction locks users, then listings, then offers, then conversations, with one
 statement per table.

@@ -21,7 +21,10 @@ class RateLimit:
 
 
 class RateLimiter:
-    """Counts in fixed windows, in this process's memory, so each server process allows the full limit."""
+    """Counts in fixed windows, in this process's memory, so each server process allows the full limit.
+
+    The `limits` package is not used: its memory storage scans every key, up to 100 times a second.
+    """
 
     def __init__(self) -> None:
         self._counters_by_action: dict[str, TTLCache[object, Iterator[int]]] = {}

@@ -29,10 +29,12 @@ def is_in_circle(search: SearchFilters) -> ColumnElement[bool]:
     cosine_of_distance = sin(origin_lat) * func.sin(lat) + cos(origin_lat) * func.cos(lat) * func.cos(
         func.radians(Listing.lng - search.lng)
     )
-    # The way along the origin's parallel and then a meridian is never shorter, and needs no trigonometry.
-    detour_degrees = func.abs(Listing.lng - search.lng) * cos(origin_lat) + func.abs(Listing.lat - search.lat)
+    # The path along the origin's parallel and then a meridian. Unlike the distance, it needs no trigonometry.
+    upper_bound_degrees = func.abs(Listing.lng - search.lng) * cos(origin_lat) + func.abs(
+        Listing.lat - search.lat
+    )
     return and_(
         Listing.lat.between(search.lat - degrees(angle), search.lat + degrees(angle)),
         is_in_longitude_range,
-        or_(detour_degrees <= degrees(angle), cosine_of_distance >= cos(angle)),
+        or_(upper_bound_degrees <= degrees(angle), cosine_of_distance >= cos(angle)),
     )

@@ -38,10 +38,10 @@ async def push_messages(
     message_ids = [notification.message_id for notification in notifications]
     async with context.database.read_engine.connect() as connection:
         pushes = await build_message_pushes(connection, message_ids=message_ids)
-    tickets_by_recipient = await deliver_pushes(context, pushes)
-    return [
-        find_rate_error(tickets_by_recipient[notification.recipient_id]) for notification in notifications
-    ]
+    tickets_by_message_id = dict(
+        zip(pushes, await deliver_pushes(context, list(pushes.values())), strict=True)
+    )
+    return [find_rate_error(tickets_by_message_id.get(message_id, [])) for message_id in message_ids]
 
 
 @jobs.handle(job_types.PUSH_LISTING_JOB)

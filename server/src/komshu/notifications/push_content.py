@@ -18,7 +18,13 @@ from komshu.models.users import User
 from komshu.notifications import texts
 from komshu.notifications.job_types import OfferNotification
 from komshu.notifications.kinds import ListingNotificationKind, OfferNotificationKind
-from komshu.notifications.schemas import ChatPushData, ListingPushData, MatchesPushData, PushData
+from komshu.notifications.schemas import (
+    ChatPushData,
+    HelpPushData,
+    ListingPushData,
+    MatchesPushData,
+    PushData,
+)
 from komshu.users.blocks import is_not_blocked
 
 # At 12 bytes for an escaped emoji, this keeps a push under the service's limit of 4,096 bytes.
@@ -36,7 +42,7 @@ IS_ACTIVE = User.status == UserStatus.ACTIVE
 IS_REACHABLE_BY_SENDER = and_(IS_ACTIVE, is_not_blocked(Sender.id, viewer_id=User.id))
 
 SELECT_UNREAD_MESSAGES = (
-    select(Message.conversation_id, Message.kind, Message.body, Message.recipient_id)
+    select(Message.id, Message.conversation_id, Message.kind, Message.body, Message.recipient_id)
     .add_columns(Sender.display_name, User.locale)
     .join_from(Message, Sender, Sender.id == Message.sender_id)
     .join(User, User.id == Message.recipient_id)
@@ -69,9 +75,10 @@ class Push(NamedTuple):
     content: PushContent
 
 
-async def build_message_pushes(connection: AsyncConnection, *, message_ids: list[UUID]) -> list[Push]:
+async def build_message_pushes(connection: AsyncConnection, *, message_ids: list[UUID]) -> dict[UUID, Push]:
+    """Return the pushes by message id."""
     messages = await connection.execute(SELECT_UNREAD_MESSAGES, {"ids": message_ids})
-    return [Push(message.recipient_id, build_message_content(message)) for message in messages]
+    return {message.id: Push(message.recipient_id, build_message_content(message)) for message in messages}
 
 
 def build_message_content(message: Row[*tuple[Any, ...]]) -> PushContent:
@@ -121,12 +128,19 @@ def build_listing_content(kind: ListingNotificationKind, *, listing: Listing, lo
     return PushContent(
         title=listing.title,
         body=texts.LISTING_PUSHES[kind].format(locale, reason=reason),
-        data=PushData(
-            MatchesPushData(screen="matches")
-            if kind is ListingNotificationKind.MATCH
-            else ListingPushData(screen="listing", listing_id=listing.id)
-        ),
+        data=build_listing_data(kind, listing_id=listing.id),
     )
+
+
+def build_listing_data(kind: ListingNotificationKind, *, listing_id: UUID) -> PushData:
+    match kind:
+        case ListingNotificationKind.MATCH:
+            return PushData(MatchesPushData(screen="matches"))
+        case ListingNotificationKind.REMOVED:
+            # The listing no longer opens. Help has the rules and the contact address.
+            return PushData(HelpPushData(screen="help"))
+        case _:
+            return PushData(ListingPushData(screen="listing", listing_id=listing_id))
 
 
 def build_preview(text: str) -> str:

@@ -1,7 +1,7 @@
 """Sends pushes to users' devices. A temporary failure raises, so that the job is retried."""
 
 import logging
-from collections import defaultdict
+from itertools import chain, islice
 from uuid import UUID
 
 from sqlalchemy import select
@@ -30,7 +30,7 @@ SELECT_DEVICES = select(
 
 async def deliver_push(context: AppContext, content: PushContent, *, recipient_id: UUID) -> bool:
     """Return whether any device's push was queued."""
-    tickets = (await deliver_pushes(context, [Push(recipient_id, content)]))[recipient_id]
+    [tickets] = await deliver_pushes(context, [Push(recipient_id, content)])
     if error := find_rate_error(tickets):
         raise error
     return any(ticket.id for ticket in tickets)
@@ -42,28 +42,36 @@ def find_rate_error(tickets: list[PushTicket]) -> PushServiceUnavailableError | 
     return None
 
 
-async def deliver_pushes(context: AppContext, pushes: list[Push]) -> defaultdict[UUID, list[PushTicket]]:
-    """Send in as few requests as possible, and return the tickets by recipient."""
+async def deliver_pushes(context: AppContext, pushes: list[Push]) -> list[list[PushTicket]]:
+    """Send in as few requests as possible, and return for each push its devices' tickets."""
     async with context.database.read_engine.connect() as connection:
         result = await connection.execute(SELECT_DEVICES, {"ids": [push.recipient_id for push in pushes]})
-    recipient_ids_by_token, messages = {}, []
-    for user_id, token, badge_count in result:
-        recipient_ids_by_token[token] = user_id
-        contents = (push.content for push in pushes if push.recipient_id == user_id)
-        messages += [build_message(content, token=token, badge_count=badge_count) for content in contents]
-
-    tickets_by_recipient = defaultdict(list)
-    for start in range(0, len(messages), MAX_MESSAGES_PER_REQUEST):
-        for token, ticket in await send_request(context, messages[start : start + MAX_MESSAGES_PER_REQUEST]):
-            tickets_by_recipient[recipient_ids_by_token[token]].append(ticket)
-    return tickets_by_recipient
+    devices = result.all()
+    messages_by_push = [
+        [
+            build_message(push.content, token=token, badge_count=badge_count)
+            for user_id, token, badge_count in devices
+            if user_id == push.recipient_id
+        ]
+        for push in pushes
+    ]
+    tickets = iter(await send_messages(context, list(chain.from_iterable(messages_by_push))))
+    return [list(islice(tickets, len(messages))) for messages in messages_by_push]
 
 
 def build_message(content: PushContent, *, token: str, badge_count: int) -> PushMessage:
     return PushMessage(token, content.title, content.body, content.data.model_dump(mode="json"), badge_count)
 
 
-async def send_request(context: AppContext, messages: list[PushMessage]) -> list[DeviceTicket]:
+async def send_messages(context: AppContext, messages: list[PushMessage]) -> list[PushTicket]:
+    tickets = []
+    for start in range(0, len(messages), MAX_MESSAGES_PER_REQUEST):
+        tickets += await send_request(context, messages[start : start + MAX_MESSAGES_PER_REQUEST])
+    return tickets
+
+
+async def send_request(context: AppContext, messages: list[PushMessage]) -> list[PushTicket]:
+    """Return one ticket per message. That of a rejected message has neither an id nor an error code."""
     try:
         tickets = await context.adapters.push_sender.send_messages(messages)
     except PushServiceUnavailableError as error:
@@ -72,11 +80,11 @@ async def send_request(context: AppContext, messages: list[PushMessage]) -> list
     except PushRequestRejectedError as error:
         if len(messages) == 1:
             logger.error("A push was rejected: %s", error)
-            return []
+            return [PushTicket()]
         # One token of another Expo project makes the service reject the whole request.
         return [ticket for message in messages for ticket in await send_request(context, [message])]
-    device_tickets = [
-        DeviceTicket(message.token, ticket) for message, ticket in zip(messages, tickets, strict=True)
-    ]
-    await record_tickets(context, device_tickets)
-    return device_tickets
+    await record_tickets(
+        context,
+        [DeviceTicket(message.token, ticket) for message, ticket in zip(messages, tickets, strict=True)],
+    )
+    return tickets

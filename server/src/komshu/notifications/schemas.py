@@ -27,5 +27,9 @@ class MatchesPushData(ApiModel):
     screen: Literal["matches"]
 
 
-class PushData(RootModel[ChatPushData | ListingPushData | MatchesPushData]):
+class HelpPushData(ApiModel):
+    screen: Literal["help"]
+
+
+class PushData(RootModel[ChatPushData | ListingPushData | MatchesPushData | HelpPushData]):
     """The `data` of a push: the screen that a tap opens."""

@@ -82,15 +82,14 @@ async def change_status(
         offer.close_reason = close_reason
         offer.closed_by_user_id = actor_id
 
-    await post_system_message(
+    await post_offer_update(
         db_session,
+        offer,
         transition.message_code,
-        offer_id=offer.id,
         actor_id=actor_id,
         recipient_id=affected_user_id,
         close_reason=close_reason,
     )
-    await publish_offer_change(db_session, offer)
     for recipient_id in get_notification_recipient_ids(offer, actor_id=actor_id):
         await notify_about_offer(
             db_session, transition.notification_kind, offer_id=offer.id, recipient_id=recipient_id
@@ -107,10 +106,23 @@ def get_notification_recipient_ids(offer: Offer, *, actor_id: UUID | None) -> li
 
 
 async def post_offer_update(
-    db_session: AsyncSession, offer: Offer, code: Code, *, actor_id: UUID | None
+    db_session: AsyncSession,
+    offer: Offer,
+    code: Code,
+    *,
+    actor_id: UUID | None,
+    recipient_id: UUID | None = None,
+    close_reason: Reason | None = None,
 ) -> None:
     """Post a system message in the offer's chat, and make both participants' apps reload the offer."""
-    await post_system_message(db_session, code, offer_id=offer.id, actor_id=actor_id)
+    await post_system_message(
+        db_session,
+        code,
+        offer_id=offer.id,
+        actor_id=actor_id,
+        recipient_id=recipient_id,
+        close_reason=close_reason,
+    )
     await publish_offer_change(db_session, offer)
 
 

@@ -5,7 +5,6 @@ from uuid import UUID
 from sqlalchemy import select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from komshu.chat.service import remove_message
 from komshu.core.errors import NotFoundError
 from komshu.listings.errors import InvalidListingStatusError, ListingNotFoundError
 from komshu.listings.service import lock_listing
@@ -104,20 +103,20 @@ async def decide_report(
         # A later report may be about different content, so it stays in the queue.
         is_seen = tuple_(Report.created_at, Report.id) <= (report.created_at, report.id)
         await resolve_reports(db_session, has_same_target, is_seen)
-    elif decision.action is Kind.REMOVE:
-        await remove_content(
-            db_session,
-            target_type=report.target_type,
-            target_id=report.target_id,
-            author_id=report.target_user_id,
-            reason=decision.reason,
-        )
     else:
-        await ban_accounts(db_session, accounts=accounts, reason=decision.reason)
-        # A ban hides listings and the profile, but the chats stay readable.
-        if report.target_type is ReportTargetType.MESSAGE:
-            await remove_message(db_session, message_id=report.target_id)
-        await resolve_reports(db_session, has_same_target)
+        if decision.action is Kind.BAN:
+            await ban_accounts(db_session, accounts=accounts, reason=decision.reason)
+        # A ban hides the profile, but a listing or message would stay visible in offers and chats.
+        if decision.action is Kind.REMOVE or report.target_type is not ReportTargetType.USER:
+            await remove_content(
+                db_session,
+                target_type=report.target_type,
+                target_id=report.target_id,
+                author_id=report.target_user_id,
+                reason=decision.reason,
+            )
+        else:
+            await resolve_reports(db_session, has_same_target)
     await erase_unneeded_hashes(db_session, accounts=accounts)
 
 

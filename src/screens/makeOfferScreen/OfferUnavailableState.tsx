@@ -8,20 +8,18 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ListingPublic } from '@/services/apis/schema.generated';
 
-/** Replaces the fields when an open offer involves the listing, it is inactive, or the user has no items. */
-export function OfferBlockedState({ listing }: { listing: ListingPublic }): ReactElement {
+/** Replaces the fields when the user has an offer on the listing, it is inactive, or the user has no items. */
+export function OfferUnavailableState({ listing }: { listing: ListingPublic }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { mode, status, viewerOffer } = listing;
 
-  if (viewerOffer) {
+  if (viewerOffer && !viewerOffer.isOfferedToViewer) {
     return (
       <EmptyState
         isCompact
         icon={MessageCircle}
-        title={t(
-          `offers.make.openOffer.title.${viewerOffer.isOfferedToViewer ? 'received' : mode}`,
-        )}
+        title={t(`offers.make.openOffer.title.${mode}`)}
         message={t('offers.make.openOffer.message')}
         action={{
           label: t('offers.make.openOffer.action'),
