@@ -74,7 +74,7 @@ REQUEST_PUSHES = OFFER_PUSHES | {
 }
 LISTING_PUSHES = {
     ListingKind.REJECTED: LocalizedText(
-        "We couldn't publish your listing. Reason: {reason}.", "İlanını yayımlayamadık. Nedeni: {reason}."
+        "We couldn't publish your listing. Reason: {reason}.", "İlanını yayınlayamadık. Nedeni: {reason}."
     ),
     ListingKind.APPROVED: LocalizedText(
         "A moderator approved your listing. Neighbors can see it now.",
