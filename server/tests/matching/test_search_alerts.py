@@ -7,6 +7,7 @@ import time_machine
 from komshu.core.clock import get_current_time
 from komshu.listings.job_types import ListingPayload
 from komshu.matching.search_alerts import ALERT_INTERVAL
+from komshu.models.matching import SavedSearch
 from komshu.models.users import User
 from komshu.notifications import service as notification_service
 from komshu.workflows.listing_activation import announce_active_listing
@@ -208,3 +209,13 @@ async def test_account_deletion_keeps_the_queued_alerts_of_other_users(
     await run_jobs()
 
     assert [len(get_pushes(adapters, searcher)) for searcher in searchers] == [0, 1, 1]
+
+
+async def test_search_stored_by_the_first_release_still_alerts(adapters, announce_listing, factory, user):
+    await create_saved_search(factory, user, q="chair")
+    [search] = await factory.list_rows(SavedSearch)
+    await factory.update_row(SavedSearch, search.id, word_patterns=[["chair%", "% chair%"]])
+
+    await announce_listing(title="Chair")
+
+    assert len(get_pushes(adapters, user)) == 1

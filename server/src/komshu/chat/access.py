@@ -1,16 +1,15 @@
 """Who may read and write a conversation, as parts of statements that take the parameter `user_id`."""
 
-from sqlalchemy import bindparam, case, or_, select
+from sqlalchemy import case, or_, select
 
 from komshu.chat.schemas import ReadOnlyReason
+from komshu.core.statements import USER_ID
 from komshu.models.chat import Conversation
 from komshu.models.enums import ListingStatus, UserStatus
 from komshu.models.listings import Listing
 from komshu.models.offers import Offer
 from komshu.models.users import User
 from komshu.users.blocks import is_not_blocked
-
-USER_ID = bindparam("user_id", type_=User.id.type)
 
 IS_PARTICIPANT = or_(Conversation.from_user_id == USER_ID, Conversation.to_user_id == USER_ID)
 COUNTERPART_ID = case(

@@ -5,10 +5,11 @@ from sqlalchemy import Row, and_, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from komshu.chat.access import IS_NOT_BLOCKED, IS_PARTICIPANT, OWN_CONVERSATIONS, READ_ONLY_REASON, USER_ID
+from komshu.chat.access import IS_NOT_BLOCKED, IS_PARTICIPANT, OWN_CONVERSATIONS, READ_ONLY_REASON
 from komshu.chat.errors import ConversationNotFoundError
 from komshu.chat.schemas import ConversationPublic, MessagePublic
 from komshu.core.pagination import Page, paginate
+from komshu.core.statements import USER_ID
 from komshu.listings.queries import build_approved_summary
 from komshu.models.chat import Conversation, Message
 from komshu.models.listings import Listing

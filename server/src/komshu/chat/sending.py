@@ -5,12 +5,13 @@ from uuid import UUID
 from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from komshu.chat.access import IS_PARTICIPANT, OWN_CONVERSATIONS, READ_ONLY_REASON, USER_ID
+from komshu.chat.access import IS_PARTICIPANT, OWN_CONVERSATIONS, READ_ONLY_REASON
 from komshu.chat.errors import ConversationNotFoundError, ConversationReadOnlyError
 from komshu.chat.messages import NewMessage, append_message
 from komshu.chat.schemas import MessageCreate, ReadOnlyReason
 from komshu.core.clock import get_current_time
 from komshu.core.events import EventType, publish_event
+from komshu.core.statements import USER_ID
 from komshu.media.service import resolve_optional_media_url
 from komshu.models.chat import Conversation, Message, MessageKind
 from komshu.models.enums import MediaPurpose

@@ -8,6 +8,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, Uuid, any_, bindparam
 from sqlalchemy.dialects.postgresql import ARRAY
 
+USER_ID = bindparam("user_id", type_=Uuid)
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 LISTING_ID = bindparam("listing_id", type_=Uuid)
 OFFER_ID = bindparam("offer_id", type_=Uuid)

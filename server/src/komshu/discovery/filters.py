@@ -14,6 +14,7 @@ from sqlalchemy import (
     any_,
     bindparam,
     func,
+    literal,
     literal_column,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -24,6 +25,8 @@ from komshu.core.text_folding import expand_search_word, fold_text
 from komshu.discovery.schemas import SearchFilters
 from komshu.models.listings import Listing
 from komshu.users.blocks import is_not_blocked
+
+MIN_SUBSTRING_LENGTH = 5
 
 
 def measure_chord_distance_m(origin_ecef: SQLColumnExpression[Any]) -> ColumnElement[float]:
@@ -40,7 +43,7 @@ def has_mode(mode: SQLColumnExpression[Any]) -> ColumnElement[bool]:
 
 
 def has_word(patterns: SQLColumnExpression[Any]) -> ColumnElement[bool]:
-    return Listing.search_text.like(any_(patterns))
+    return (" " + Listing.search_text).like(any_(patterns))
 
 
 ORIGIN_ECEF = bindparam("origin_ecef", type_=ARRAY(Float))
@@ -63,11 +66,26 @@ class FilterShape(NamedTuple):
 
 
 def build_word_patterns(query: str) -> list[list[str]]:
-    """Return LIKE patterns per query word. `search_text` must match one pattern of each word."""
-    return [
-        [pattern for prefix in expand_search_word(word) for pattern in (f"{prefix}%", f"% {prefix}%")]
-        for word in dict.fromkeys(fold_text(query).split())
-    ]
+    """Return the patterns of `has_word` per query word. A listing must match one pattern of each word."""
+    return [[f"% {prefix}%" for prefix in prefixes] for prefixes in expand_query(query)]
+
+
+def expand_query(query: str) -> list[list[str]]:
+    return [expand_search_word(word) for word in dict.fromkeys(fold_text(query).split())]
+
+
+def build_text_index_conditions(query: str) -> list[ColumnElement[bool]]:
+    """Return conditions that the trigram index can serve, and that every match of `has_word` meets."""
+    conditions: list[ColumnElement[bool]] = []
+    for prefixes in expand_query(query):
+        patterns = [pattern for prefix in prefixes for pattern in build_index_patterns(prefix)]
+        conditions.append(Listing.search_text.like(any_(literal(patterns, ARRAY(Text)))))
+    return conditions
+
+
+def build_index_patterns(prefix: str) -> list[str]:
+    # The trigrams of a word's start occur in most listings, so only a short prefix uses them.
+    return [f"%{prefix}%"] if len(prefix) >= MIN_SUBSTRING_LENGTH else [f"{prefix}%", f"% {prefix}%"]
 
 
 def bind_filters(filters: SearchFilters, *, viewer_id: UUID) -> tuple[FilterShape, dict[str, Any]]:

@@ -7,7 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from komshu.core.pagination import PAGE_SIZE, Page, get_page_offset, paginate
 from komshu.discovery.area_conditions import is_in_circle
-from komshu.discovery.filters import FilterShape, bind_filters, build_filter_conditions
+from komshu.discovery.filters import (
+    FilterShape,
+    bind_filters,
+    build_filter_conditions,
+    build_text_index_conditions,
+)
 from komshu.discovery.schemas import ListSearch
 from komshu.discovery.statements import SELECT_NTH_NEAREST_DISTANCE, select_nearest_cards, select_sorted_cards
 from komshu.listings.cards import build_card
@@ -61,5 +66,7 @@ async def fetch_possibly_rare_rows(
     if len(rows) > PAGE_SIZE:
         return rows
 
-    statement = select_sorted_cards([is_in_circle(search), *build_filter_conditions(shape)])
+    statement = select_sorted_cards(
+        [is_in_circle(search), *build_text_index_conditions(search.q), *build_filter_conditions(shape)]
+    )
     return (await connection.execute(paginate(statement, search.page), parameters)).all()

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from komshu.discovery.area_conditions import is_between_meridians, is_in_circle
-from komshu.discovery.filters import bind_filters, build_filter_conditions
+from komshu.discovery.filters import bind_filters, build_filter_conditions, build_text_index_conditions
 from komshu.discovery.schemas import MapCluster, MapResults, MapSearch
 from komshu.discovery.statements import select_sorted_cards
 from komshu.listings.cards import build_card
@@ -19,7 +19,12 @@ MIN_CELL_DEGREES = 1e-6
 
 async def search_map(connection: AsyncConnection, *, search: MapSearch, viewer_id: UUID) -> MapResults:
     shape, parameters = bind_filters(search, viewer_id=viewer_id)
-    conditions = [is_in_viewport(search), is_in_circle(search), *build_filter_conditions(shape)]
+    conditions = [
+        is_in_viewport(search),
+        is_in_circle(search),
+        *build_text_index_conditions(search.q),
+        *build_filter_conditions(shape),
+    ]
 
     cell_height = max((search.north - search.south) / GRID_CELLS_PER_SIDE, MIN_CELL_DEGREES)
     cell_width = max(get_viewport_width(search) / GRID_CELLS_PER_SIDE, MIN_CELL_DEGREES)

@@ -6,7 +6,7 @@ Someone who deletes their account while reported, and signs up again, has severa
 
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, select
+from sqlalchemy import CompoundSelect, SQLColumnExpression, select
 from sqlalchemy.orm import aliased
 
 from komshu.models.users import User
@@ -15,7 +15,7 @@ Account = aliased(User)
 LinkedAccount = aliased(User)
 
 
-def select_linked_account_ids(user_id: UUID) -> CompoundSelect[UUID]:
+def select_linked_account_ids(user_id: UUID | SQLColumnExpression[UUID]) -> CompoundSelect[UUID]:
     """Select `user_id` itself and the same person's other accounts."""
     own_id = select(Account.id).where(Account.id == user_id)
     linked_ids = (

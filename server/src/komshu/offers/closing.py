@@ -3,12 +3,14 @@
 The caller locks the users first, and no listing or offer: these functions take the remaining locks.
 """
 
+from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, Select, Uuid, and_, bindparam, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from komshu.core.locks import lock_rows
+from komshu.core.locks import build_lock, execute_lock
+from komshu.core.statements import LISTING_ID, USER_ID
 from komshu.listings.errors import ListingNotFoundError
 from komshu.listings.states import ListingTransition, apply_transition
 from komshu.models.enums import ListingStatus
@@ -24,10 +26,39 @@ from komshu.offers.conditions import (
 from komshu.offers.states import change_status
 
 
+@dataclass(frozen=True)
+class CancellationLocks:
+    reserved_items: Select[Listing]
+    open_offers: Select[Offer]
+
+
+def build_cancellation_locks(offer_condition: ColumnElement[bool]) -> CancellationLocks:
+    return CancellationLocks(
+        reserved_items=build_lock(Listing, is_item_of(IS_ACCEPTED, offer_condition)),
+        open_offers=build_lock(Offer, IS_OPEN, offer_condition),
+    )
+
+
+LOCKS_BY_LISTING = build_cancellation_locks(involves_listing(LISTING_ID))
+LOCKS_BY_USER = build_cancellation_locks(has_participant(USER_ID))
+LOCKS_BY_BLOCK = build_cancellation_locks(
+    has_participant(USER_ID) & has_participant(bindparam("blocked_id", type_=Uuid))
+)
+LOCK_LISTING_AND_RESERVED_ITEMS = build_lock(
+    Listing, or_(Listing.id == LISTING_ID, is_item_of(IS_ACCEPTED, involves_listing(LISTING_ID)))
+)
+LOCK_OWN_LISTINGS_AND_RESERVED_ITEMS = build_lock(
+    Listing,
+    or_(
+        and_(Listing.owner_id == USER_ID, Listing.status != ListingStatus.REMOVED),
+        is_item_of(IS_ACCEPTED, has_participant(USER_ID)),
+    ),
+)
+
+
 async def lock_listing_for_removal(db_session: AsyncSession, *, listing_id: UUID) -> Listing:
     """Lock a listing whose owner is locked, together with the other items of its accepted offer."""
-    is_reserved_item = is_item_of(IS_ACCEPTED, involves_listing(listing_id))
-    listings = await lock_rows(db_session, Listing, or_(Listing.id == listing_id, is_reserved_item))
+    listings = await execute_lock(db_session, LOCK_LISTING_AND_RESERVED_ITEMS, listing_id=listing_id)
     if listing_id not in listings:
         raise ListingNotFoundError(f"listing_id={listing_id} does not exist")
     return listings[listing_id]
@@ -39,7 +70,8 @@ async def close_offers_of_listing(
     """The listing must come from `lock_listing_for_removal`."""
     await cancel_open_offers(
         db_session,
-        involves_listing(listing.id),
+        LOCKS_BY_LISTING,
+        {"listing_id": listing.id},
         OfferCloseReason.LISTING_REMOVED,
         causing_user_id=listing.owner_id,
         actor_id=actor_id,
@@ -47,38 +79,41 @@ async def close_offers_of_listing(
 
 
 async def close_offers_between(db_session: AsyncSession, *, blocker_id: UUID, blocked_id: UUID) -> None:
-    is_between = and_(has_participant(blocker_id), has_participant(blocked_id))
+    parameters = {"user_id": blocker_id, "blocked_id": blocked_id}
     await cancel_open_offers(
-        db_session, is_between, OfferCloseReason.USER_UNAVAILABLE, causing_user_id=blocker_id
+        db_session, LOCKS_BY_BLOCK, parameters, OfferCloseReason.USER_UNAVAILABLE, causing_user_id=blocker_id
     )
 
 
 async def close_offers_of_user(db_session: AsyncSession, *, user_id: UUID) -> list[Listing]:
     """Return the user's listings that are not removed. They are locked, and none is reserved any more."""
-    is_own_listing = and_(Listing.owner_id == user_id, Listing.status != ListingStatus.REMOVED)
-    is_reserved_item = is_item_of(IS_ACCEPTED, has_participant(user_id))
-    listings = await lock_rows(db_session, Listing, or_(is_own_listing, is_reserved_item))
+    listings = await execute_lock(db_session, LOCK_OWN_LISTINGS_AND_RESERVED_ITEMS, user_id=user_id)
     await cancel_open_offers(
-        db_session, has_participant(user_id), OfferCloseReason.USER_UNAVAILABLE, causing_user_id=user_id
+        db_session,
+        LOCKS_BY_USER,
+        {"user_id": user_id},
+        OfferCloseReason.USER_UNAVAILABLE,
+        causing_user_id=user_id,
     )
     return [listing for listing in listings.values() if listing.owner_id == user_id]
 
 
 async def cancel_open_offers(
     db_session: AsyncSession,
-    offer_condition: ColumnElement[bool],
+    locks: CancellationLocks,
+    parameters: dict[str, UUID],
     reason: OfferCloseReason,
     *,
     causing_user_id: UUID,
     actor_id: UUID | None = None,
 ) -> None:
-    is_reserved_item = is_item_of(IS_ACCEPTED, offer_condition)
-    reserved_items = await lock_rows(db_session, Listing, is_reserved_item)
-    offers = await lock_rows(db_session, Offer, IS_OPEN, offer_condition)
+    reserved_items = await execute_lock(db_session, locks.reserved_items, **parameters)
+    offers = await execute_lock(db_session, locks.open_offers, **parameters)
     if reserved_items:
         # Read again, because an accepted offer may have closed while the locks were awaited.
-        for listing in await db_session.scalars(select(Listing).where(is_reserved_item)):
-            await apply_transition(db_session, listing, ListingTransition.RELEASE)
+        reserved_items = await execute_lock(db_session, locks.reserved_items, **parameters)
+    for listing in reserved_items.values():
+        await apply_transition(db_session, listing, ListingTransition.RELEASE)
     for offer in offers.values():
         await change_status(
             db_session,

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.chat.service import remove_message
@@ -23,6 +23,9 @@ NOTIFICATION_KINDS = {
     ReportTargetType.MESSAGE: ModerationNotificationKind.MESSAGE_REMOVED,
     ReportTargetType.USER: ModerationNotificationKind.PROFILE_REMOVED,
 }
+SELECT_REPORTED_PHOTO_IDS = (
+    select(ReportPhoto.media_id).join(Report).where(IS_OPEN, Report.target_id == bindparam("target_id"))
+)
 
 
 async def remove_content(
@@ -65,5 +68,4 @@ async def remove_content(
 
 
 async def list_reported_photo_ids(db_session: AsyncSession, *, target_id: UUID) -> list[UUID]:
-    statement = select(ReportPhoto.media_id).join(Report).where(IS_OPEN, Report.target_id == target_id)
-    return list(await db_session.scalars(statement))
+    return list(await db_session.scalars(SELECT_REPORTED_PHOTO_IDS, {"target_id": target_id}))
