@@ -80,6 +80,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         lifespan=run_background_services,
         generate_unique_id_function=lambda route: route.name,
         docs=None,
+        # Unless turned off, FastAPI looks for OpenTelemetry providers on every request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.state.context = AppContext(settings=settings, adapters=adapters, database=Database(settings))
     app.include_router(build_api_router())

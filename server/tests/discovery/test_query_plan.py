@@ -3,33 +3,51 @@
 from random import Random
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import event, text
 
+from komshu.core.database import FORCE_CUSTOM_PLANS
 from komshu.core.geo import Point
 from komshu.core.pagination import PAGE_SIZE
-from komshu.discovery.list_search import bind_list_search
+from komshu.discovery import list_search
+from komshu.discovery.list_search import bind_list_search, fetch_possibly_rare_rows
 from komshu.discovery.schemas import ListSearch
 from komshu.discovery.statements import select_nearest_cards
-from tests.support.discovery import insert_listings_at
+from tests.support.discovery import insert_listings_at, search_list, search_map
 from tests.support.factory import KADIKOY
-from tests.support.query_plans import analyze_tables, explain_statement, list_plan_nodes
+from tests.support.query_plans import analyze_tables, count_listing_reads, explain_statement, list_plan_nodes
 
 COUNTRYSIDE = Point(39.0, 35.0)
 
 
-@pytest.fixture
-async def explain_search(context, factory, user, neighbor):
+@pytest.fixture(autouse=True)
+async def insert_city_listings(context, factory, user, neighbor):
     random = Random(1)
     points = [Point(random.gauss(KADIKOY.lat, 0.03), random.gauss(KADIKOY.lng, 0.03)) for _ in range(3000)]
     await insert_listings_at(context, neighbor, points)
     await factory.create_block(blocker=user, blocked=await factory.create_user())
     await analyze_tables(context)
 
+
+@pytest.fixture
+def explain_search(context, user):
     async def explain(origin):
         shape, parameters = bind_list_search(ListSearch(**origin._asdict(), radius=50), viewer_id=user.id)
         return list_plan_nodes(await explain_statement(context, select_nearest_cards(shape), parameters))
 
     return explain
+
+
+@pytest.fixture
+def search_statements(context):
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_):
+        statements.append(statement)
+
+    engine = context.database.search_engine.sync_engine
+    event.listen(engine, "before_cursor_execute", record_statement)
+    yield statements
+    event.remove(engine, "before_cursor_execute", record_statement)
 
 
 def get_listings_scan(nodes):
@@ -55,6 +73,48 @@ async def test_search_in_an_empty_area_reads_no_rows(explain_search):
     assert scan["Actual Rows"] + scan["Rows Removed by Filter"] == 0
 
 
-async def test_connections_plan_for_each_set_of_values(context):
-    async with context.database.search_engine.connect() as connection:
-        assert await connection.scalar(text("SHOW plan_cache_mode")) == "force_custom_plan"
+@pytest.mark.parametrize("origin", [KADIKOY, COUNTRYSIDE])
+@pytest.mark.parametrize("mode", [None, "swap"])
+async def test_cached_plan_reads_at_most_one_page_of_rows(context, user, origin, mode):
+    search = ListSearch(**origin._asdict(), radius=50, mode=mode)
+    shape, parameters = bind_list_search(search, viewer_id=user.id)
+
+    async with context.database.write_engine.begin() as connection:
+        await connection.execute(text("SET LOCAL plan_cache_mode = force_generic_plan"))
+        initial_count = await count_listing_reads(connection)
+        await connection.execute(select_nearest_cards(shape), parameters)
+
+        assert await count_listing_reads(connection) - initial_count <= PAGE_SIZE + 2
+
+
+@pytest.mark.parametrize("rare_filter", [{"q": "bisiklet"}, {"category": ["tools"]}])
+async def test_rare_filter_uses_its_index_instead_of_reading_the_city(
+    context, user, monkeypatch, rare_filter
+):
+    monkeypatch.setattr(list_search, "SCAN_ROW_LIMIT", 100)
+    search = ListSearch(**KADIKOY._asdict(), radius=50, **rare_filter)
+    shape, parameters = bind_list_search(search, viewer_id=user.id)
+
+    async with context.database.begin_custom_plan_search() as connection:
+        initial_count = await count_listing_reads(connection)
+        await fetch_possibly_rare_rows(connection, search, shape, parameters)
+
+        assert await count_listing_reads(connection) - initial_count < 300
+
+
+async def test_unfiltered_page_takes_one_statement(client, user, search_statements):
+    await search_list(client, user)
+
+    assert len(search_statements) == 1
+
+
+@pytest.mark.parametrize(
+    ("send_search", "filters"),
+    [(search_list, {"q": "bisiklet"}), (search_list, {"category": "tools"}), (search_map, {})],
+)
+async def test_search_whose_best_plan_varies_is_planned_for_its_values(
+    client, user, search_statements, send_search, filters
+):
+    await send_search(client, user, **filters)
+
+    assert search_statements[0] == FORCE_CUSTOM_PLANS.text

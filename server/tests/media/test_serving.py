@@ -1,3 +1,4 @@
+import asyncio
 from uuid import uuid4
 
 from komshu.media.storage import delete_photo_files
@@ -20,6 +21,15 @@ async def test_chat_photo_is_cached_privately(client, factory, user):
     )
 
     assert response.headers["Cache-Control"].startswith("private")
+
+
+async def test_more_chat_photos_than_pooled_connections_load_at_once(client, context, factory, user):
+    url = await factory.create_media_url(user, MediaPurpose.MESSAGE)
+    request_count = 2 * context.database.read_engine.pool.size()
+
+    responses = await asyncio.gather(*(client.get(url, headers=user.headers) for _ in range(request_count)))
+
+    assert {response.status_code for response in responses} == {200}
 
 
 async def test_chat_photo_is_not_served_anonymously(client, factory, user):

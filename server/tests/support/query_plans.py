@@ -23,5 +23,12 @@ async def explain_statement(context, statement, parameters=None):
         return result.scalar_one()[0]["Plan"]
 
 
+async def count_listing_reads(connection):
+    """Return the rows of `listings` that the connection has read. Within a transaction it only rises."""
+    return await connection.scalar(
+        text("SELECT seq_tup_read + idx_tup_fetch FROM pg_stat_xact_user_tables WHERE relname = 'listings'")
+    )
+
+
 def list_plan_nodes(plan):
     return [plan, *(node for child in plan.get("Plans", []) for node in list_plan_nodes(child))]

@@ -16,9 +16,7 @@ BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPB
 async def get_signed_in_user(credentials: BearerCredentials, context: Context) -> AuthenticatedUser:
     if credentials is None:
         raise UnauthenticatedError("The Authorization header has no Bearer token")
-    # Not the request's session, which would then hold its connection during slow I/O.
-    async with context.database.read_engine.connect() as connection:
-        return await authenticate_token(connection, context.settings, token=credentials.credentials)
+    return await authenticate_token(context, token=credentials.credentials)
 
 
 async def get_current_user(credentials: BearerCredentials, context: Context) -> AuthenticatedUser:

@@ -4,12 +4,14 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.auth.errors import SignInUnavailableError
 from komshu.auth.schemas import SignInResponse
 from komshu.auth.tokens import decode_session_id, encode_session_token, hash_auth_id
 from komshu.core.clock import get_current_time
+from komshu.core.context import AppContext
+from komshu.core.database import fetch_rows
 from komshu.core.events import EventType, publish_event
 from komshu.core.settings import Settings
 from komshu.integrations.identity import (
@@ -54,14 +56,13 @@ class AuthenticatedUser:
             raise UserBannedError(self.ban_reason)
 
 
-async def authenticate_token(
-    connection: AsyncConnection, settings: Settings, *, token: str
-) -> AuthenticatedUser:
-    session_id = decode_session_id(settings.jwt_secret, token)
-    row = (await connection.execute(SELECT_SESSION_USER, {"session_id": session_id})).first()
-    if row is None:
+async def authenticate_token(context: AppContext, *, token: str) -> AuthenticatedUser:
+    """Check the session on a connection of the read pool. The caller must hold none, or could deadlock."""
+    session_id = decode_session_id(context.settings.jwt_secret, token)
+    rows = await fetch_rows(context.database.read_engine, SELECT_SESSION_USER, {"session_id": session_id})
+    if not rows:
         raise UnauthenticatedError(f"session_id={session_id} has ended")
-    user = AuthenticatedUser(*row)
+    user = AuthenticatedUser(*rows[0])
     user.require_unexpired_session()
     return user
 

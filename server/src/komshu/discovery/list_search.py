@@ -1,10 +1,9 @@
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from komshu.core.database import Database, Rows, fetch_rows
 from komshu.core.pagination import PAGE_SIZE, Page, get_page_offset, paginate
 from komshu.discovery.area_conditions import is_in_circle
 from komshu.discovery.filters import (
@@ -15,25 +14,22 @@ from komshu.discovery.filters import (
 )
 from komshu.discovery.schemas import ListSearch
 from komshu.discovery.statements import SELECT_NTH_NEAREST_DISTANCE, select_nearest_cards, select_sorted_cards
-from komshu.listings.cards import build_card
+from komshu.listings.cards import build_cards
 from komshu.listings.schemas import ListingCard
 
 # Words or categories that cannot fill a page from this many nearest listings are rare enough for their index.
 SCAN_ROW_LIMIT = 4000
 
-CardRows = Sequence[Row[*tuple[Any, ...]]]
 
-
-async def search_listings(
-    connection: AsyncConnection, *, search: ListSearch, viewer_id: UUID
-) -> Page[ListingCard]:
+async def search_listings(database: Database, *, search: ListSearch, viewer_id: UUID) -> Page[ListingCard]:
     shape, parameters = bind_list_search(search, viewer_id=viewer_id)
     if shape.word_count or shape.has_categories:
-        rows = await fetch_possibly_rare_rows(connection, search, shape, parameters)
+        async with database.begin_custom_plan_search() as connection:
+            rows = await fetch_possibly_rare_rows(connection, search, shape, parameters)
     else:
-        rows = await fetch_nearest_rows(connection, shape, parameters)
-    origin = search.origin
-    return Page[ListingCard].from_items([build_card(row, origin=origin) for row in rows])
+        # One cached plan suits every origin, and planning would take as long as the scan.
+        rows = await fetch_rows(database.search_engine, select_nearest_cards(shape), parameters)
+    return Page[ListingCard].from_items(build_cards(rows, origin=search.origin))
 
 
 def bind_list_search(search: ListSearch, *, viewer_id: UUID) -> tuple[FilterShape, dict[str, Any]]:
@@ -44,13 +40,13 @@ def bind_list_search(search: ListSearch, *, viewer_id: UUID) -> tuple[FilterShap
 
 async def fetch_nearest_rows(
     connection: AsyncConnection, shape: FilterShape, parameters: dict[str, Any]
-) -> CardRows:
+) -> Rows:
     return (await connection.execute(select_nearest_cards(shape), parameters)).all()
 
 
 async def fetch_possibly_rare_rows(
     connection: AsyncConnection, search: ListSearch, shape: FilterShape, parameters: dict[str, Any]
-) -> CardRows:
+) -> Rows:
     """Look among the nearest listings first, then in the text or category index.
 
     The planner cannot make this choice: it underestimates the rows within a cube, and so scans every listing

@@ -9,7 +9,7 @@ from komshu.discovery.area_conditions import is_between_meridians, is_in_circle
 from komshu.discovery.filters import bind_filters, build_filter_conditions, build_text_index_conditions
 from komshu.discovery.schemas import MapCluster, MapResults, MapSearch
 from komshu.discovery.statements import select_sorted_cards
-from komshu.listings.cards import build_card
+from komshu.listings.cards import build_cards
 from komshu.models.listings import Listing
 
 MAX_PIN_COUNT = 300
@@ -39,7 +39,7 @@ async def search_map(connection: AsyncConnection, *, search: MapSearch, viewer_i
         return MapResults(pins=[], clusters=clusters)
 
     rows = await connection.execute(select_sorted_cards(conditions), parameters)
-    return MapResults(pins=[build_card(row, origin=search.origin) for row in rows], clusters=[])
+    return MapResults(pins=build_cards(rows.all(), origin=search.origin), clusters=[])
 
 
 def get_viewport_width(search: MapSearch) -> float:

@@ -16,13 +16,12 @@ router = APIRouter(tags=["discovery"])
 async def search_listings(
     search: Annotated[ListSearch, Query()], user: CurrentUser, context: Context
 ) -> Page[ListingCard]:
-    async with context.database.search_engine.connect() as connection:
-        return await list_search.search_listings(connection, search=search, viewer_id=user.id)
+    return await list_search.search_listings(context.database, search=search, viewer_id=user.id)
 
 
 @router.get("/listings/map")
 async def search_map(
     search: Annotated[MapSearch, Query()], user: CurrentUser, context: Context
 ) -> MapResults:
-    async with context.database.search_engine.connect() as connection:
+    async with context.database.begin_custom_plan_search() as connection:
         return await map_search.search_map(connection, search=search, viewer_id=user.id)

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.pagination import Page, paginate
 from komshu.core.statements import ANY_OF_IDS, LISTING_ID, VIEWER_ID
-from komshu.listings.cards import CARD_COLUMNS, build_card, is_favorite
+from komshu.listings.cards import CARD_COLUMNS, build_cards, is_favorite
 from komshu.listings.errors import ListingHiddenError, ListingNotFoundError
 from komshu.listings.schemas import (
     ListingCard,
@@ -138,4 +138,4 @@ async def list_user_listings(
         .order_by(Listing.created_at.desc(), Listing.id)
     )
     rows = await db_session.execute(paginate(statement, page))
-    return Page[ListingCard].from_items([build_card(row, origin=viewer.home) for row in rows])
+    return Page[ListingCard].from_items(build_cards(rows.all(), origin=viewer.home))

@@ -1,16 +1,15 @@
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, delete, select, true
+from sqlalchemy import delete, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from komshu.core.geo import Point
 from komshu.core.jobs import enqueue_job
 from komshu.core.pagination import Page, paginate
-from komshu.listings.cards import CARD_COLUMNS, build_card
+from komshu.listings.cards import CARD_COLUMNS, build_cards
 from komshu.listings.job_types import ListingPayload
 from komshu.listings.queries import PUBLIC_STATUSES, get_visible_listing
+from komshu.listings.schemas import ListingCard
 from komshu.matching.matches import NOTIFY_NEW_MATCHES_JOB
 from komshu.matching.schemas import FavoriteAvailability, FavoritePublic
 from komshu.models.enums import ListingStatus, UserStatus
@@ -62,13 +61,14 @@ async def list_favorites(db_session: AsyncSession, *, user_id: UUID, page: int) 
         .order_by(Favorite.created_at.desc(), Favorite.listing_id)
     )
     rows = await db_session.execute(paginate(statement, page))
-    return Page[FavoritePublic].from_items([build_favorite(row, origin=user.home) for row in rows])
+    cards = build_cards(rows.all(), origin=user.home)
+    return Page[FavoritePublic].from_items([build_favorite(card) for card in cards])
 
 
-def build_favorite(row: Row[*tuple[Any, ...]], *, origin: Point | None) -> FavoritePublic:
+def build_favorite(card: ListingCard) -> FavoritePublic:
     return FavoritePublic(
-        id=row.id,
-        availability=AVAILABILITY_BY_STATUS[row.status],
-        category=row.category,
-        listing=build_card(row, origin=origin) if row.status in PUBLIC_STATUSES else None,
+        id=card.id,
+        availability=AVAILABILITY_BY_STATUS[card.status],
+        category=card.category,
+        listing=card if card.status in PUBLIC_STATUSES else None,
     )
