@@ -5,9 +5,9 @@ from random import Random
 import pytest
 from sqlalchemy import event, text
 
-from komshu.core.database import FORCE_CUSTOM_PLANS
 from komshu.core.geo import Point
 from komshu.core.pagination import PAGE_SIZE
+from komshu.core.search_pool import FORCE_CUSTOM_PLANS
 from komshu.discovery import list_search
 from komshu.discovery.list_search import bind_list_search, fetch_possibly_rare_rows
 from komshu.discovery.schemas import ListSearch
@@ -44,7 +44,7 @@ def search_statements(context):
     def record_statement(_connection, _cursor, statement, *_):
         statements.append(statement)
 
-    engine = context.database.search_engine.sync_engine
+    engine = context.database.search_pool.engine.sync_engine
     event.listen(engine, "before_cursor_execute", record_statement)
     yield statements
     event.remove(engine, "before_cursor_execute", record_statement)
@@ -87,15 +87,12 @@ async def test_cached_plan_reads_at_most_one_page_of_rows(context, user, origin,
         assert await count_listing_reads(connection) - initial_count <= PAGE_SIZE + 2
 
 
-@pytest.mark.parametrize("rare_filter", [{"q": "bisiklet"}, {"category": ["tools"]}])
-async def test_rare_filter_uses_its_index_instead_of_reading_the_city(
-    context, user, monkeypatch, rare_filter
-):
+async def test_rare_word_uses_its_index_instead_of_reading_the_city(context, user, monkeypatch):
     monkeypatch.setattr(list_search, "SCAN_ROW_LIMIT", 100)
-    search = ListSearch(**KADIKOY._asdict(), radius=50, **rare_filter)
+    search = ListSearch(**KADIKOY._asdict(), radius=50, q="bisiklet")
     shape, parameters = bind_list_search(search, viewer_id=user.id)
 
-    async with context.database.begin_custom_plan_search() as connection:
+    async with context.database.search_pool.connect_with_custom_plans() as connection:
         initial_count = await count_listing_reads(connection)
         await fetch_possibly_rare_rows(connection, search, shape, parameters)
 

@@ -13,7 +13,7 @@ async def explain_statement(context, statement, parameters=None):
     def record_query(_connection, _cursor, sql, bind_values, *_):
         sent_queries.append((sql, bind_values))
 
-    async with context.database.search_engine.connect() as connection:
+    async with context.database.read_engine.connect() as connection:
         event.listen(connection.sync_connection, "before_cursor_execute", record_query)
         await connection.execute(statement, parameters)
         [(sql, bind_values)] = sent_queries

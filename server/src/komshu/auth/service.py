@@ -11,8 +11,8 @@ from komshu.auth.schemas import SignInResponse
 from komshu.auth.tokens import decode_session_id, encode_session_token, hash_auth_id
 from komshu.core.clock import get_current_time
 from komshu.core.context import AppContext
-from komshu.core.database import fetch_rows
 from komshu.core.events import EventType, publish_event
+from komshu.core.rows import fetch_rows
 from komshu.core.settings import Settings
 from komshu.integrations.identity import (
     Identity,

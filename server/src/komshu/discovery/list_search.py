@@ -3,8 +3,9 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from komshu.core.database import Database, Rows, fetch_rows
 from komshu.core.pagination import PAGE_SIZE, Page, get_page_offset, paginate
+from komshu.core.rows import Rows
+from komshu.core.search_pool import SearchPool
 from komshu.discovery.area_conditions import is_in_circle
 from komshu.discovery.filters import (
     FilterShape,
@@ -21,14 +22,14 @@ from komshu.listings.schemas import ListingCard
 SCAN_ROW_LIMIT = 4000
 
 
-async def search_listings(database: Database, *, search: ListSearch, viewer_id: UUID) -> Page[ListingCard]:
+async def search_listings(pool: SearchPool, *, search: ListSearch, viewer_id: UUID) -> Page[ListingCard]:
     shape, parameters = bind_list_search(search, viewer_id=viewer_id)
     if shape.word_count or shape.has_categories:
-        async with database.begin_custom_plan_search() as connection:
+        async with pool.connect_with_custom_plans() as connection:
             rows = await fetch_possibly_rare_rows(connection, search, shape, parameters)
     else:
         # One cached plan suits every origin, and planning would take as long as the scan.
-        rows = await fetch_rows(database.search_engine, select_nearest_cards(shape), parameters)
+        rows = await pool.fetch_rows(select_nearest_cards(shape), parameters)
     return Page[ListingCard].from_items(build_cards(rows, origin=search.origin))
 
 

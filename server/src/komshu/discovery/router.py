@@ -16,12 +16,12 @@ router = APIRouter(tags=["discovery"])
 async def search_listings(
     search: Annotated[ListSearch, Query()], user: CurrentUser, context: Context
 ) -> Page[ListingCard]:
-    return await list_search.search_listings(context.database, search=search, viewer_id=user.id)
+    return await list_search.search_listings(context.database.search_pool, search=search, viewer_id=user.id)
 
 
 @router.get("/listings/map")
 async def search_map(
     search: Annotated[MapSearch, Query()], user: CurrentUser, context: Context
 ) -> MapResults:
-    async with context.database.begin_custom_plan_search() as connection:
+    async with context.database.search_pool.connect_with_custom_plans() as connection:
         return await map_search.search_map(connection, search=search, viewer_id=user.id)

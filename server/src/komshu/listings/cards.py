@@ -6,8 +6,8 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, Row, SQLColumnExpression, Text, exists, type_coerce
 
-from komshu.core.database import Rows
 from komshu.core.geo import Point, calculate_distance_m
+from komshu.core.rows import Rows
 from komshu.listings.schemas import ListingCard
 from komshu.media.urls import build_thumbnail_url
 from komshu.models.listings import Listing
