@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from typing import Annotated, Generic, Self, TypeVar, TypeVarTuple
 
 from fastapi import Query
-from sqlalchemy import Select
+from sqlalchemy import Integer, Select, bindparam
 
 from komshu.core.schemas import ApiModel
 
@@ -27,6 +27,11 @@ class Page(ApiModel, Generic[ItemT]):
 
 def get_page_offset(page: int) -> int:
     return (page - 1) * PAGE_SIZE
+
+
+def paginate_by_parameter(statement: Select[*ColumnsT]) -> Select[*ColumnsT]:
+    """Like `paginate`, for a statement that is built once. Its `offset` parameter takes `get_page_offset`."""
+    return statement.offset(bindparam("offset", type_=Integer)).limit(PAGE_SIZE + 1)
 
 
 def paginate(statement: Select[*ColumnsT], page: int) -> Select[*ColumnsT]:

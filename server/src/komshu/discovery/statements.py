@@ -3,7 +3,7 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, Integer, Select, bindparam, select
 
-from komshu.core.pagination import PAGE_SIZE
+from komshu.core.pagination import paginate_by_parameter
 from komshu.core.statements import VIEWER_ID
 from komshu.discovery.filters import (
     CHORD_DISTANCE_M,
@@ -39,14 +39,11 @@ def select_nearest_cards(shape: FilterShape) -> CardSelect:
         .fetch(bindparam("fetch_count", type_=Integer), with_ties=True)
         .subquery("nearest")
     )
-    return (
+    return paginate_by_parameter(
         select(
             *(nearest.c[column.key] for column in CARD_COLUMNS),
             is_favorite(nearest.c.id, viewer_id=VIEWER_ID),
-        )
-        .order_by(nearest.c.chord_distance_m, nearest.c.id)
-        .offset(bindparam("offset", type_=Integer))
-        .limit(PAGE_SIZE + 1)
+        ).order_by(nearest.c.chord_distance_m, nearest.c.id)
     )
 
 

@@ -5,8 +5,10 @@ from uuid import UUID
 from fastapi import APIRouter, Form, UploadFile
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from komshu.auth.dependencies import BearerCredentials, CurrentUser, get_current_user, limit_rate
+from komshu.auth.dependencies import BearerCredentials, CurrentUser, limit_rate
+from komshu.auth.service import authenticate_token
 from komshu.core.context import AppContext, Context, DatabaseSession
 from komshu.core.rate_limits import HOUR_SECONDS, RateLimit
 from komshu.media import access, service
@@ -53,22 +55,36 @@ async def upload_media(
 
 
 @router.get("/media/{media_id}.jpg", response_class=FileResponse, responses=JPEG_RESPONSES)
-async def get_photo(media_id: UUID, credentials: BearerCredentials, context: Context) -> FileResponse:
-    return await serve_photo(context, media_id=media_id, size=PhotoSize.FULL, credentials=credentials)
+async def get_photo(
+    media_id: UUID, credentials: BearerCredentials, context: Context, db_session: DatabaseSession
+) -> FileResponse:
+    return await serve_photo(
+        context, db_session, media_id=media_id, size=PhotoSize.FULL, credentials=credentials
+    )
 
 
 @router.get("/media/thumbnails/{media_id}.jpg", response_class=FileResponse, responses=JPEG_RESPONSES)
-async def get_thumbnail(media_id: UUID, credentials: BearerCredentials, context: Context) -> FileResponse:
-    return await serve_photo(context, media_id=media_id, size=PhotoSize.THUMBNAIL, credentials=credentials)
+async def get_thumbnail(
+    media_id: UUID, credentials: BearerCredentials, context: Context, db_session: DatabaseSession
+) -> FileResponse:
+    return await serve_photo(
+        context, db_session, media_id=media_id, size=PhotoSize.THUMBNAIL, credentials=credentials
+    )
 
 
 async def serve_photo(
-    context: AppContext, *, media_id: UUID, size: PhotoSize, credentials: BearerCredentials
+    context: AppContext,
+    db_session: AsyncSession,
+    *,
+    media_id: UUID,
+    size: PhotoSize,
+    credentials: BearerCredentials,
 ) -> FileResponse:
-    async with context.database.open_read_session() as db_session:
-        media = await service.get_media(db_session, media_id=media_id)
+    media = await service.get_media(db_session, media_id=media_id)
     is_public = access.is_public(media)
-    if not is_public and not await is_authorized_viewer(context, media=media, credentials=credentials):
+    if not is_public and not await is_authorized_viewer(
+        db_session, context, media=media, credentials=credentials
+    ):
         raise MediaNotFoundError(f"media_id={media_id} does not exist")
     return FileResponse(
         await find_photo_file(context.settings.media_directory, media_id, size),
@@ -77,9 +93,13 @@ async def serve_photo(
     )
 
 
-async def is_authorized_viewer(context: AppContext, *, media: Media, credentials: BearerCredentials) -> bool:
+async def is_authorized_viewer(
+    db_session: AsyncSession, context: AppContext, *, media: Media, credentials: BearerCredentials
+) -> bool:
     if credentials is None:
         return False
-    user = await get_current_user(credentials, context)
-    async with context.database.open_read_session() as db_session:
-        return await access.can_view_private_photo(db_session, media=media, user_id=user.id, role=user.role)
+    user = await authenticate_token(
+        await db_session.connection(), context.settings, token=credentials.credentials
+    )
+    user.require_not_banned()
+    return await access.can_view_private_photo(db_session, media=media, user_id=user.id, role=user.role)

@@ -83,10 +83,10 @@ async def run_command(
     if isinstance(command, MessageSendCommand):
         context.rate_limiter.consume(MESSAGE_RATE_LIMIT, action="send_message", key=socket.user.id)
 
-    # The session can expire or end, and the user be banned, at any time after the handshake.
-    user = await authenticate_token(context, token=token)
-    user.require_not_banned()
     async with context.database.begin_transaction() as db_session:
+        # The session can expire or end, and the user be banned, at any time after the handshake.
+        user = await authenticate_token(await db_session.connection(), context.settings, token=token)
+        user.require_not_banned()
         match command:
             case MessageSendCommand():
                 await send_message(db_session, user_id=user.id, message=command)

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, Select, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.pagination import Page, paginate
+from komshu.core.statements import ANY_OF_IDS
 from komshu.models.enums import ListingStatus, UserStatus
 from komshu.models.listings import Listing, ListingPhoto
 from komshu.models.users import User
@@ -18,6 +19,11 @@ from komshu.moderation.schemas import (
 IS_FLAGGED = Listing.flag_cause.is_not(None)
 IS_AUTOMATICALLY_REJECTED = and_(
     Listing.status == ListingStatus.REJECTED, ~IS_FLAGGED, ~Listing.is_rejected_by_moderator
+)
+SELECT_PHOTOS = (
+    select(ListingPhoto.listing_id, ListingPhoto.media_id)
+    .where(ListingPhoto.listing_id == ANY_OF_IDS)
+    .order_by(ListingPhoto.position)
 )
 
 
@@ -49,12 +55,7 @@ async def list_rejected_listings(
 async def load_listing_page(db_session: AsyncSession, statement: Select[Listing]) -> Page[QueueListing]:
     listings = (await db_session.scalars(statement)).all()
     owners = await get_queue_users(db_session, [listing.owner_id for listing in listings])
-    photos = await group_photos(
-        db_session,
-        select(ListingPhoto.listing_id, ListingPhoto.media_id)
-        .where(ListingPhoto.listing_id.in_([listing.id for listing in listings]))
-        .order_by(ListingPhoto.position),
-    )
+    photos = await group_photos(db_session, SELECT_PHOTOS, parent_ids=[listing.id for listing in listings])
     return Page[QueueListing].from_items(
         [
             QueueListing(

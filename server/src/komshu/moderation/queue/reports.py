@@ -1,12 +1,14 @@
 """The tab of open reports, grouped by target."""
 
 from collections import defaultdict
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, select
+from sqlalchemy import Select, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from komshu.core.pagination import Page, paginate
+from komshu.core.pagination import Page, get_page_offset, paginate_by_parameter
+from komshu.core.statements import ANY_OF_IDS, VIEWER_ID
 from komshu.models.moderation import Report, ReportPhoto
 from komshu.moderation.linked_accounts import select_linked_account_ids
 from komshu.moderation.queue.details import PhotosById, get_queue_users, group_photos
@@ -22,23 +24,22 @@ from komshu.users.service import get_user_summaries
 
 MAX_REPORTS_PER_GROUP = 10
 
-
-def is_queued_report(moderator_id: UUID) -> ColumnElement[bool]:
-    return and_(IS_OPEN, Report.target_user_id.not_in(select_linked_account_ids(moderator_id)))
+IS_QUEUED_REPORT = and_(IS_OPEN, Report.target_user_id.not_in(select_linked_account_ids(VIEWER_ID)))
+SELECT_PHOTOS = (
+    select(ReportPhoto.report_id, ReportPhoto.media_id)
+    .where(ReportPhoto.report_id == ANY_OF_IDS)
+    .order_by(ReportPhoto.position)
+)
 
 
 async def list_report_groups(db_session: AsyncSession, *, moderator_id: UUID, page: int) -> Page[ReportGroup]:
-    rows = (await db_session.execute(select_grouped_reports(moderator_id=moderator_id, page=page))).all()
+    parameters = {"viewer_id": moderator_id, "offset": get_page_offset(page)}
+    rows = (await db_session.execute(select_grouped_reports(), parameters)).all()
     reports = [report for report, _ in rows]
     report_counts = {report.target_id: report_count for report, report_count in rows}
     target_users = await get_queue_users(db_session, [report.target_user_id for report in reports])
     reporters = await get_user_summaries(db_session, [report.reporter_id for report in reports])
-    photos = await group_photos(
-        db_session,
-        select(ReportPhoto.report_id, ReportPhoto.media_id)
-        .where(ReportPhoto.report_id.in_([report.id for report in reports]))
-        .order_by(ReportPhoto.position),
-    )
+    photos = await group_photos(db_session, SELECT_PHOTOS, parent_ids=[report.id for report in reports])
 
     reports_by_target = defaultdict(list)
     for report in reports:
@@ -75,11 +76,12 @@ def list_distinct_snapshots(reports: list[Report], photos: PhotosById) -> list[Q
     return snapshots
 
 
-def select_grouped_reports(*, moderator_id: UUID, page: int) -> Select[Report, int]:
+@cache
+def select_grouped_reports() -> Select[Report, int]:
     """Select, oldest first, the first reports of each target on the page, with the target's report count."""
     target_ids = (
         select(Report.target_id)
-        .where(is_queued_report(moderator_id))
+        .where(IS_QUEUED_REPORT)
         .group_by(Report.target_id)
         .order_by(func.min(Report.created_at), Report.target_id)
     )
@@ -91,7 +93,7 @@ def select_grouped_reports(*, moderator_id: UUID, page: int) -> Select[Report, i
             .label("row_number"),
             func.count().over(partition_by=Report.target_id).label("report_count"),
         )
-        .where(IS_OPEN, Report.target_id.in_(paginate(target_ids, page)))
+        .where(IS_OPEN, Report.target_id.in_(paginate_by_parameter(target_ids)))
         .subquery()
     )
     return (
