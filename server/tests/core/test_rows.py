@@ -20,6 +20,9 @@ async def test_failed_fetch_releases_its_connection(engine):
 
 
 async def test_canceled_fetch_releases_its_connection(engine):
+    # Connect first, so that the timeout interrupts the query.
+    await fetch_rows(engine, select(1), {})
+
     with pytest.raises(TimeoutError):
         async with asyncio.timeout(0.1):
             await fetch_rows(engine, select(func.pg_sleep(5)), {})

@@ -66,6 +66,14 @@ async def test_failed_search_releases_its_reservation(pool):
     assert await pool.fetch_rows(select(1), {}) == [(1,)]
 
 
+async def test_canceled_search_releases_its_reservation(pool):
+    with pytest.raises(TimeoutError):
+        async with asyncio.timeout(0.2):
+            await pool.fetch_rows(select(func.pg_sleep(5)), {})
+
+    assert await pool.fetch_rows(select(1), {}) == [(1,)]
+
+
 async def test_search_that_gets_no_connection_in_time_is_refused(client, context, user, engine, monkeypatch):
     pool = SearchPool(engine, size=1, timeout_seconds=0.05)
     monkeypatch.setattr(context.database, "search_pool", pool)

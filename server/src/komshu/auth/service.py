@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from komshu.auth.errors import SignInUnavailableError
 from komshu.auth.schemas import SignInResponse
@@ -12,7 +12,7 @@ from komshu.auth.tokens import decode_session_id, encode_session_token, hash_aut
 from komshu.core.clock import get_current_time
 from komshu.core.context import AppContext
 from komshu.core.events import EventType, publish_event
-from komshu.core.rows import fetch_rows
+from komshu.core.rows import Rows, fetch_rows
 from komshu.core.settings import Settings
 from komshu.integrations.identity import (
     Identity,
@@ -57,9 +57,22 @@ class AuthenticatedUser:
 
 
 async def authenticate_token(context: AppContext, *, token: str) -> AuthenticatedUser:
-    """Check the session on a connection of the read pool. The caller must hold none, or could deadlock."""
+    """Check the token on a connection of its own, so that the request holds none during slow I/O."""
     session_id = decode_session_id(context.settings.jwt_secret, token)
     rows = await fetch_rows(context.database.read_engine, SELECT_SESSION_USER, {"session_id": session_id})
+    return require_session_user(rows, session_id=session_id)
+
+
+async def authenticate_token_on_connection(
+    connection: AsyncConnection, settings: Settings, *, token: str
+) -> AuthenticatedUser:
+    """For a caller that holds a connection: waiting for a second one could deadlock the pool."""
+    session_id = decode_session_id(settings.jwt_secret, token)
+    result = await connection.execute(SELECT_SESSION_USER, {"session_id": session_id})
+    return require_session_user(result.all(), session_id=session_id)
+
+
+def require_session_user(rows: Rows, *, session_id: UUID) -> AuthenticatedUser:
     if not rows:
         raise UnauthenticatedError(f"session_id={session_id} has ended")
     user = AuthenticatedUser(*rows[0])

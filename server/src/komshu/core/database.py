@@ -26,7 +26,8 @@ SERVER_SETTINGS = {
 class Database:
     """Connection pools for transactions, for Discover's searches and for all other reads.
 
-    Reads use autocommit, which saves a BEGIN. Slow searches cannot take the connections of session checks.
+    Reads default to autocommit, which saves a BEGIN.
+    Slow searches cannot take the connections of session checks.
     """
 
     def __init__(self, settings: DatabaseSettings) -> None:

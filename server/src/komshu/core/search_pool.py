@@ -35,7 +35,7 @@ class SearchPool:
         A cached plan cannot see that a search word is rare, and is then hundreds of times slower.
         """
         async with self._reserve_connection(), self.engine.connect() as connection:
-            # In a transaction, so that the setting ends when the connection is released.
+            # Leaving autocommit starts a transaction, whose rollback on release also ends the setting.
             await connection.execution_options(isolation_level="READ COMMITTED")
             await connection.execute(FORCE_CUSTOM_PLANS)
             yield connection

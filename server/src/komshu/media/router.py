@@ -8,7 +8,7 @@ from fastapi.responses import FileResponse
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.auth.dependencies import BearerCredentials, CurrentUser, limit_rate
-from komshu.auth.service import authenticate_token
+from komshu.auth.service import authenticate_token_on_connection
 from komshu.core.context import AppContext, Context, DatabaseSession
 from komshu.core.rate_limits import HOUR_SECONDS, RateLimit
 from komshu.media import access, service
@@ -98,7 +98,7 @@ async def is_authorized_viewer(
 ) -> bool:
     if credentials is None:
         return False
-    user = await authenticate_token(
+    user = await authenticate_token_on_connection(
         await db_session.connection(), context.settings, token=credentials.credentials
     )
     user.require_not_banned()

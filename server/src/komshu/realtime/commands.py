@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import BaseModel, Field, ValidationError
 from sqlalchemy.exc import DBAPIError
 
-from komshu.auth.service import authenticate_token
+from komshu.auth.service import authenticate_token_on_connection
 from komshu.chat.sending import mark_messages_read, send_message
 from komshu.core.context import AppContext
 from komshu.core.error_handlers import DATABASE_OUTAGE_ERRORS
@@ -85,7 +85,9 @@ async def run_command(
 
     async with context.database.begin_transaction() as db_session:
         # The session can expire or end, and the user be banned, at any time after the handshake.
-        user = await authenticate_token(await db_session.connection(), context.settings, token=token)
+        user = await authenticate_token_on_connection(
+            await db_session.connection(), context.settings, token=token
+        )
         user.require_not_banned()
         match command:
             case MessageSendCommand():
