@@ -29,12 +29,15 @@ async def search_map(connection: AsyncConnection, *, search: MapSearch, viewer_i
     cell_height = max((search.north - search.south) / GRID_CELLS_PER_SIDE, MIN_CELL_DEGREES)
     cell_width = max(get_viewport_width(search) / GRID_CELLS_PER_SIDE, MIN_CELL_DEGREES)
     cells = await connection.execute(
-        select(func.avg(Listing.lat), func.avg(Listing.lng), func.count())
+        # Sums, because PostgreSQL's avg also tracks the variance, which slows a dense city's count.
+        select(func.sum(Listing.lat), func.sum(Listing.lng), func.count())
         .where(*conditions)
         .group_by(func.floor(Listing.lat / cell_height), func.floor(Listing.lng / cell_width)),
         parameters,
     )
-    clusters = [MapCluster(lat=lat, lng=lng, count=count) for lat, lng, count in cells]
+    clusters = [
+        MapCluster(lat=lat_sum / count, lng=lng_sum / count, count=count) for lat_sum, lng_sum, count in cells
+    ]
     if not 0 < sum(cluster.count for cluster in clusters) <= MAX_PIN_COUNT:
         return MapResults(pins=[], clusters=clusters)
 

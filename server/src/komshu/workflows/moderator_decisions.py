@@ -2,10 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import bindparam, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.errors import NotFoundError
+from komshu.core.statements import USER_ID
 from komshu.listings.errors import InvalidListingStatusError, ListingNotFoundError
 from komshu.listings.service import lock_listing
 from komshu.models.listings import Listing
@@ -20,6 +21,14 @@ from komshu.notifications.service import notify_about_listing
 from komshu.workflows.account_groups import erase_unneeded_hashes, lock_accounts
 from komshu.workflows.ban import ban_accounts
 from komshu.workflows.content_removal import remove_content
+
+SELECT_DECISION_IN_FORCE = select(ModerationAction).where(
+    ModerationAction.target_user_id == USER_ID,
+    ModerationAction.target_id == bindparam("target_id"),
+    ModerationAction.listing_version.is_not_distinct_from(bindparam("listing_version")),
+    ModerationAction.report_id.is_not_distinct_from(bindparam("report_id")),
+    ModerationAction.lifted_by_id.is_(None),
+)
 
 
 async def decide_listing(
@@ -123,13 +132,13 @@ async def decide_report(
 async def claim_queue_item(db_session: AsyncSession, action: ModerationAction) -> bool:
     """Record `action` as the only decision about its item. Return False if it is a retry of that decision."""
     earlier_action = await db_session.scalar(
-        select(ModerationAction).where(
-            ModerationAction.target_user_id == action.target_user_id,
-            ModerationAction.target_id == action.target_id,
-            ModerationAction.listing_version == action.listing_version,
-            ModerationAction.report_id == action.report_id,
-            ModerationAction.lifted_by_id.is_(None),
-        )
+        SELECT_DECISION_IN_FORCE,
+        {
+            "user_id": action.target_user_id,
+            "target_id": action.target_id,
+            "listing_version": action.listing_version,
+            "report_id": action.report_id,
+        },
     )
     if earlier_action is None:
         db_session.add(action)
