@@ -87,6 +87,8 @@ async def test_cached_plan_reads_at_most_one_page_of_rows(context, user, origin)
 
 
 async def test_repeated_unfiltered_page_stops_being_planned(client, context, user):
+    # A new connection, because PostgreSQL's choice and its counters depend on a connection's earlier runs.
+    await context.database.search_pool.engine.dispose()
     # PostgreSQL considers a cached plan after five runs.
     for _ in range(10):
         await search_list(client, user)
