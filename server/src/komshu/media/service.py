@@ -75,9 +75,7 @@ async def get_media(db_session: AsyncSession, *, media_id: UUID) -> Media:
 
 async def hide_media(db_session: AsyncSession, condition: ColumnElement[bool]) -> None:
     """Serve the matching photos only to moderators from now on."""
-    await db_session.execute(
-        update(Media).where(condition).values(is_hidden=True).execution_options(synchronize_session=False)
-    )
+    await db_session.execute(update(Media).where(condition).values(is_hidden=True))
 
 
 async def delete_media(db_session: AsyncSession, condition: ColumnElement[bool]) -> None:

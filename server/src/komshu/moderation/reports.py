@@ -69,7 +69,6 @@ async def resolve_reports(db_session: AsyncSession, *conditions: ColumnElement[b
         update(Report)
         .where(IS_OPEN, *conditions)
         .values(status=ReportStatus.RESOLVED, resolved_at=get_current_time())
-        .execution_options(synchronize_session=False)
     )
 
 
