@@ -116,3 +116,12 @@ async def test_list_map_and_detail_show_the_same_point(client, factory, user, ne
     ]
 
     assert {Point(view["lat"], view["lng"]) for view in views} == {listing.point}
+
+
+async def test_cluster_lies_at_the_mean_of_its_listings(client, context, user, neighbor):
+    points = [Point(KADIKOY.lat + offset, KADIKOY.lng + 2 * offset) for offset in (0, 0.002)]
+    await insert_listings_at(context, neighbor, points * MAX_PIN_COUNT)
+
+    [cluster] = (await search_map(client, user)).json()["clusters"]
+
+    assert (cluster["lat"], cluster["lng"]) == pytest.approx((KADIKOY.lat + 0.001, KADIKOY.lng + 0.002))
