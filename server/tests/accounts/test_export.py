@@ -1,5 +1,7 @@
 from komshu.accounts.router import EXPORT_RATE_LIMIT
+from komshu.core.clock import get_current_time
 from komshu.models.enums import UserStatus
+from komshu.models.notifications import MailThrottle
 from tests.support import active_account
 from tests.support.active_account import build_report_body
 from tests.support.responses import get_refusal
@@ -25,6 +27,15 @@ async def test_new_account_has_no_records_of_other_users(client, factory, accoun
     records = (await export_account(client, await factory.create_user())).json()["records"]
 
     assert [kind for kind, rows in records.items() if rows] == ["account", "sessions"]
+
+
+async def test_record_order_does_not_depend_on_insertion_order(client, factory, user):
+    for topic in ("b", "c", "a"):
+        await factory.insert(MailThrottle(user_id=user.id, topic=topic, expires_at=get_current_time()))
+
+    records = (await export_account(client, user)).json()["records"]
+
+    assert [record["topic"] for record in records["recentMailTopics"]] == ["a", "b", "c"]
 
 
 async def test_exported_photos_can_be_downloaded(client, account):

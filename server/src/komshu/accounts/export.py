@@ -29,7 +29,8 @@ ExportQueries = dict[str, Select[*tuple[Any, ...]]]
 async def export_account(db_session: AsyncSession, *, user_id: UUID) -> AccountExport:
     records = {}
     for kind, query in build_export_queries(user_id).items():
-        rows = (await db_session.execute(query)).mappings()
+        # Sorted by every column, so that the same data always gives the same export.
+        rows = (await db_session.execute(query.order_by(*query.selected_columns))).mappings()
         records[kind] = [{to_camel(name): value for name, value in row.items()} for row in rows]
     for photo in records["photos"]:
         photo["url"] = build_media_url(photo["id"])
