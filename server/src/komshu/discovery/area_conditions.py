@@ -2,7 +2,7 @@
 
 from math import asin, cos, degrees, radians, sin
 
-from sqlalchemy import ColumnElement, and_, func, or_, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, or_
 
 from komshu.core.geo import EARTH_RADIUS_M, normalize_longitude
 from komshu.discovery.schemas import SearchFilters
@@ -14,27 +14,31 @@ def is_between_meridians(west: float, east: float) -> ColumnElement[bool]:
 
 
 def is_in_circle(search: SearchFilters) -> ColumnElement[bool]:
-    """Apply the radius by the spherical law of cosines, after a bounding box that the index can scan."""
+    return and_(is_in_box_around_circle(search), is_within_radius(search, lat=Listing.lat, lng=Listing.lng))
+
+
+def is_in_box_around_circle(search: SearchFilters) -> ColumnElement[bool]:
+    """The part of the radius condition that an index can scan."""
+    angle = search.radius_m / EARTH_RADIUS_M
+    is_in_latitude_range = Listing.lat.between(search.lat - degrees(angle), search.lat + degrees(angle))
+    if abs(search.lat) + degrees(angle) >= 90:
+        # The circle contains a pole, and with it every longitude.
+        return is_in_latitude_range
+    half_width = degrees(asin(sin(angle) / cos(radians(search.lat))))
+    west, east = normalize_longitude(search.lng - half_width), normalize_longitude(search.lng + half_width)
+    return and_(is_in_latitude_range, is_between_meridians(west, east))
+
+
+def is_within_radius(
+    search: SearchFilters, *, lat: SQLColumnExpression[float], lng: SQLColumnExpression[float]
+) -> ColumnElement[bool]:
+    """Apply the radius by the spherical law of cosines."""
     angle = search.radius_m / EARTH_RADIUS_M
     origin_lat = radians(search.lat)
-    if abs(search.lat) + degrees(angle) < 90:
-        half_width = degrees(asin(sin(angle) / cos(origin_lat)))
-        is_in_longitude_range = is_between_meridians(
-            normalize_longitude(search.lng - half_width), normalize_longitude(search.lng + half_width)
-        )
-    else:
-        # The circle contains a pole, and with it every longitude.
-        is_in_longitude_range = true()
-    lat = func.radians(Listing.lat)
-    cosine_of_distance = sin(origin_lat) * func.sin(lat) + cos(origin_lat) * func.cos(lat) * func.cos(
-        func.radians(Listing.lng - search.lng)
-    )
+    lat_radians, lng_difference = func.radians(lat), func.radians(lng - search.lng)
+    cosine_of_distance = sin(origin_lat) * func.sin(lat_radians) + cos(origin_lat) * func.cos(
+        lat_radians
+    ) * func.cos(lng_difference)
     # The path along the origin's parallel and then a meridian. Unlike the distance, it needs no trigonometry.
-    upper_bound_degrees = func.abs(Listing.lng - search.lng) * cos(origin_lat) + func.abs(
-        Listing.lat - search.lat
-    )
-    return and_(
-        Listing.lat.between(search.lat - degrees(angle), search.lat + degrees(angle)),
-        is_in_longitude_range,
-        or_(upper_bound_degrees <= degrees(angle), cosine_of_distance >= cos(angle)),
-    )
+    upper_bound_degrees = func.abs(lng - search.lng) * cos(origin_lat) + func.abs(lat - search.lat)
+    return or_(upper_bound_degrees <= degrees(angle), cosine_of_distance >= cos(angle))
