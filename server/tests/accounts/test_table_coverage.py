@@ -4,7 +4,7 @@ from uuid import uuid4
 
 from sqlalchemy.sql.util import find_tables
 
-from komshu.accounts.erasure import build_erasure_statements, build_user_erasure
+from komshu.accounts.erasure import DELETE_SESSIONS, ERASE_USER, ROW_ERASURES
 from komshu.accounts.export import build_export_queries
 from komshu.models.base import Base
 from komshu.models.users import User
@@ -37,14 +37,12 @@ def test_every_table_that_refers_to_users_is_exported():
 
 
 def test_every_table_that_refers_to_users_is_erased_or_deliberately_retained():
-    erased_tables = {
-        statement.table.name for statement in build_erasure_statements(uuid4(), auth_id_hash=None)
-    }
+    erased_tables = {statement.table.name for statement in (DELETE_SESSIONS, *ROW_ERASURES)}
 
     assert TABLES_REFERRING_TO_USERS - erased_tables == set(TABLES_ERASED_SEPARATELY | RETAINED_TABLES)
 
 
 def test_every_user_column_is_erased_or_deliberately_retained():
-    erased_columns = set(build_user_erasure(uuid4(), auth_id_hash=None).compile().params)
+    erased_columns = set(ERASE_USER.compile().params)
 
     assert set(User.__table__.columns.keys()) - erased_columns == RETAINED_USER_COLUMNS

@@ -9,8 +9,8 @@ from sqlalchemy import text
 from dev.app import build_dev_settings
 from komshu.app import MAX_BODY_BYTES, create_app
 from komshu.core.context import DatabaseSession
-from komshu.core.database import get_driver_connection
 from komshu.core.error_handlers import add_error_handlers
+from komshu.core.outbox import get_driver_connection
 from tests.access.operations import OPENAPI
 from tests.support.responses import get_refusal
 

@@ -27,7 +27,7 @@ async def count_jobs(context):
 
 async def enqueue_value(context, value, *, job_type=COUNTER_JOB, **options):
     async with context.database.begin_transaction() as db_session:
-        await enqueue_job(db_session, job_type, CounterPayload(value=value), **options)
+        enqueue_job(db_session, job_type, CounterPayload(value=value), **options)
 
 
 async def terminate_other_connections(context):
@@ -63,7 +63,7 @@ async def test_job_rolls_back_with_its_transaction(context, is_first_statement):
     async with context.database.begin_transaction() as db_session:
         if not is_first_statement:
             await db_session.execute(select(1))
-        await enqueue_job(db_session, COUNTER_JOB, CounterPayload(value=1))
+        enqueue_job(db_session, COUNTER_JOB, CounterPayload(value=1))
         await db_session.rollback()
 
     assert await count_jobs(context) == 0

@@ -10,7 +10,7 @@ def notify(context, run_jobs):
 
     async def notify_and_run_jobs(notify_function, *arguments, **keyword_arguments):
         async with context.database.begin_transaction() as db_session:
-            await notify_function(db_session, *arguments, **keyword_arguments)
+            notify_function(db_session, *arguments, **keyword_arguments)
         await run_jobs()
 
     return notify_and_run_jobs

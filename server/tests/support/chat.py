@@ -24,13 +24,8 @@ async def append_texts(factory, offer, *, count, body="Hello"):
     """Append `count` messages from the offer's sender in one transaction."""
     async with factory.context.database.begin_transaction() as db_session:
         for _ in range(count):
-            message = NewMessage(
-                conversation_id=offer.conversation_id,
-                sender_id=offer.sender.id,
-                kind=MessageKind.TEXT,
-                body=body,
-            )
-            await append_message(db_session, message)
+            message = NewMessage(sender_id=offer.sender.id, kind=MessageKind.TEXT, body=body)
+            await append_message(db_session, message, offer_id=offer.id)
 
 
 async def mark_read(factory, offer, reader, *, sequence):

@@ -130,6 +130,4 @@ async def refuse_banned_identity(db_session: AsyncSession, *, auth_id_hash: str)
 
 async def sign_out(db_session: AsyncSession, *, user: AuthenticatedUser) -> None:
     await db_session.execute(delete(UserSession).where(UserSession.id == user.session_id))
-    await publish_event(
-        db_session, EventType.SESSION_ENDED, resource_id=user.session_id, recipient_ids=[user.id]
-    )
+    publish_event(db_session, EventType.SESSION_ENDED, resource_id=user.session_id, recipient_ids=[user.id])

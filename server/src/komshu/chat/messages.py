@@ -1,10 +1,10 @@
-"""Appends a message to a conversation. Every kind of message is written through here."""
+"""Appends a message to an offer's conversation. Every kind of message is written through here."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, fields
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, insert, update
+from sqlalchemy import ColumnElement, Select, bindparam, case, false, func, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.clock import get_current_time
@@ -12,23 +12,12 @@ from komshu.core.contact_detection import mentions_payment
 from komshu.core.events import EventType, publish_event
 from komshu.models.chat import Conversation, Message, MessageKind, SystemMessageCode
 
-# Built once and run without the ORM, which would halve the rate of messages that a process can take.
-# The update locks the conversation, so sequence numbers follow commit order.
-ADVANCE_SEQUENCE = (
-    update(Conversation)
-    .where(Conversation.id == bindparam("conversation_id"))
-    .values(last_sequence=Conversation.last_sequence + 1, last_message_at=bindparam("sent_at"))
-    .returning(Conversation.last_sequence, Conversation.from_user_id, Conversation.to_user_id)
-)
-INSERT_MESSAGE = insert(Message)
-
 
 @dataclass(frozen=True, kw_only=True)
 class NewMessage:
     """The columns of `Message` that its author decides."""
 
     id: UUID = field(default_factory=uuid4)
-    conversation_id: UUID
     sender_id: UUID | None
     kind: MessageKind
     # By default the sender's counterpart, and without a sender, the sender of the offer.
@@ -40,25 +29,51 @@ class NewMessage:
     system_parameters: dict[str, Any] | None = None
 
 
-async def append_message(db_session: AsyncSession, message: NewMessage) -> None:
+def bind_column(name: str) -> ColumnElement[Any]:
+    # Prefixed, because an INSERT or UPDATE reserves the names of its table's columns.
+    return bindparam(f"new_{name}", type_=Message.__table__.c[name].type)
+
+
+def build_append_statement() -> Select[UUID, UUID]:
+    """Advance the conversation's sequence, insert the message, and select the two participants."""
+    values = {column.name: bind_column(column.name) for column in fields(NewMessage)}
+    sent_at = bind_column("sent_at")
+    # The update locks the conversation, so sequence numbers follow commit order.
+    conversation = (
+        update(Conversation)
+        .where(Conversation.offer_id == bindparam("target_offer_id"))
+        .values(last_sequence=Conversation.last_sequence + 1, last_message_at=sent_at)
+        .returning(Conversation)
+        .cte("conversation")
+    ).c
+    default_recipient_id = case(
+        (conversation.from_user_id == values["sender_id"], conversation.to_user_id),
+        else_=conversation.from_user_id,
+    )
+    values |= {
+        "conversation_id": conversation.id,
+        "sequence": conversation.last_sequence,
+        "recipient_id": func.coalesce(values["recipient_id"], default_recipient_id),
+        "mentions_payment": bind_column("mentions_payment"),
+        "sent_at": sent_at,
+        # SQLAlchemy applies no column default inside a CTE.
+        "is_removed": false(),
+    }
+    insertion = insert(Message).from_select(list(values), select(*values.values())).cte("insertion")
+    return select(conversation.from_user_id, conversation.to_user_id).add_cte(insertion)
+
+
+# Built once and run without the ORM, which would halve the rate of messages that a process can take.
+APPEND_MESSAGE = build_append_statement()
+
+
+async def append_message(db_session: AsyncSession, message: NewMessage, *, offer_id: UUID) -> None:
     """Store the message under the next sequence number, and publish it to both participants."""
+    values = vars(message) | {
+        "mentions_payment": mentions_payment(message.body),
+        "sent_at": get_current_time(),
+    }
+    parameters = {f"new_{name}": value for name, value in values.items()}
     connection = await db_session.connection()
-    sent_at = get_current_time()
-    result = await connection.execute(
-        ADVANCE_SEQUENCE, {"conversation_id": message.conversation_id, "sent_at": sent_at}
-    )
-    sequence, from_user_id, to_user_id = result.one()
-    default_recipient_id = to_user_id if message.sender_id == from_user_id else from_user_id
-    await connection.execute(
-        INSERT_MESSAGE,
-        {
-            **vars(message),
-            "sequence": sequence,
-            "recipient_id": message.recipient_id or default_recipient_id,
-            "mentions_payment": mentions_payment(message.body),
-            "sent_at": sent_at,
-        },
-    )
-    await publish_event(
-        db_session, EventType.MESSAGE_NEW, resource_id=message.id, recipient_ids=[from_user_id, to_user_id]
-    )
+    result = await connection.execute(APPEND_MESSAGE, parameters | {"target_offer_id": offer_id})
+    publish_event(db_session, EventType.MESSAGE_NEW, resource_id=message.id, recipient_ids=result.one())

@@ -31,6 +31,7 @@ LOCK_PARTICIPANTS = (
     .with_for_update(key_share=True, of=User)
 )
 SELECT_SEND_STATE = OWN_CONVERSATIONS.where(IS_REQUESTED_CONVERSATION).with_only_columns(
+    Conversation.offer_id,
     READ_ONLY_REASON,
     select(Message.id)
     .where(Message.sender_id == USER_ID, Message.client_id == bindparam("client_id"))
@@ -61,9 +62,9 @@ async def send_message(db_session: AsyncSession, *, user_id: UUID, message: Mess
         SELECT_SEND_STATE,
         {"conversation_id": message.conversation_id, "user_id": user_id, "client_id": message.client_id},
     )
-    read_only_reason, stored_message_id = result.one()
+    offer_id, read_only_reason, stored_message_id = result.one()
     if stored_message_id:
-        await publish_event(
+        publish_event(
             db_session, EventType.MESSAGE_NEW, resource_id=stored_message_id, recipient_ids=[user_id]
         )
         return
@@ -75,7 +76,6 @@ async def send_message(db_session: AsyncSession, *, user_id: UUID, message: Mess
         )
 
     new_message = NewMessage(
-        conversation_id=message.conversation_id,
         sender_id=user_id,
         client_id=message.client_id,
         kind=MessageKind.IMAGE if message.image_url else MessageKind.TEXT,
@@ -84,8 +84,8 @@ async def send_message(db_session: AsyncSession, *, user_id: UUID, message: Mess
             db_session, url=message.image_url, owner_id=user_id, purpose=MediaPurpose.MESSAGE
         ),
     )
-    await append_message(db_session, new_message)
-    await notify_about_message(db_session, message_id=new_message.id, recipient_id=recipient_id)
+    await append_message(db_session, new_message, offer_id=offer_id)
+    notify_about_message(db_session, message_id=new_message.id, recipient_id=recipient_id)
 
 
 async def lock_conversation_users(db_session: AsyncSession, *, conversation_id: UUID, user_id: UUID) -> UUID:
@@ -122,6 +122,6 @@ async def mark_messages_read(
     }
     if read_messages := (await connection.execute(MARK_READ, parameters)).all():
         newest_message = max(read_messages, key=lambda message: message.sequence)
-        await publish_event(
+        publish_event(
             db_session, EventType.MESSAGE_READ, resource_id=newest_message.id, recipient_ids=participant_ids
         )

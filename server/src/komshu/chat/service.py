@@ -1,44 +1,33 @@
 """What other domains do to a conversation, inside their own transaction."""
 
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.chat.errors import MessageNotFoundError
 from komshu.chat.messages import NewMessage, append_message
 from komshu.chat.schemas import SystemMessageParameters
 from komshu.core.events import EventType, publish_event
-from komshu.core.statements import OFFER_ID
 from komshu.media.service import hide_media
 from komshu.models.chat import Conversation, Message, MessageKind, SystemMessageCode
-from komshu.models.media import Media
 from komshu.models.offers import Offer, OfferCloseReason
 
-SELECT_CONVERSATION_ID = select(Conversation.id).where(Conversation.offer_id == OFFER_ID)
 
-
-async def open_conversation(db_session: AsyncSession, *, offer: Offer) -> UUID:
-    """Create the conversation of a flushed offer, starting with the offer's message, and return its id."""
-    conversation = Conversation(
-        id=uuid4(), offer_id=offer.id, from_user_id=offer.from_user_id, to_user_id=offer.to_user_id
+async def open_conversation(db_session: AsyncSession, *, offer: Offer) -> None:
+    """Create the conversation of a flushed offer, starting with the offer's message."""
+    db_session.add(
+        Conversation(offer_id=offer.id, from_user_id=offer.from_user_id, to_user_id=offer.to_user_id)
     )
-    db_session.add(conversation)
     await db_session.flush()
     if offer.message:
-        first_message = NewMessage(
-            conversation_id=conversation.id,
-            sender_id=offer.from_user_id,
-            kind=MessageKind.TEXT,
-            body=offer.message,
-        )
-        await append_message(db_session, first_message)
+        first_message = NewMessage(sender_id=offer.from_user_id, kind=MessageKind.TEXT, body=offer.message)
+        await append_message(db_session, first_message, offer_id=offer.id)
     else:
         await post_system_message(
             db_session, SystemMessageCode.OFFER_CREATED, offer_id=offer.id, actor_id=offer.from_user_id
         )
-    return conversation.id
 
 
 async def post_system_message(
@@ -52,17 +41,15 @@ async def post_system_message(
     meetup_time: datetime | None = None,
 ) -> None:
     """Post to the offer's conversation. `actor_id` is the participant who caused it, if one did."""
-    result = await db_session.scalars(SELECT_CONVERSATION_ID, {"offer_id": offer_id})
     parameters = SystemMessageParameters(close_reason=close_reason, meetup_time=meetup_time)
     message = NewMessage(
-        conversation_id=result.one(),
         sender_id=actor_id,
         recipient_id=recipient_id,
         kind=MessageKind.SYSTEM,
         system_code=code,
         system_parameters=parameters.model_dump(mode="json"),
     )
-    await append_message(db_session, message)
+    await append_message(db_session, message, offer_id=offer_id)
 
 
 async def remove_message(db_session: AsyncSession, *, message_id: UUID) -> None:
@@ -75,12 +62,12 @@ async def remove_message(db_session: AsyncSession, *, message_id: UUID) -> None:
         # The first message repeats the offer's own text.
         await db_session.execute(update(Offer).where(Offer.id == conversation.offer_id).values(message=None))
     if message.media_id:
-        await hide_media(db_session, Media.id == message.media_id)
+        await hide_media(db_session, media_ids=[message.media_id])
     message.is_removed = True
     message.body = ""
     message.media_id = None
     message.mentions_payment = False
-    await publish_event(
+    publish_event(
         db_session,
         EventType.MESSAGE_REMOVED,
         resource_id=message.id,

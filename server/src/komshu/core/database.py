@@ -1,4 +1,6 @@
-from typing import Any, cast
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Any
 
 import asyncpg
 from sqlalchemy import Dialect, event
@@ -7,6 +9,7 @@ from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.pool import ConnectionPoolEntry
 
+from komshu.core.outbox import flush_outbox, reset_outbox
 from komshu.core.search_pool import SearchPool
 from komshu.core.settings import DatabaseSettings
 
@@ -42,8 +45,17 @@ class Database:
             size=read_pool_size,
             timeout_seconds=POOL_TIMEOUT_SECONDS,
         )
-        self.begin_transaction = async_sessionmaker(self.write_engine, expire_on_commit=False).begin
         self.open_read_session = async_sessionmaker(self.read_engine)
+        self._write_session_factory = async_sessionmaker(self.write_engine, expire_on_commit=False)
+
+    @asynccontextmanager
+    async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
+        """Commit the block's changes, events and jobs together, or none of them if it rolls back."""
+        async with self._write_session_factory.begin() as db_session:
+            reset_outbox(db_session)
+            yield db_session
+            if db_session.in_transaction():
+                await flush_outbox(db_session)
 
     async def open_listener_connection(self, *, application_name: str) -> "asyncpg.Connection[Any]":
         """Open a connection outside the pools, which a LISTEN can keep. A command that hangs times out."""
@@ -97,14 +109,3 @@ def discard_closed_connection(_: object, entry: ConnectionPoolEntry, __: object)
     """Make the pool reconnect after a PostgreSQL restart, without the round trip of `pool_pre_ping`."""
     if entry.driver_connection is None or entry.driver_connection.is_closed():
         raise DisconnectionError("PostgreSQL closed the pooled connection")
-
-
-async def get_driver_connection(db_session: AsyncSession) -> "asyncpg.Connection[Any]":
-    """Return the session's asyncpg connection, inside the session's transaction."""
-    connection = await db_session.connection()
-    pooled_connection = await connection.get_raw_connection()
-    driver_connection = cast("asyncpg.Connection[Any]", pooled_connection.driver_connection)
-    if not driver_connection.is_in_transaction():
-        # SQLAlchemy sends BEGIN only with the first statement.
-        await connection.exec_driver_sql("SELECT 1")
-    return driver_connection

@@ -5,11 +5,9 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-EVENT_CHANNEL = "komshu_events"
-NOTIFY = select(func.pg_notify(EVENT_CHANNEL, bindparam("payload")))
+from komshu.core.outbox import get_outbox
 
 
 class EventType(StrEnum):
@@ -31,8 +29,8 @@ class Event(BaseModel):
     recipient_ids: list[UUID]
 
 
-async def publish_event(
+def publish_event(
     db_session: AsyncSession, event_type: EventType, *, resource_id: UUID, recipient_ids: Iterable[UUID]
 ) -> None:
     event = Event(type=event_type, resource_id=resource_id, recipient_ids=list(recipient_ids))
-    await db_session.execute(NOTIFY, {"payload": event.model_dump_json()})
+    get_outbox(db_session).event_payloads.append(event.model_dump_json())

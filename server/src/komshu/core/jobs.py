@@ -7,13 +7,11 @@ from functools import partial
 from typing import Any, Generic, TypeVar
 
 from aiodataloader import DataLoader
-from pgqueuer import AsyncpgDriver, Queries
-from pgqueuer.domain.settings import DBSettings
 from pydantic import BaseModel
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.context import AppContext
-from komshu.core.database import get_driver_connection
+from komshu.core.outbox import PendingJob, get_outbox
 
 PayloadT = TypeVar("PayloadT", bound=BaseModel)
 JobHandler = Callable[[AppContext, PayloadT], Awaitable[None]]
@@ -21,9 +19,6 @@ JobHandler = Callable[[AppContext, PayloadT], Awaitable[None]]
 BatchHandler = Callable[[AppContext, list[PayloadT]], Coroutine[Any, Any, list[Exception | None]]]
 BoundHandler = Callable[[Any], Awaitable[object]]
 PeriodicTask = Callable[[AppContext], Awaitable[None]]
-
-# Built once, because reading the settings takes longer than enqueuing a job.
-QUEUE_SETTINGS = DBSettings()
 
 
 @dataclass(frozen=True)
@@ -86,18 +81,13 @@ class JobRegistry:
         return bound_handlers
 
 
-async def enqueue_job(
+def enqueue_job(
     db_session: AsyncSession,
     job_type: JobType[PayloadT],
     payload: PayloadT,
     *,
     dedupe_key: str | None = None,
 ) -> None:
-    """Enqueue in the session's transaction, unless a queued or running job has the same `dedupe_key`."""
-    queries = Queries(AsyncpgDriver(await get_driver_connection(db_session)), settings=QUEUE_SETTINGS)
-    await queries.enqueue(
-        job_type.name,
-        payload.model_dump_json().encode(),
-        dedupe_key=dedupe_key,
-        on_conflict="skip",
-    )
+    """Enqueue with the session's commit, unless a queued or running job has the same `dedupe_key`."""
+    job = PendingJob(job_type.name, payload.model_dump_json().encode(), dedupe_key)
+    get_outbox(db_session).jobs.append(job)

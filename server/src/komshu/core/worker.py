@@ -16,7 +16,8 @@ from sqlalchemy import text
 
 from komshu.core.clock import get_current_time
 from komshu.core.context import AppContext
-from komshu.core.jobs import QUEUE_SETTINGS, BoundHandler, JobRegistry, JobType, PeriodicTask
+from komshu.core.jobs import BoundHandler, JobRegistry, JobType, PeriodicTask
+from komshu.core.outbox import QUEUE_SETTINGS
 
 logger = logging.getLogger(__name__)
 

@@ -1,12 +1,13 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.clock import get_current_time
 from komshu.core.jobs import enqueue_job
 from komshu.core.locks import lock_by_ids, lock_rows
+from komshu.core.statements import LISTING_ID, USER_ID
 from komshu.core.text_folding import build_search_text
 from komshu.listings.errors import DailyLimitReachedError, ListingNotFoundError
 from komshu.listings.job_types import MODERATE_LISTING_JOB, ListingVersionPayload
@@ -24,6 +25,15 @@ from komshu.models.users import User
 from komshu.users.service import lock_acting_user, require_profile
 
 DAILY_LISTING_LIMIT = 30
+
+IS_OWNED = Listing.owner_id == USER_ID
+SELECT_BY_CLIENT_ID = select(Listing).where(IS_OWNED, Listing.client_id == bindparam("client_id"))
+COUNT_RECENT = select(func.count()).where(IS_OWNED, Listing.created_at > bindparam("cutoff_time"))
+DELETE_PHOTOS = (
+    delete(ListingPhoto)
+    .where(ListingPhoto.listing_id == LISTING_ID)
+    .execution_options(synchronize_session=False)
+)
 
 
 async def lock_listing(db_session: AsyncSession, *, listing_id: UUID) -> Listing:
@@ -51,7 +61,7 @@ async def create_listing(db_session: AsyncSession, *, owner_id: UUID, body: List
     owner = await lock_acting_user(db_session, user_id=owner_id)
     require_profile(owner)
     existing_listing = await db_session.scalar(
-        select(Listing).where(Listing.owner_id == owner_id, Listing.client_id == body.client_id)
+        SELECT_BY_CLIENT_ID, {"user_id": owner_id, "client_id": body.client_id}
     )
     if existing_listing:
         return existing_listing
@@ -71,18 +81,15 @@ async def create_listing(db_session: AsyncSession, *, owner_id: UUID, body: List
     refresh_derived_fields(listing)
     db_session.add(listing)
     await db_session.flush()
-    await replace_photos(db_session, listing=listing, photo_ids=photo_ids)
-    await enqueue_moderation(db_session, listing=listing)
+    add_photos(db_session, listing=listing, photo_ids=photo_ids)
+    enqueue_moderation(db_session, listing=listing)
     return listing
 
 
 async def enforce_daily_limit(db_session: AsyncSession, *, owner_id: UUID) -> None:
     # Removed listings keep their rows, so deleting does not free up the limit.
-    recent_count = await db_session.scalar(
-        select(func.count()).where(
-            Listing.owner_id == owner_id, Listing.created_at > get_current_time() - timedelta(hours=24)
-        )
-    )
+    cutoff_time = get_current_time() - timedelta(hours=24)
+    recent_count = await db_session.scalar(COUNT_RECENT, {"user_id": owner_id, "cutoff_time": cutoff_time})
     if recent_count and recent_count >= DAILY_LISTING_LIMIT:
         raise DailyLimitReachedError(
             f"user_id={owner_id} created {DAILY_LISTING_LIMIT} listings within 24 hours"
@@ -96,16 +103,20 @@ def refresh_derived_fields(listing: Listing) -> None:
 
 
 async def replace_photos(db_session: AsyncSession, *, listing: Listing, photo_ids: list[UUID]) -> None:
-    await db_session.execute(delete(ListingPhoto).where(ListingPhoto.listing_id == listing.id))
+    await db_session.execute(DELETE_PHOTOS, {"listing_id": listing.id})
+    add_photos(db_session, listing=listing, photo_ids=photo_ids)
+    listing.cover_media_id = photo_ids[0] if photo_ids else None
+
+
+def add_photos(db_session: AsyncSession, *, listing: Listing, photo_ids: list[UUID]) -> None:
     db_session.add_all(
         ListingPhoto(listing_id=listing.id, position=position, media_id=media_id)
         for position, media_id in enumerate(photo_ids)
     )
-    listing.cover_media_id = photo_ids[0] if photo_ids else None
 
 
-async def enqueue_moderation(db_session: AsyncSession, *, listing: Listing) -> None:
-    await enqueue_job(
+def enqueue_moderation(db_session: AsyncSession, *, listing: Listing) -> None:
+    enqueue_job(
         db_session,
         MODERATE_LISTING_JOB,
         ListingVersionPayload(listing_id=listing.id, version=listing.version),
@@ -136,14 +147,14 @@ async def apply_listing_update(db_session: AsyncSession, *, listing: Listing, up
         return False
     listing.version += 1
     if changed_fields & {"title", "description", "photos"}:
-        await resubmit_listing(db_session, listing=listing, previous_title=previous_title)
+        resubmit_listing(db_session, listing=listing, previous_title=previous_title)
     # A running moderation job applies to the previous version only, so any edit needs a new job.
     if listing.status is ListingStatus.PENDING_REVIEW and listing.flag_cause in (None, FlagCause.OVERDUE):
-        await enqueue_moderation(db_session, listing=listing)
+        enqueue_moderation(db_session, listing=listing)
     return True
 
 
-async def resubmit_listing(db_session: AsyncSession, *, listing: Listing, previous_title: str) -> None:
+def resubmit_listing(db_session: AsyncSession, *, listing: Listing, previous_title: str) -> None:
     if listing.status in (ListingStatus.ACTIVE, ListingStatus.PAUSED):
         listing.approved_title = previous_title
         listing.is_paused_after_approval = listing.status is ListingStatus.PAUSED
@@ -151,26 +162,26 @@ async def resubmit_listing(db_session: AsyncSession, *, listing: Listing, previo
         listing.moderation_reason = None
         listing.submitted_at = get_current_time()
     listing.is_rejected_by_moderator = False
-    await apply_transition(db_session, listing, ListingTransition.EDIT)
+    apply_transition(db_session, listing, ListingTransition.EDIT)
 
 
 async def pause_listing(db_session: AsyncSession, *, listing_id: UUID, owner_id: UUID) -> None:
     listing = await lock_own_listing(db_session, listing_id=listing_id, owner_id=owner_id)
     if listing.status is not ListingStatus.PAUSED:
-        await apply_transition(db_session, listing, ListingTransition.PAUSE)
+        apply_transition(db_session, listing, ListingTransition.PAUSE)
 
 
 async def resume_listing(db_session: AsyncSession, *, listing_id: UUID, owner_id: UUID) -> None:
     listing = await lock_own_listing(db_session, listing_id=listing_id, owner_id=owner_id)
     if listing.status is not ListingStatus.ACTIVE:
-        await apply_transition(db_session, listing, ListingTransition.RESUME)
+        apply_transition(db_session, listing, ListingTransition.RESUME)
 
 
 async def mark_removed(db_session: AsyncSession, *, listing: Listing) -> None:
     """Remove a locked listing and release its photos to the clean-up job. The caller closes its offers."""
     listing.flag_cause = listing.flagged_at = None
     await replace_photos(db_session, listing=listing, photo_ids=[])
-    await apply_transition(db_session, listing, ListingTransition.REMOVE)
+    apply_transition(db_session, listing, ListingTransition.REMOVE)
 
 
 async def move_open_listings(db_session: AsyncSession, *, owner: User) -> None:

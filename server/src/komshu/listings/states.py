@@ -52,17 +52,17 @@ def require_transition(listing: Listing, transition: ListingTransition) -> None:
         )
 
 
-async def apply_transition(db_session: AsyncSession, listing: Listing, transition: ListingTransition) -> None:
+def apply_transition(db_session: AsyncSession, listing: Listing, transition: ListingTransition) -> None:
     """Change the status of a locked listing, and tell its owner's devices."""
     require_transition(listing, transition)
     _, listing.status = TRANSITIONS[transition]
-    await publish_listing_change(db_session, listing)
+    publish_listing_change(db_session, listing)
     if listing.status is Status.ACTIVE:
         # A job, because this transaction may go on to pause or remove the listing.
-        await enqueue_job(db_session, ANNOUNCE_LISTING_JOB, ListingPayload(listing_id=listing.id))
+        enqueue_job(db_session, ANNOUNCE_LISTING_JOB, ListingPayload(listing_id=listing.id))
 
 
-async def publish_listing_change(db_session: AsyncSession, listing: Listing) -> None:
-    await publish_event(
+def publish_listing_change(db_session: AsyncSession, listing: Listing) -> None:
+    publish_event(
         db_session, EventType.LISTING_STATUS, resource_id=listing.id, recipient_ids=[listing.owner_id]
     )

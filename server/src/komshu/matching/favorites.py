@@ -41,7 +41,7 @@ async def add_favorite(db_session: AsyncSession, *, user_id: UUID, listing_id: U
         insert(Favorite).values(user_id=user_id, listing_id=listing_id).on_conflict_do_nothing()
     )
     # A job runs after the commit, so of two concurrent favorites the later one's job sees both.
-    await enqueue_job(db_session, NOTIFY_NEW_MATCHES_JOB, ListingPayload(listing_id=listing_id))
+    enqueue_job(db_session, NOTIFY_NEW_MATCHES_JOB, ListingPayload(listing_id=listing_id))
 
 
 async def remove_favorite(db_session: AsyncSession, *, user_id: UUID, listing_id: UUID) -> None:

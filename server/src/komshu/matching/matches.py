@@ -87,7 +87,7 @@ async def notify_about_new_matches(db_session: AsyncSession, *, listing_id: UUID
         if await record_match(db_session, pair.neighbor_id, pair.other_listing_id, listing_id):
             listing_ids_to_push[pair.neighbor_id, listing.owner_id] = listing_id
     for (recipient_id, _), other_listing_id in listing_ids_to_push.items():
-        await notify_about_listing(
+        notify_about_listing(
             db_session, ListingNotificationKind.MATCH, listing_id=other_listing_id, recipient_id=recipient_id
         )
 

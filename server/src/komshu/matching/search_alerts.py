@@ -61,7 +61,7 @@ async def send_search_alerts(db_session: AsyncSession, *, listing_id: UUID) -> N
     if not await connection.scalar(MARK_LISTING_ANNOUNCED, {"listing_id": listing_id}):
         return
     recipient_ids = await connection.scalars(MARK_SEARCHES_ALERTED, bind_listing(listing))
-    await notify_about_search_match(db_session, listing_id=listing_id, recipient_ids=list(set(recipient_ids)))
+    notify_about_search_match(db_session, listing_id=listing_id, recipient_ids=list(set(recipient_ids)))
 
 
 def bind_listing(listing: Listing) -> dict[str, object]:

@@ -3,10 +3,11 @@ from pathlib import Path
 from uuid import UUID, uuid4
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, and_, delete, exists, select, update
+from sqlalchemy import ColumnElement, and_, bindparam, delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.jobs import JobType, enqueue_job
+from komshu.core.statements import ANY_OF_IDS, USER_ID
 from komshu.media import storage
 from komshu.media.errors import MediaNotFoundError
 from komshu.media.images import ProcessedImage
@@ -21,6 +22,15 @@ class DeleteFilesPayload(BaseModel):
 
 
 DELETE_FILES_JOB = JobType("delete_media_files", DeleteFilesPayload)
+
+LOCK_OWNED_IDS = (
+    select(Media.id)
+    .where(Media.id == ANY_OF_IDS, Media.owner_id == USER_ID)
+    .where(Media.purpose == bindparam("purpose"), ~Media.is_hidden)
+    # Keeps the clean-up job from deleting a photo that this transaction is about to refer to.
+    .with_for_update(read=True, key_share=True)
+)
+HIDE_MEDIA = update(Media).where(Media.id == ANY_OF_IDS).values(is_hidden=True)
 
 
 async def store_upload(
@@ -42,15 +52,8 @@ async def resolve_media_urls(
 ) -> list[UUID]:
     """Return the ids behind `urls`, in order, if all are the owner's uploads for this purpose."""
     media_ids = [parse_media_url(url) for url in urls]
-    owned_ids = set(
-        await db_session.scalars(
-            select(Media.id)
-            .where(Media.id.in_(media_ids), Media.owner_id == owner_id)
-            .where(Media.purpose == purpose, ~Media.is_hidden)
-            # Keeps the clean-up job from deleting a photo that this transaction is about to refer to.
-            .with_for_update(read=True, key_share=True)
-        )
-    )
+    parameters = {"ids": media_ids, "user_id": owner_id, "purpose": purpose}
+    owned_ids = set(await db_session.scalars(LOCK_OWNED_IDS, parameters))
     for url, media_id in zip(urls, media_ids, strict=True):
         if media_id not in owned_ids:
             raise MediaNotFoundError(f"url={url} is not an upload of the caller with purpose={purpose}")
@@ -73,16 +76,16 @@ async def get_media(db_session: AsyncSession, *, media_id: UUID) -> Media:
     return media
 
 
-async def hide_media(db_session: AsyncSession, condition: ColumnElement[bool]) -> None:
-    """Serve the matching photos only to moderators from now on."""
-    await db_session.execute(update(Media).where(condition).values(is_hidden=True))
+async def hide_media(db_session: AsyncSession, *, media_ids: list[UUID]) -> None:
+    """Serve these photos only to moderators from now on."""
+    await db_session.execute(HIDE_MEDIA, {"ids": media_ids})
 
 
 async def delete_media(db_session: AsyncSession, condition: ColumnElement[bool]) -> None:
     """Delete the matching rows now, and their files after the commit."""
     media_ids = list(await db_session.scalars(delete(Media).where(condition).returning(Media.id)))
     if media_ids:
-        await enqueue_job(db_session, DELETE_FILES_JOB, DeleteFilesPayload(media_ids=media_ids))
+        enqueue_job(db_session, DELETE_FILES_JOB, DeleteFilesPayload(media_ids=media_ids))
 
 
 async def delete_if_unreferenced(db_session: AsyncSession, condition: ColumnElement[bool]) -> None:

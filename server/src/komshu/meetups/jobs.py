@@ -31,7 +31,7 @@ async def send_meetup_reminders(context: AppContext) -> None:
             if offer.status is not OfferStatus.ACCEPTED or meetup.scheduled_at <= current_time:
                 continue
             for recipient_id in offer.participant_ids:
-                await notify_about_offer(
+                notify_about_offer(
                     db_session,
                     OfferNotificationKind.MEETUP_REMINDER,
                     offer_id=offer.id,

@@ -104,6 +104,6 @@ async def announce_meetup(db_session: AsyncSession, meetup: Meetup, *, offer: Of
     await post_system_message(
         db_session, message_code, offer_id=offer.id, actor_id=actor_id, meetup_time=meetup.scheduled_at
     )
-    await notify_about_offer(
+    notify_about_offer(
         db_session, notification_kind, offer_id=offer.id, recipient_id=offer.get_counterpart_id(actor_id)
     )

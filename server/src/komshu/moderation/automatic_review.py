@@ -76,16 +76,16 @@ async def apply_verdict(db_session: AsyncSession, *, listing: Listing, verdict: 
         case Decision.APPROVE:
             await approve_listing(db_session, listing=listing)
         case Decision.REJECT:
-            await reject_listing(db_session, listing=listing, reason=verdict.reason, is_by_moderator=False)
+            reject_listing(db_session, listing=listing, reason=verdict.reason, is_by_moderator=False)
         case Decision.NEEDS_REVIEW:
             listing.moderation_reason = verdict.reason
-            await flag_listing(db_session, listing=listing, cause=FlagCause.NEEDS_REVIEW)
+            flag_listing(db_session, listing=listing, cause=FlagCause.NEEDS_REVIEW)
 
 
 async def enqueue_pending_listings(db_session: AsyncSession) -> None:
     pending_listings = select(Listing).where(IS_AWAITING_MODEL).order_by(Listing.submitted_at)
     for listing in await db_session.scalars(pending_listings):
-        await enqueue_moderation(db_session, listing=listing)
+        enqueue_moderation(db_session, listing=listing)
 
 
 async def flag_overdue_listings(db_session: AsyncSession) -> None:
@@ -97,4 +97,4 @@ async def flag_overdue_listings(db_session: AsyncSession) -> None:
         Listing.submitted_at <= get_current_time() - OVERDUE_AFTER,
     )
     for listing in overdue_listings.values():
-        await flag_listing(db_session, listing=listing, cause=FlagCause.OVERDUE)
+        flag_listing(db_session, listing=listing, cause=FlagCause.OVERDUE)

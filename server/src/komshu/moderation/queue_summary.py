@@ -33,7 +33,7 @@ async def enqueue_queue_summaries(context: AppContext) -> None:
             if await acquire_mail_throttle(
                 db_session, user_id=moderator_id, topic="queue_summary", interval=SUMMARY_INTERVAL
             ):
-                await enqueue_job(db_session, MAIL_QUEUE_SUMMARY_JOB, Notification(recipient_id=moderator_id))
+                enqueue_job(db_session, MAIL_QUEUE_SUMMARY_JOB, Notification(recipient_id=moderator_id))
 
 
 @jobs.handle(MAIL_QUEUE_SUMMARY_JOB)

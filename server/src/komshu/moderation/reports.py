@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.clock import get_current_time
+from komshu.core.statements import USER_ID
 from komshu.media.service import delete_if_unreferenced
 from komshu.models.media import Media
 from komshu.models.moderation import Report, ReportPhoto, ReportStatus
@@ -19,6 +20,7 @@ from komshu.users.service import lock_users, require_active
 RESOLVED_REPORT_RETENTION = timedelta(days=30)
 
 IS_OPEN = Report.status == ReportStatus.OPEN
+SELECT_HAS_OPEN_REPORTS = select(exists().where(IS_OPEN, Report.target_user_id == USER_ID))
 
 
 async def create_report(db_session: AsyncSession, *, reporter_id: UUID, body: ReportCreate) -> Report:
@@ -60,7 +62,7 @@ async def create_report(db_session: AsyncSession, *, reporter_id: UUID, body: Re
 
 
 async def has_open_reports(db_session: AsyncSession, *, user_id: UUID) -> bool:
-    return bool(await db_session.scalar(select(exists().where(IS_OPEN, Report.target_user_id == user_id))))
+    return bool(await db_session.scalar(SELECT_HAS_OPEN_REPORTS, {"user_id": user_id}))
 
 
 async def resolve_reports(db_session: AsyncSession, *conditions: ColumnElement[bool]) -> None:

@@ -21,31 +21,31 @@ async def approve_listing(db_session: AsyncSession, *, listing: Listing) -> None
     listing.flag_cause = listing.flagged_at = listing.moderation_reason = listing.approved_title = None
     listing.is_rejected_by_moderator = False
     if listing.is_paused_after_approval:
-        await apply_transition(db_session, listing, ListingTransition.APPROVE_AS_PAUSED)
+        apply_transition(db_session, listing, ListingTransition.APPROVE_AS_PAUSED)
     elif owner.status is UserStatus.BANNED:
         listing.is_paused_by_ban = True
-        await apply_transition(db_session, listing, ListingTransition.APPROVE_AS_PAUSED)
+        apply_transition(db_session, listing, ListingTransition.APPROVE_AS_PAUSED)
     else:
-        await apply_transition(db_session, listing, ListingTransition.APPROVE)
+        apply_transition(db_session, listing, ListingTransition.APPROVE)
 
 
-async def reject_listing(
+def reject_listing(
     db_session: AsyncSession, *, listing: Listing, reason: ModerationReason | None, is_by_moderator: bool
 ) -> None:
     listing.flag_cause = listing.flagged_at = None
     listing.moderation_reason = reason
     listing.is_rejected_by_moderator = is_by_moderator
-    await apply_transition(db_session, listing, ListingTransition.REJECT)
-    await notify_about_listing(
+    apply_transition(db_session, listing, ListingTransition.REJECT)
+    notify_about_listing(
         db_session, ListingNotificationKind.REJECTED, listing_id=listing.id, recipient_id=listing.owner_id
     )
 
 
-async def flag_listing(db_session: AsyncSession, *, listing: Listing, cause: FlagCause) -> None:
+def flag_listing(db_session: AsyncSession, *, listing: Listing, cause: FlagCause) -> None:
     """Put the listing in the admin queue. One that is already there keeps its position."""
     listing.flag_cause = cause
     listing.flagged_at = listing.flagged_at or get_current_time()
-    await publish_listing_change(db_session, listing)
+    publish_listing_change(db_session, listing)
 
 
 async def appeal_rejection(db_session: AsyncSession, *, listing_id: UUID, owner_id: UUID) -> None:
@@ -57,4 +57,4 @@ async def appeal_rejection(db_session: AsyncSession, *, listing_id: UUID, owner_
             f"listing_id={listing_id} has status={listing.status} and "
             f"is_rejected_by_moderator={listing.is_rejected_by_moderator}; expected an automatic rejection"
         )
-    await flag_listing(db_session, listing=listing, cause=FlagCause.APPEALED)
+    flag_listing(db_session, listing=listing, cause=FlagCause.APPEALED)

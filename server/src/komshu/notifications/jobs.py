@@ -90,7 +90,7 @@ async def enqueue_offer_mail(context: AppContext, notification: job_types.OfferN
             topic=f"listing:{offer.listing_id}",
             interval=OFFER_MAIL_INTERVAL,
         ):
-            await enqueue_job(db_session, job_types.MAIL_OFFER_JOB, notification)
+            enqueue_job(db_session, job_types.MAIL_OFFER_JOB, notification)
 
 
 @jobs.handle(job_types.MAIL_OFFER_JOB)

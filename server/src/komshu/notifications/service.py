@@ -20,35 +20,35 @@ from komshu.notifications.kinds import (
 SEARCH_ALERT_BATCH_SIZE = 50
 
 
-async def notify_about_message(db_session: AsyncSession, *, message_id: UUID, recipient_id: UUID) -> None:
+def notify_about_message(db_session: AsyncSession, *, message_id: UUID, recipient_id: UUID) -> None:
     payload = job_types.MessageNotification(recipient_id=recipient_id, message_id=message_id)
-    await enqueue_job(db_session, job_types.PUSH_MESSAGE_JOB, payload)
+    enqueue_job(db_session, job_types.PUSH_MESSAGE_JOB, payload)
 
 
-async def notify_about_offer(
+def notify_about_offer(
     db_session: AsyncSession, kind: OfferNotificationKind, *, offer_id: UUID, recipient_id: UUID
 ) -> None:
     payload = job_types.OfferNotification(recipient_id=recipient_id, kind=kind, offer_id=offer_id)
-    await enqueue_job(db_session, job_types.PUSH_OFFER_JOB, payload)
+    enqueue_job(db_session, job_types.PUSH_OFFER_JOB, payload)
 
 
-async def notify_about_listing(
+def notify_about_listing(
     db_session: AsyncSession, kind: ListingNotificationKind, *, listing_id: UUID, recipient_id: UUID
 ) -> None:
     payload = job_types.ListingNotification(recipient_id=recipient_id, kind=kind, listing_id=listing_id)
-    await enqueue_job(db_session, job_types.PUSH_LISTING_JOB, payload)
+    enqueue_job(db_session, job_types.PUSH_LISTING_JOB, payload)
 
 
-async def notify_about_search_match(
+def notify_about_search_match(
     db_session: AsyncSession, *, listing_id: UUID, recipient_ids: list[UUID]
 ) -> None:
     for start in range(0, len(recipient_ids), SEARCH_ALERT_BATCH_SIZE):
         batch_ids = recipient_ids[start : start + SEARCH_ALERT_BATCH_SIZE]
         payload = job_types.SearchAlerts(listing_id=listing_id, recipient_ids=batch_ids)
-        await enqueue_job(db_session, job_types.PUSH_SEARCH_ALERTS_JOB, payload)
+        enqueue_job(db_session, job_types.PUSH_SEARCH_ALERTS_JOB, payload)
 
 
-async def notify_about_moderation(
+def notify_about_moderation(
     db_session: AsyncSession,
     kind: ModerationNotificationKind,
     *,
@@ -59,9 +59,9 @@ async def notify_about_moderation(
     payload = job_types.ModerationNotification(
         recipient_id=recipient_id, kind=kind, reason=reason, listing_id=listing_id
     )
-    await enqueue_job(db_session, job_types.MAIL_MODERATION_JOB, payload)
+    enqueue_job(db_session, job_types.MAIL_MODERATION_JOB, payload)
 
 
-async def notify_about_deletion(db_session: AsyncSession, *, recipient_address: str, locale: Locale) -> None:
+def notify_about_deletion(db_session: AsyncSession, *, recipient_address: str, locale: Locale) -> None:
     payload = job_types.DeletionConfirmation(recipient_address=recipient_address, locale=locale)
-    await enqueue_job(db_session, job_types.MAIL_DELETION_JOB, payload)
+    enqueue_job(db_session, job_types.MAIL_DELETION_JOB, payload)

@@ -32,7 +32,7 @@ LOCK_UNANNOUNCED_OFFERS = build_lock(
 async def publish_pending_offers(db_session: AsyncSession, *, listing_id: UUID) -> None:
     """Make the apps reload the listing's pending offers, which can now be accepted again."""
     for offer in await db_session.scalars(SELECT_PENDING_OFFERS, {"listing_id": listing_id}):
-        await publish_offer_change(db_session, offer)
+        publish_offer_change(db_session, offer)
 
 
 async def announce_availability(db_session: AsyncSession, *, listing_id: UUID) -> None:
@@ -44,7 +44,7 @@ async def announce_availability(db_session: AsyncSession, *, listing_id: UUID) -
     for offer in offers.values():
         offer.is_availability_announced = True
         await post_offer_update(db_session, offer, SystemMessageCode.ITEM_AVAILABLE_AGAIN, actor_id=None)
-        await notify_about_offer(
+        notify_about_offer(
             db_session,
             OfferNotificationKind.AVAILABLE_AGAIN,
             offer_id=offer.id,

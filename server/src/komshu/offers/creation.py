@@ -131,8 +131,8 @@ async def insert_offer(
         for position, listing_id in enumerate(body.offered_listing_ids)
     )
     await open_conversation(db_session, offer=offer)
-    await publish_offer_change(db_session, offer)
-    await notify_about_offer(db_session, notification_kind, offer_id=offer.id, recipient_id=offer.to_user_id)
+    publish_offer_change(db_session, offer)
+    notify_about_offer(db_session, notification_kind, offer_id=offer.id, recipient_id=offer.to_user_id)
     return offer
 
 

@@ -66,6 +66,6 @@ async def send_reminder(db_session: AsyncSession, offer: Offer) -> None:
     else:
         kind, recipient_ids = OfferNotificationKind.HANDOVER_REMINDER, list(offer.participant_ids)
         # `is_handover_overdue` has just become true.
-        await publish_offer_change(db_session, offer)
+        publish_offer_change(db_session, offer)
     for recipient_id in recipient_ids:
-        await notify_about_offer(db_session, kind, offer_id=offer.id, recipient_id=recipient_id)
+        notify_about_offer(db_session, kind, offer_id=offer.id, recipient_id=recipient_id)

@@ -7,18 +7,23 @@ sets of their pending and accepted offers can only shrink, and a later step neve
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import and_, or_
+from sqlalchemy import and_, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.locks import build_lock, execute_lock, lock_by_ids
-from komshu.core.statements import ANY_OF_IDS, OFFER_ID
+from komshu.core.statements import ANY_OF_IDS, OFFER_ID, USER_ID
 from komshu.models.listings import Listing
 from komshu.models.offers import Offer
 from komshu.models.users import User
-from komshu.offers.conditions import IS_PENDING, involves_listing, is_item_of
-from komshu.offers.queries import get_participant_offer
-from komshu.users.service import lock_users, require_active
+from komshu.offers.conditions import IS_PENDING, has_participant, involves_listing, is_among, is_item_of
+from komshu.offers.errors import OfferNotFoundError
+from komshu.users.service import require_active
 
+IS_OWN_OFFER = and_(Offer.id == OFFER_ID, has_participant(USER_ID))
+PARTICIPANT_IDS = union_all(
+    select(Offer.from_user_id).where(IS_OWN_OFFER), select(Offer.to_user_id).where(IS_OWN_OFFER)
+)
+LOCK_PARTICIPANTS = build_lock(User, is_among(User.id, PARTICIPANT_IDS))
 LOCK_ITEMS = build_lock(Listing, is_item_of(Offer.id == OFFER_ID))
 LOCK_OFFER_AND_COMPETITORS = build_lock(
     Offer, or_(Offer.id == OFFER_ID, and_(IS_PENDING, involves_listing(ANY_OF_IDS)))
@@ -27,8 +32,9 @@ LOCK_OFFER_AND_COMPETITORS = build_lock(
 
 async def lock_participants(db_session: AsyncSession, *, offer_id: UUID, user_id: UUID) -> dict[UUID, User]:
     """Lock the offer's two users, and recheck that the caller, one of them, may act."""
-    offer = await get_participant_offer(db_session, offer_id=offer_id, user_id=user_id)
-    users = await lock_users(db_session, *offer.participant_ids)
+    users = await execute_lock(db_session, LOCK_PARTICIPANTS, offer_id=offer_id, user_id=user_id)
+    if not users:
+        raise OfferNotFoundError(f"offer_id={offer_id} is not an offer of the caller")
     require_active(users[user_id])
     return users
 

@@ -53,7 +53,7 @@ async def accept_offer(
     require_acceptable(offer, items=items.values(), seen_versions=seen_versions)
 
     for item in items.values():
-        await apply_transition(db_session, item, ListingTransition.RESERVE)
+        apply_transition(db_session, item, ListingTransition.RESERVE)
     for competing_offer in competing_offers.values():
         if competing_offer.listing_id in items:
             status, reason = OfferStatus.DECLINED, OfferCloseReason.LISTING_RESERVED
@@ -119,9 +119,9 @@ async def cancel_offer(
         db_session, offer, OfferStatus.CANCELLED, actor_id=user_id, close_reason=OfferCloseReason(reason)
     )
     for item in items.values():
-        await apply_transition(db_session, item, ListingTransition.RELEASE)
+        apply_transition(db_session, item, ListingTransition.RELEASE)
         if reason in PAUSING_REASONS and item.owner_id == user_id:
-            await apply_transition(db_session, item, ListingTransition.PAUSE)
+            apply_transition(db_session, item, ListingTransition.PAUSE)
 
 
 async def confirm_completion(db_session: AsyncSession, *, offer_id: UUID, user_id: UUID) -> None:
@@ -140,7 +140,7 @@ async def confirm_completion(db_session: AsyncSession, *, offer_id: UUID, user_i
     counterpart_id = offer.get_counterpart_id(user_id)
     if not offer.is_confirmed_by(counterpart_id):
         await post_offer_update(db_session, offer, SystemMessageCode.COMPLETION_CONFIRMED, actor_id=user_id)
-        await notify_about_offer(
+        notify_about_offer(
             db_session,
             OfferNotificationKind.COMPLETION_REQUESTED,
             offer_id=offer_id,
@@ -150,7 +150,7 @@ async def confirm_completion(db_session: AsyncSession, *, offer_id: UUID, user_i
 
     await change_status(db_session, offer, OfferStatus.COMPLETED, actor_id=user_id)
     for item in items.values():
-        await apply_transition(db_session, item, ListingTransition.COMPLETE)
+        apply_transition(db_session, item, ListingTransition.COMPLETE)
     for user in users.values():
         user.swap_count += 1
         user.reused_item_count += len(items)

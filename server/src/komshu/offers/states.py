@@ -91,7 +91,7 @@ async def change_status(
         close_reason=close_reason,
     )
     for recipient_id in get_notification_recipient_ids(offer, actor_id=actor_id):
-        await notify_about_offer(
+        notify_about_offer(
             db_session, transition.notification_kind, offer_id=offer.id, recipient_id=recipient_id
         )
 
@@ -123,10 +123,10 @@ async def post_offer_update(
         recipient_id=recipient_id,
         close_reason=close_reason,
     )
-    await publish_offer_change(db_session, offer)
+    publish_offer_change(db_session, offer)
 
 
-async def publish_offer_change(db_session: AsyncSession, offer: Offer) -> None:
-    await publish_event(
+def publish_offer_change(db_session: AsyncSession, offer: Offer) -> None:
+    publish_event(
         db_session, EventType.OFFER_STATUS, resource_id=offer.id, recipient_ids=offer.participant_ids
     )

@@ -10,7 +10,8 @@ from uuid import UUID
 import asyncpg
 
 from komshu.core.database import Database
-from komshu.core.events import EVENT_CHANNEL, Event, EventType
+from komshu.core.events import Event, EventType
+from komshu.core.outbox import EVENT_CHANNEL
 from komshu.realtime.client_socket import ClientSocket
 from komshu.realtime.frames import FRAME_SOURCES, load_frames
 from komshu.realtime.schemas import CloseCode

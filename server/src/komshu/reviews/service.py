@@ -39,7 +39,7 @@ async def create_review(db_session: AsyncSession, *, author_id: UUID, body: Revi
     subject.rating_sum += review.stars
     subject.rating_count += 1
     await db_session.flush()
-    await publish_offer_change(db_session, offer)
+    publish_offer_change(db_session, offer)
     return build_review(review, author=users[author_id])
 
 

@@ -18,12 +18,13 @@ async def delete_account(db_session: AsyncSession, *, user_id: UUID) -> None:
 
     for listing in await close_offers_of_user(db_session, user_id=user_id):
         await mark_removed(db_session, listing=listing)
-    if user.email:
-        await notify_about_deletion(db_session, recipient_address=user.email, locale=user.locale)
+    email, locale = user.email, user.locale
 
     # The hash lets a ban, present or still to be decided, apply to a new account with the same Google id.
     is_hash_needed = user.ban_reason is not None or await has_open_reports(db_session, user_id=user_id)
     await erase_personal_data(
         db_session, user_id=user_id, auth_id_hash=user.auth_id_hash if is_hash_needed else None
     )
-    await publish_event(db_session, EventType.USER_DELETED, resource_id=user_id, recipient_ids=[user_id])
+    if email:
+        notify_about_deletion(db_session, recipient_address=email, locale=locale)
+    publish_event(db_session, EventType.USER_DELETED, resource_id=user_id, recipient_ids=[user_id])

@@ -33,9 +33,9 @@ async def suspend_account(db_session: AsyncSession, *, user: User, reason: Moder
     for listing in await close_offers_of_user(db_session, user_id=user.id):
         if listing.status is ListingStatus.ACTIVE:
             listing.is_paused_by_ban = True
-            await apply_transition(db_session, listing, ListingTransition.PAUSE)
-    await publish_event(db_session, EventType.USER_BANNED, resource_id=user.id, recipient_ids=[user.id])
-    await notify_about_moderation(
+            apply_transition(db_session, listing, ListingTransition.PAUSE)
+    publish_event(db_session, EventType.USER_BANNED, resource_id=user.id, recipient_ids=[user.id])
+    notify_about_moderation(
         db_session, ModerationNotificationKind.BANNED, recipient_id=user.id, reason=reason
     )
 
@@ -76,4 +76,4 @@ async def restore_account(db_session: AsyncSession, *, user: User) -> None:
     for listing in listings.values():
         listing.is_paused_by_ban = False
         if listing.status is ListingStatus.PAUSED:
-            await apply_transition(db_session, listing, ListingTransition.RESUME)
+            apply_transition(db_session, listing, ListingTransition.RESUME)

@@ -9,7 +9,6 @@ from komshu.chat.service import remove_message
 from komshu.listings.queries import get_photo_ids
 from komshu.media.service import hide_media
 from komshu.models.enums import ModerationReason
-from komshu.models.media import Media
 from komshu.models.moderation import Report, ReportPhoto, ReportTargetType
 from komshu.models.users import User
 from komshu.moderation.reports import IS_OPEN, resolve_reports
@@ -45,7 +44,7 @@ async def remove_content(
             await remove_listing(db_session, listing=listing, actor_id=None)
             listing.approved_title = ""
             listing.moderation_reason = reason
-            await notify_about_listing(
+            notify_about_listing(
                 db_session, ListingNotificationKind.REMOVED, listing_id=target_id, recipient_id=author_id
             )
         case ReportTargetType.MESSAGE:
@@ -56,9 +55,9 @@ async def remove_content(
                 photo_ids.append(user.avatar_media_id)
             user.display_name = user.avatar_media_id = None
 
-    await hide_media(db_session, Media.id.in_(photo_ids))
+    await hide_media(db_session, media_ids=photo_ids)
     await resolve_reports(db_session, Report.target_id == target_id)
-    await notify_about_moderation(
+    notify_about_moderation(
         db_session,
         NOTIFICATION_KINDS[target_type],
         recipient_id=author_id,

@@ -54,12 +54,12 @@ async def decide_listing(
 
     if decision.action is Kind.APPROVE:
         await approve_listing(db_session, listing=await lock_listing(db_session, listing_id=listing_id))
-        await notify_about_listing(
+        notify_about_listing(
             db_session, ListingNotificationKind.APPROVED, listing_id=listing_id, recipient_id=listing.owner_id
         )
     elif decision.action is Kind.SEND_BACK:
         await lock_listing(db_session, listing_id=listing_id)
-        await reject_listing(db_session, listing=listing, reason=decision.reason, is_by_moderator=True)
+        reject_listing(db_session, listing=listing, reason=decision.reason, is_by_moderator=True)
     elif decision.action is Kind.REMOVE:
         await remove_content(
             db_session,
