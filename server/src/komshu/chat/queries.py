@@ -1,14 +1,14 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, and_, exists, func, select
+from sqlalchemy import Row, and_, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from komshu.chat.access import IS_NOT_BLOCKED, IS_PARTICIPANT, OWN_CONVERSATIONS, READ_ONLY_REASON
 from komshu.chat.errors import ConversationNotFoundError
 from komshu.chat.schemas import ConversationPublic, MessagePublic
-from komshu.core.pagination import Page, paginate
+from komshu.core.pagination import Page, get_page_offset, paginate_by_parameter
 from komshu.core.statements import USER_ID
 from komshu.listings.queries import build_approved_summary
 from komshu.models.chat import Conversation, Message
@@ -49,23 +49,24 @@ SELECT_DETAILS = OWN_CONVERSATIONS.join(LastMessage, IS_LAST_MESSAGE).add_column
     COUNTERPART_READ_SEQUENCE.label("counterpart_read_sequence"),
     REMOVED_SEQUENCES.label("removed_sequences"),
 )
-SELECT_LIST = SELECT_DETAILS.where(IS_NOT_BLOCKED).order_by(
-    Conversation.last_message_at.desc(), Conversation.id
+SELECT_PAGE = paginate_by_parameter(
+    SELECT_DETAILS.where(IS_NOT_BLOCKED).order_by(Conversation.last_message_at.desc(), Conversation.id)
 )
+SELECT_CONVERSATION = SELECT_DETAILS.where(Conversation.id == bindparam("conversation_id"))
 
 
 async def list_conversations(
     db_session: AsyncSession, *, user_id: UUID, page: int
 ) -> Page[ConversationPublic]:
-    rows = await db_session.execute(paginate(SELECT_LIST, page), {"user_id": user_id})
+    rows = await db_session.execute(SELECT_PAGE, {"user_id": user_id, "offset": get_page_offset(page)})
     return Page[ConversationPublic].from_items([build_conversation(row) for row in rows])
 
 
 async def get_conversation(
     db_session: AsyncSession, *, conversation_id: UUID, user_id: UUID
 ) -> ConversationPublic:
-    statement = SELECT_DETAILS.where(Conversation.id == conversation_id)
-    row = (await db_session.execute(statement, {"user_id": user_id})).first()
+    parameters = {"user_id": user_id, "conversation_id": conversation_id}
+    row = (await db_session.execute(SELECT_CONVERSATION, parameters)).first()
     if row is None:
         raise ConversationNotFoundError(conversation_id)
     return build_conversation(row)

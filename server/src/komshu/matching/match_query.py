@@ -20,6 +20,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import aliased
 
 from komshu.core.geo import convert_arc_to_chord_m
+from komshu.core.pagination import paginate_by_parameter
 from komshu.core.statements import LISTING_ID, VIEWER_ID
 from komshu.discovery.filters import ORIGIN_ECEF
 from komshu.discovery.schemas import MAX_RADIUS_KM
@@ -116,4 +117,5 @@ def select_ranked_matches() -> Select[*tuple[Any, ...]]:
 
 
 RANKED_MATCHES = select_ranked_matches()
+RANKED_MATCHES_PAGE = paginate_by_parameter(RANKED_MATCHES)
 MUTUAL_MATCHES = select_pairs(MatchKind.MUTUAL_FAVORITES).where(ViewerListing.id == LISTING_ID)

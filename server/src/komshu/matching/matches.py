@@ -5,12 +5,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.geo import convert_chord_to_arc_m, convert_to_ecef
 from komshu.core.jobs import JobType
-from komshu.core.pagination import paginate
+from komshu.core.pagination import get_page_offset
 from komshu.listings.errors import ListingNotFoundError
 from komshu.listings.job_types import ListingPayload
 from komshu.listings.queries import get_listing_summaries
 from komshu.listings.service import get_own_listing
-from komshu.matching.match_query import MUTUAL_MATCHES, RANKED_MATCHES
+from komshu.matching.match_query import MUTUAL_MATCHES, RANKED_MATCHES_PAGE
 from komshu.matching.schemas import MatchPage, MatchPublic
 from komshu.models.listings import Listing
 from komshu.models.matching import MatchRecord
@@ -26,8 +26,12 @@ async def list_matches(db_session: AsyncSession, *, user_id: UUID, page: int) ->
     user = await db_session.get_one(User, user_id)
     if user.home is None:
         return MatchPage.from_items([], total_count=0)
-    parameters = {"viewer_id": user_id, "origin_ecef": convert_to_ecef(user.home)}
-    rows = (await db_session.execute(paginate(RANKED_MATCHES, page), parameters)).all()
+    parameters = {
+        "viewer_id": user_id,
+        "origin_ecef": convert_to_ecef(user.home),
+        "offset": get_page_offset(page),
+    }
+    rows = (await db_session.execute(RANKED_MATCHES_PAGE, parameters)).all()
     listings = await get_listing_summaries(
         db_session, [row.own_listing_id for row in rows] + [row.other_listing_id for row in rows]
     )

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from komshu.core.context import AppContext
+from komshu.core.rows import fetch_rows
 from komshu.core.statements import ANY_OF_IDS
 from komshu.integrations.push import (
     MAX_MESSAGES_PER_REQUEST,
@@ -44,9 +45,8 @@ def find_rate_error(tickets: list[PushTicket]) -> PushServiceUnavailableError | 
 
 async def deliver_pushes(context: AppContext, pushes: list[Push]) -> list[list[PushTicket]]:
     """Send in as few requests as possible, and return for each push its devices' tickets."""
-    async with context.database.read_engine.connect() as connection:
-        result = await connection.execute(SELECT_DEVICES, {"ids": [push.recipient_id for push in pushes]})
-    devices = result.all()
+    recipient_ids = [push.recipient_id for push in pushes]
+    devices = await fetch_rows(context.database.read_engine, SELECT_DEVICES, {"ids": recipient_ids})
     messages_by_push = [
         [
             build_message(push.content, token=token, badge_count=badge_count)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.locks import build_lock, execute_lock
@@ -19,14 +19,15 @@ from komshu.offers.states import post_offer_update, publish_offer_change
 from komshu.users.blocks import is_not_blocked
 
 SELECT_PENDING_OFFERS = select(Offer).where(IS_PENDING, involves_listing(LISTING_ID))
-LOCK_UNANNOUNCED_OFFERS = build_lock(
-    Offer,
+IS_UNANNOUNCED = and_(
     Offer.listing_id == LISTING_ID,
     ~Offer.is_availability_announced,
     IS_AWAITING_AVAILABILITY,
     is_not_blocked(Offer.from_user_id, viewer_id=Offer.to_user_id),
     select(User).where(User.id == Offer.from_user_id, User.status == UserStatus.ACTIVE).exists(),
 )
+SELECT_HAS_UNANNOUNCED_OFFERS = select(select(Offer).where(IS_UNANNOUNCED).exists())
+LOCK_UNANNOUNCED_OFFERS = build_lock(Offer, IS_UNANNOUNCED)
 
 
 async def publish_pending_offers(db_session: AsyncSession, *, listing_id: UUID) -> None:
@@ -37,6 +38,9 @@ async def publish_pending_offers(db_session: AsyncSession, *, listing_id: UUID) 
 
 async def announce_availability(db_session: AsyncSession, *, listing_id: UUID) -> None:
     """Notify, once each, the senders whose offers were declined when the listing was reserved."""
+    # Most listings have no such offer, and their lock would delay users' requests.
+    if not await db_session.scalar(SELECT_HAS_UNANNOUNCED_OFFERS, {"listing_id": listing_id}):
+        return
     listing = await lock_listing(db_session, listing_id=listing_id)
     if listing.status is not ListingStatus.ACTIVE:
         return

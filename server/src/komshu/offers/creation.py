@@ -2,13 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.chat.service import open_conversation
 from komshu.core.clock import get_current_time
 from komshu.core.locks import lock_by_ids
-from komshu.core.statements import LISTING_ID
+from komshu.core.statements import LISTING_ID, OFFER_ID
 from komshu.listings.errors import ListingNotFoundError
 from komshu.models.enums import ListingMode, ListingStatus
 from komshu.models.listings import Listing
@@ -26,6 +26,9 @@ from komshu.users.service import lock_users, require_can_interact
 
 IS_FROM_SENDER = Offer.from_user_id == bindparam("sender_id")
 SELECT_OWNER_ID = select(Listing.owner_id).where(Listing.id == LISTING_ID)
+SELECT_COUNTER_ITEM = SELECT_OWNER_ID.add_columns(
+    exists().where(OfferItem.offer_id == OFFER_ID, OfferItem.listing_id == Listing.id).label("is_offered")
+)
 SELECT_BY_CLIENT_ID = select(Offer).where(IS_FROM_SENDER, Offer.client_id == bindparam("client_id"))
 SELECT_PENDING_OFFER_ID = select(Offer.id).where(IS_FROM_SENDER, IS_PENDING, Offer.listing_id == LISTING_ID)
 
@@ -59,12 +62,7 @@ async def create_counter_offer(
         return existing_offer
     await require_can_interact(db_session, user=users[user_id], other_user=users[offer.from_user_id])
 
-    owner_id = await get_owner_id(db_session, listing_id=body.listing_id)
-    offered_item = await db_session.get(OfferItem, (offer_id, body.listing_id))
-    if owner_id != offer.from_user_id or offered_item:
-        raise errors.InvalidOfferItemError(
-            f"listing_id={body.listing_id} is not another listing of the sender of offer_id={offer_id}"
-        )
+    await require_other_listing_of_sender(db_session, offer=offer, listing_id=body.listing_id)
     listings = await lock_new_offer_items(db_session, body=reverse_body)
     offer = await lock_offer(db_session, offer_id=offer_id)
     require_status(offer, OfferStatus.PENDING)
@@ -95,6 +93,19 @@ async def get_owner_id(db_session: AsyncSession, *, listing_id: UUID) -> UUID:
     if owner_id is None:
         raise ListingNotFoundError(f"listing_id={listing_id} does not exist")
     return owner_id
+
+
+async def require_other_listing_of_sender(
+    db_session: AsyncSession, *, offer: Offer, listing_id: UUID
+) -> None:
+    result = await db_session.execute(SELECT_COUNTER_ITEM, {"offer_id": offer.id, "listing_id": listing_id})
+    listing = result.first()
+    if listing is None:
+        raise ListingNotFoundError(f"listing_id={listing_id} does not exist")
+    if listing.owner_id != offer.from_user_id or listing.is_offered:
+        raise errors.InvalidOfferItemError(
+            f"listing_id={listing_id} is not another listing of the sender of offer_id={offer.id}"
+        )
 
 
 async def find_by_client_id(db_session: AsyncSession, *, sender_id: UUID, client_id: UUID) -> Offer | None:

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from komshu.core.clock import get_current_time
-from komshu.core.pagination import Page, paginate
+from komshu.core.pagination import Page, get_page_offset, paginate, paginate_by_parameter
 from komshu.core.statements import OFFER_ID, VIEWER_ID
 from komshu.listings.queries import get_listing_summaries
 from komshu.listings.schemas import ListingSummary
@@ -78,13 +78,17 @@ SELECT_OFFERS = (
     .outerjoin(CounterOfferConversation, CounterOfferConversation.offer_id == Offer.counter_offer_id)
     .where(has_participant(VIEWER_ID))
 )
+SELECT_OFFER_ROW = select(Offer).where(Offer.id == OFFER_ID)
 SELECT_OFFER = SELECT_OFFERS.where(Offer.id == OFFER_ID)
+SELECT_REVIEWABLE_PAGE = paginate_by_parameter(
+    SELECT_OFFERS.where(IS_REVIEWABLE).order_by(Offer.completed_at.desc(), Offer.id)
+)
 # Only the blocker's list loses these offers, so that the other user cannot detect the block there.
 HAS_BLOCKED_COUNTERPART = exists().where(Block.blocker_id == VIEWER_ID, Block.blocked_id == User.id)
 
 
 async def get_participant_offer(db_session: AsyncSession, *, offer_id: UUID, user_id: UUID) -> Offer:
-    offer = await db_session.get(Offer, offer_id)
+    offer = await db_session.scalar(SELECT_OFFER_ROW, {"offer_id": offer_id})
     if offer is None or user_id not in offer.participant_ids:
         raise OfferNotFoundError(f"offer_id={offer_id} is not an offer of the caller")
     return offer
@@ -120,13 +124,14 @@ async def list_offers(
 async def list_reviewable_offers(
     db_session: AsyncSession, *, viewer_id: UUID, page: int
 ) -> Page[OfferPublic]:
-    statement = SELECT_OFFERS.where(IS_REVIEWABLE).order_by(Offer.completed_at.desc(), Offer.id)
-    offers = await load_offers(db_session, paginate(statement, page), viewer_id=viewer_id)
+    offers = await load_offers(
+        db_session, SELECT_REVIEWABLE_PAGE, viewer_id=viewer_id, offset=get_page_offset(page)
+    )
     return Page[OfferPublic].from_items(offers)
 
 
 async def load_offers(
-    db_session: AsyncSession, statement: Select[*tuple[Any, ...]], **parameters: UUID
+    db_session: AsyncSession, statement: Select[*tuple[Any, ...]], **parameters: object
 ) -> list[OfferPublic]:
     """Run a statement derived from `SELECT_OFFERS`, and add the listings with one more query."""
     review_cutoff_time = get_current_time() - REVIEW_PERIOD
