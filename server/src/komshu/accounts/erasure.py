@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.outbox import flush_outbox
 from komshu.core.statements import USER_ID
-from komshu.media.service import delete_media
+from komshu.media.service import build_media_hiding, delete_media
 from komshu.models.chat import Message
 from komshu.models.enums import Locale, Theme, UserRole, UserStatus
 from komshu.models.listings import Listing
@@ -32,9 +32,7 @@ IS_PART_OF_OFFER = or_(
 )
 IS_REPORT_EVIDENCE = exists().where(ReportPhoto.media_id == Media.id)
 
-HIDE_REPORT_EVIDENCE = (
-    update(Media).where(Media.owner_id == USER_ID, IS_REPORT_EVIDENCE).values(is_hidden=True)
-)
+HIDE_REPORT_EVIDENCE = build_media_hiding(Media.owner_id == USER_ID, IS_REPORT_EVIDENCE)
 DELETE_SESSIONS = delete(UserSession).where(UserSession.user_id == USER_ID)
 ERASE_LISTINGS = (
     update(Listing)

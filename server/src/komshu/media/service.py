@@ -3,7 +3,7 @@ from pathlib import Path
 from uuid import UUID, uuid4
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, and_, bindparam, delete, exists, select, update
+from sqlalchemy import ColumnElement, Update, and_, bindparam, delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.jobs import JobType, enqueue_job
@@ -30,7 +30,6 @@ LOCK_OWNED_IDS = (
     # Keeps the clean-up job from deleting a photo that this transaction is about to refer to.
     .with_for_update(read=True, key_share=True)
 )
-HIDE_MEDIA = update(Media).where(Media.id == ANY_OF_IDS).values(is_hidden=True)
 
 
 async def store_upload(
@@ -76,9 +75,9 @@ async def get_media(db_session: AsyncSession, *, media_id: UUID) -> Media:
     return media
 
 
-async def hide_media(db_session: AsyncSession, *, media_ids: list[UUID]) -> None:
-    """Serve these photos only to moderators from now on."""
-    await db_session.execute(HIDE_MEDIA, {"ids": media_ids})
+def build_media_hiding(*conditions: ColumnElement[bool]) -> Update:
+    """Return the statement after which the matching photos are served only to moderators."""
+    return update(Media).where(*conditions).values(is_hidden=True)
 
 
 async def delete_media(db_session: AsyncSession, condition: ColumnElement[bool]) -> None:

@@ -4,7 +4,7 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, select, update
+from sqlalchemy import bindparam, delete, exists, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.clock import get_current_time
@@ -21,6 +21,13 @@ RESOLVED_REPORT_RETENTION = timedelta(days=30)
 
 IS_OPEN = Report.status == ReportStatus.OPEN
 SELECT_HAS_OPEN_REPORTS = select(exists().where(IS_OPEN, Report.target_user_id == USER_ID))
+RESOLVE_REPORTS = (
+    update(Report)
+    .where(IS_OPEN, Report.target_id == bindparam("reported_id"))
+    .values(status=ReportStatus.RESOLVED, resolved_at=bindparam("now"))
+    # SQLAlchemy would update loaded reports without the parameters' values.
+    .execution_options(synchronize_session=False)
+)
 
 
 async def create_report(db_session: AsyncSession, *, reporter_id: UUID, body: ReportCreate) -> Report:
@@ -65,13 +72,16 @@ async def has_open_reports(db_session: AsyncSession, *, user_id: UUID) -> bool:
     return bool(await db_session.scalar(SELECT_HAS_OPEN_REPORTS, {"user_id": user_id}))
 
 
-async def resolve_reports(db_session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
+async def resolve_reports(db_session: AsyncSession, *, target_id: UUID) -> None:
     """The caller has locked the reported user, whose lock guards their reports."""
-    await db_session.execute(
-        update(Report)
-        .where(IS_OPEN, *conditions)
-        .values(status=ReportStatus.RESOLVED, resolved_at=get_current_time())
-    )
+    await db_session.execute(RESOLVE_REPORTS, {"reported_id": target_id, "now": get_current_time()})
+
+
+async def resolve_reports_up_to(db_session: AsyncSession, *, report: Report) -> None:
+    """Like `resolve_reports`, for `report` and the earlier reports about its target."""
+    is_not_later = tuple_(Report.created_at, Report.id) <= (report.created_at, report.id)
+    parameters = {"reported_id": report.target_id, "now": get_current_time()}
+    await db_session.execute(RESOLVE_REPORTS.where(is_not_later), parameters)
 
 
 async def delete_expired_reports(db_session: AsyncSession) -> None:

@@ -2,13 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import CompoundSelect, Uuid, bindparam, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.chat.service import remove_message
-from komshu.listings.queries import get_photo_ids
-from komshu.media.service import hide_media
+from komshu.media.service import build_media_hiding
 from komshu.models.enums import ModerationReason
+from komshu.models.listings import ListingPhoto
+from komshu.models.media import Media
 from komshu.models.moderation import Report, ReportPhoto, ReportTargetType
 from komshu.models.users import User
 from komshu.moderation.reports import IS_OPEN, resolve_reports
@@ -22,9 +23,14 @@ NOTIFICATION_KINDS = {
     ReportTargetType.MESSAGE: ModerationNotificationKind.MESSAGE_REMOVED,
     ReportTargetType.USER: ModerationNotificationKind.PROFILE_REMOVED,
 }
-SELECT_REPORTED_PHOTO_IDS = (
-    select(ReportPhoto.media_id).join(Report).where(IS_OPEN, Report.target_id == bindparam("target_id"))
+TARGET_ID = bindparam("target_id", type_=Uuid)
+# A message's current photo is hidden by `remove_message`.
+SELECT_PHOTO_IDS: CompoundSelect[UUID | None] = union_all(
+    select(ReportPhoto.media_id).join(Report).where(IS_OPEN, Report.target_id == TARGET_ID),
+    select(ListingPhoto.media_id).where(ListingPhoto.listing_id == TARGET_ID),
+    select(User.avatar_media_id).where(User.id == TARGET_ID),
 )
+HIDE_PHOTOS = build_media_hiding(Media.id.in_(SELECT_PHOTO_IDS))
 
 
 async def remove_content(
@@ -36,11 +42,10 @@ async def remove_content(
     reason: ModerationReason,
 ) -> None:
     """Remove a locked author's content, hide its current and reported photos, and resolve its reports."""
-    photo_ids = await list_reported_photo_ids(db_session, target_id=target_id)
+    await db_session.execute(HIDE_PHOTOS, {"target_id": target_id})
     match target_type:
         case ReportTargetType.LISTING:
             listing = await lock_listing_for_removal(db_session, listing_id=target_id)
-            photo_ids += await get_photo_ids(db_session, listing_id=target_id)
             await remove_listing(db_session, listing=listing, actor_id=None)
             listing.approved_title = ""
             listing.moderation_reason = reason
@@ -51,12 +56,9 @@ async def remove_content(
             await remove_message(db_session, message_id=target_id)
         case ReportTargetType.USER:
             user = await db_session.get_one(User, target_id)
-            if user.avatar_media_id:
-                photo_ids.append(user.avatar_media_id)
             user.display_name = user.avatar_media_id = None
 
-    await hide_media(db_session, media_ids=photo_ids)
-    await resolve_reports(db_session, Report.target_id == target_id)
+    await resolve_reports(db_session, target_id=target_id)
     notify_about_moderation(
         db_session,
         NOTIFICATION_KINDS[target_type],
@@ -64,7 +66,3 @@ async def remove_content(
         reason=reason,
         listing_id=target_id if target_type is ReportTargetType.LISTING else None,
     )
-
-
-async def list_reported_photo_ids(db_session: AsyncSession, *, target_id: UUID) -> list[UUID]:
-    return list(await db_session.scalars(SELECT_REPORTED_PHOTO_IDS, {"target_id": target_id}))

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, tuple_
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.core.errors import NotFoundError
@@ -13,7 +13,7 @@ from komshu.models.listings import Listing
 from komshu.models.moderation import ModerationAction, Report, ReportStatus, ReportTargetType
 from komshu.models.moderation import ModerationActionKind as Kind
 from komshu.moderation.errors import AlreadyModeratedError
-from komshu.moderation.reports import resolve_reports
+from komshu.moderation.reports import resolve_reports, resolve_reports_up_to
 from komshu.moderation.schemas import ListingDecision, ListingSanction, ReportDecision, ReportSanction
 from komshu.moderation.verdicts import approve_listing, reject_listing
 from komshu.notifications.kinds import ListingNotificationKind
@@ -107,11 +107,9 @@ async def decide_report(
     if report.status is not ReportStatus.OPEN:
         raise AlreadyModeratedError(f"report_id={report_id} has status={report.status}; expected status=open")
 
-    has_same_target = Report.target_id == report.target_id
     if decision.action is Kind.DISMISS:
         # A later report may be about different content, so it stays in the queue.
-        is_seen = tuple_(Report.created_at, Report.id) <= (report.created_at, report.id)
-        await resolve_reports(db_session, has_same_target, is_seen)
+        await resolve_reports_up_to(db_session, report=report)
     else:
         if decision.action is Kind.BAN:
             await ban_accounts(db_session, accounts=accounts, reason=decision.reason)
@@ -125,7 +123,7 @@ async def decide_report(
                 reason=decision.reason,
             )
         else:
-            await resolve_reports(db_session, has_same_target)
+            await resolve_reports(db_session, target_id=report.target_id)
     await erase_unneeded_hashes(db_session, accounts=accounts)
 
 
