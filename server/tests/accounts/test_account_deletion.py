@@ -1,6 +1,7 @@
 import asyncio
 
 import pytest
+from sqlalchemy import text
 
 from komshu.media.storage import PhotoSize, get_photo_path
 from komshu.media.urls import build_media_url
@@ -149,6 +150,16 @@ async def test_queued_push_is_not_sent(client, factory, adapters, run_jobs, acco
     await run_jobs()
 
     assert get_pushes(adapters, account.user) == []
+
+
+async def test_deletion_leaves_no_job_about_the_user_in_the_queue(client, context, factory, user, neighbor):
+    await create_offer(factory, sender=neighbor, owner=user)
+
+    await delete_account(client, user)
+
+    async with context.database.open_read_session() as db_session:
+        payloads = await db_session.scalars(text("SELECT convert_from(payload, 'UTF8') FROM pgqueuer"))
+    assert [payload for payload in payloads if str(user.id) in payload] == []
 
 
 async def test_other_side_is_told_that_the_offer_is_cancelled(

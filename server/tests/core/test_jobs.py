@@ -7,6 +7,7 @@ from sqlalchemy import select, text
 
 from komshu.app import build_job_registry
 from komshu.core.jobs import JobRegistry, JobType, enqueue_job
+from komshu.core.outbox import flush_outbox
 from komshu.core.worker import MAX_RUNNING_JOB_COUNT, run_worker
 
 TIMEOUT_S = 30
@@ -64,6 +65,7 @@ async def test_job_rolls_back_with_its_transaction(context, is_first_statement):
         if not is_first_statement:
             await db_session.execute(select(1))
         enqueue_job(db_session, COUNTER_JOB, CounterPayload(value=1))
+        await flush_outbox(db_session)
         await db_session.rollback()
 
     assert await count_jobs(context) == 0

@@ -125,3 +125,30 @@ async def test_cluster_lies_at_the_mean_of_its_listings(client, context, user, n
     [cluster] = (await search_map(client, user)).json()["clusters"]
 
     assert (cluster["lat"], cluster["lng"]) == pytest.approx((KADIKOY.lat + 0.001, KADIKOY.lng + 0.002))
+
+
+async def test_cluster_position_weighs_each_point_by_its_listings(client, context, user, neighbor):
+    northern_point = Point(KADIKOY.lat + 0.004, KADIKOY.lng)
+    await insert_listings_at(context, neighbor, [KADIKOY, KADIKOY, KADIKOY, northern_point] * MAX_PIN_COUNT)
+
+    [cluster] = (await search_map(client, user)).json()["clusters"]
+
+    assert cluster["lat"] == pytest.approx(KADIKOY.lat + 0.001)
+
+
+async def test_clusters_leave_out_the_corner_of_the_bounding_box(client, context, user, neighbor):
+    # 8.9 km north and 8.4 km east.
+    corner = Point(KADIKOY.lat + 0.08, KADIKOY.lng + 0.1)
+    await insert_listings_at(context, neighbor, [KADIKOY, corner] * (MAX_PIN_COUNT + 1))
+
+    [cluster] = (await search_map(client, user, radius=10)).json()["clusters"]
+
+    assert cluster["count"] == MAX_PIN_COUNT + 1
+
+
+async def test_pins_leave_out_the_corner_of_the_bounding_box(client, context, user, neighbor):
+    await insert_listings_at(context, neighbor, [KADIKOY, Point(KADIKOY.lat + 0.08, KADIKOY.lng + 0.1)])
+
+    [pin] = (await search_map(client, user, radius=10)).json()["pins"]
+
+    assert Point(pin["lat"], pin["lng"]) == KADIKOY

@@ -7,6 +7,7 @@ from komshu.core.clock import get_current_time
 from komshu.core.pagination import PAGE_SIZE
 from komshu.media.urls import build_media_url
 from komshu.models.enums import FlagCause, ListingStatus
+from komshu.models.listings import ListingPhoto
 from komshu.moderation.queue.reports import MAX_REPORTS_PER_GROUP
 from tests.support.moderation import (
     ban_user,
@@ -70,6 +71,21 @@ async def test_flagged_listing_shows_its_text_and_photos(client, factory, user, 
     content = item["content"]
     assert (content["title"], content["text"]) == ("Gloves", "Worn logo.")
     assert [photo["url"] for photo in content["photos"]] == [build_media_url(listing.cover_media_id)]
+
+
+async def test_each_flagged_listing_has_its_own_photos_in_order(client, factory, user, moderator):
+    expected_urls = []
+    for _ in range(2):
+        listing = await create_flagged_listing(factory, user)
+        second_photo, third_photo = [await factory.create_media(user) for _ in range(2)]
+        await factory.insert(ListingPhoto(listing_id=listing.id, position=2, media_id=third_photo.id))
+        await factory.insert(ListingPhoto(listing_id=listing.id, position=1, media_id=second_photo.id))
+        photo_ids = [listing.cover_media_id, second_photo.id, third_photo.id]
+        expected_urls.append([build_media_url(photo_id) for photo_id in photo_ids])
+
+    items = await fetch_admin_items(client, moderator, "flagged-listings")
+
+    assert [[photo["url"] for photo in item["content"]["photos"]] for item in items] == expected_urls
 
 
 async def test_flagged_listings_are_paged(client, factory, user, moderator):

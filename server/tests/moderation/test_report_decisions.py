@@ -142,6 +142,20 @@ async def test_profile_removal_erases_the_name_and_avatar(client, factory, user,
     assert (profile["displayName"], profile["avatarUrl"]) == (None, None)
 
 
+async def test_profile_removal_hides_the_reported_and_the_current_avatar(
+    client, factory, user, neighbor, moderator
+):
+    avatar_urls = [await factory.create_media_url(user, MediaPurpose.AVATAR) for _ in range(2)]
+    await client.patch("/profile", json={"avatarUrl": avatar_urls[0]}, headers=user.headers)
+    report_id = await create_report(client, neighbor, "user", user)
+    await client.patch("/profile", json={"avatarUrl": avatar_urls[1]}, headers=user.headers)
+
+    await decide_report(client, moderator, report_id, "remove")
+
+    responses = [await client.get(url, headers=neighbor.headers) for url in avatar_urls]
+    assert [response.status_code for response in responses] == [404, 404]
+
+
 async def test_removal_is_mailed_to_the_author(user, message, adapters, run_jobs, report_and_remove):
     await report_and_remove("message", message)
     await run_jobs()

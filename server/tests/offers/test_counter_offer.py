@@ -82,6 +82,12 @@ async def test_item_of_a_third_user_is_rejected(post_counter_offer, factory, riv
     assert get_refusal(response) == (422, "INVALID_OFFER_ITEM")
 
 
+async def test_unknown_item_is_rejected(post_counter_offer, tent):
+    response = await post_counter_offer(tent, listingId=str(uuid4()))
+
+    assert get_refusal(response) == (404, "LISTING_NOT_FOUND")
+
+
 async def test_donation_of_the_sender_is_rejected(post_counter_offer, factory, neighbor):
     response = await post_counter_offer(await factory.create_listing(neighbor, mode="donation"))
 

@@ -5,9 +5,10 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, case, delete, exists, func, or_, select, text, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from komshu.core.clock import get_current_time
 from komshu.core.outbox import flush_outbox
 from komshu.core.statements import USER_ID
-from komshu.media.service import build_media_hiding, delete_media
+from komshu.media.service import build_hide_media_statement, delete_media
 from komshu.models.chat import Message
 from komshu.models.enums import Locale, Theme, UserRole, UserStatus
 from komshu.models.listings import Listing
@@ -32,7 +33,7 @@ IS_PART_OF_OFFER = or_(
 )
 IS_REPORT_EVIDENCE = exists().where(ReportPhoto.media_id == Media.id)
 
-HIDE_REPORT_EVIDENCE = build_media_hiding(Media.owner_id == USER_ID, IS_REPORT_EVIDENCE)
+HIDE_REPORT_EVIDENCE = build_hide_media_statement(Media.owner_id == USER_ID, IS_REPORT_EVIDENCE)
 DELETE_SESSIONS = delete(UserSession).where(UserSession.user_id == USER_ID)
 ERASE_LISTINGS = (
     update(Listing)
@@ -47,8 +48,7 @@ ERASE_LISTINGS = (
         lat=0,
         lng=0,
         area_name="",
-        # SQLAlchemy applies no `onupdate` inside a CTE.
-        updated_at=func.now(),
+        updated_at=bindparam("now"),
     )
 )
 ROW_ERASURES = (
@@ -66,6 +66,7 @@ ROW_ERASURES = (
     ERASE_LISTINGS,
 )
 # One round trip. PostgreSQL runs the parts in no fixed order, so each must change a different table.
+# Each also sets its table's `onupdate` columns, for which SQLAlchemy would bind NULL.
 ERASE_ROWS = select(true()).add_cte(*(erasure.cte() for erasure in ROW_ERASURES))
 ERASE_USER = (
     update(User)
@@ -103,7 +104,7 @@ async def erase_personal_data(db_session: AsyncSession, *, user_id: UUID, auth_i
     await connection.execute(DELETE_QUEUED_JOBS, {"user_id": str(user_id).encode()})
     # Before the device tokens, which is the order in which a sign-out locks the two.
     await connection.execute(DELETE_SESSIONS, {"user_id": user_id})
-    await connection.execute(ERASE_ROWS, {"user_id": user_id})
+    await connection.execute(ERASE_ROWS, {"user_id": user_id, "now": get_current_time()})
     await connection.execute(ERASE_USER, {"user_id": user_id, "auth_id_hash": auth_id_hash})
     await connection.execute(HIDE_REPORT_EVIDENCE, {"user_id": user_id})
     await delete_media(db_session, and_(Media.owner_id == user_id, ~IS_REPORT_EVIDENCE))

@@ -45,22 +45,22 @@ def build_append_statement() -> Select[UUID, UUID]:
         .values(last_sequence=Conversation.last_sequence + 1, last_message_at=sent_at)
         .returning(Conversation)
         .cte("conversation")
-    ).c
+    )
     default_recipient_id = case(
-        (conversation.from_user_id == values["sender_id"], conversation.to_user_id),
-        else_=conversation.from_user_id,
+        (conversation.c.from_user_id == values["sender_id"], conversation.c.to_user_id),
+        else_=conversation.c.from_user_id,
     )
     values |= {
-        "conversation_id": conversation.id,
-        "sequence": conversation.last_sequence,
+        "conversation_id": conversation.c.id,
+        "sequence": conversation.c.last_sequence,
         "recipient_id": func.coalesce(values["recipient_id"], default_recipient_id),
         "mentions_payment": bind_column("mentions_payment"),
         "sent_at": sent_at,
-        # SQLAlchemy applies no column default inside a CTE.
+        # Every column with a Python default is listed: SQLAlchemy would bind NULL for it in this CTE.
         "is_removed": false(),
     }
     insertion = insert(Message).from_select(list(values), select(*values.values())).cte("insertion")
-    return select(conversation.from_user_id, conversation.to_user_id).add_cte(insertion)
+    return select(conversation.c.from_user_id, conversation.c.to_user_id).add_cte(insertion)
 
 
 # Built once and run without the ORM, which would halve the rate of messages that a process can take.
@@ -68,7 +68,10 @@ APPEND_MESSAGE = build_append_statement()
 
 
 async def append_message(db_session: AsyncSession, message: NewMessage, *, offer_id: UUID) -> None:
-    """Store the message under the next sequence number, and publish it to both participants."""
+    """Store the message under the next sequence number, and publish it to both participants.
+
+    The session is not flushed, so a new conversation must be flushed first.
+    """
     values = vars(message) | {
         "mentions_payment": mentions_payment(message.body),
         "sent_at": get_current_time(),

@@ -10,7 +10,7 @@ from komshu.chat.errors import MessageNotFoundError
 from komshu.chat.messages import NewMessage, append_message
 from komshu.chat.schemas import SystemMessageParameters
 from komshu.core.events import EventType, publish_event
-from komshu.media.service import build_media_hiding
+from komshu.media.service import build_hide_media_statement
 from komshu.models.chat import Conversation, Message, MessageKind, SystemMessageCode
 from komshu.models.media import Media
 from komshu.models.offers import Offer, OfferCloseReason
@@ -63,7 +63,7 @@ async def remove_message(db_session: AsyncSession, *, message_id: UUID) -> None:
         # The first message repeats the offer's own text.
         await db_session.execute(update(Offer).where(Offer.id == conversation.offer_id).values(message=None))
     if message.media_id:
-        await db_session.execute(build_media_hiding(Media.id == message.media_id))
+        await db_session.execute(build_hide_media_statement(Media.id == message.media_id))
     message.is_removed = True
     message.body = ""
     message.media_id = None

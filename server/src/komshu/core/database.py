@@ -50,12 +50,14 @@ class Database:
 
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
-        """Commit the block's changes, events and jobs together, or none of them if it rolls back."""
+        """Commit the block's changes, events and jobs together, or none of them if it raises.
+
+        The block must not commit or use savepoints, since its events and jobs are written when it ends.
+        """
         async with self._write_session_factory.begin() as db_session:
             reset_outbox(db_session)
             yield db_session
-            if db_session.in_transaction():
-                await flush_outbox(db_session)
+            await flush_outbox(db_session)
 
     async def open_listener_connection(self, *, application_name: str) -> "asyncpg.Connection[Any]":
         """Open a connection outside the pools, which a LISTEN can keep. A command that hangs times out."""

@@ -35,10 +35,8 @@ def is_within_radius(
     """Apply the radius by the spherical law of cosines."""
     angle = search.radius_m / EARTH_RADIUS_M
     origin_lat = radians(search.lat)
-    lat_radians, lng_difference = func.radians(lat), func.radians(lng - search.lng)
-    cosine_of_distance = sin(origin_lat) * func.sin(lat_radians) + cos(origin_lat) * func.cos(
-        lat_radians
-    ) * func.cos(lng_difference)
+    sine_term = sin(origin_lat) * func.sin(func.radians(lat))
+    cosine_term = cos(origin_lat) * func.cos(func.radians(lat)) * func.cos(func.radians(lng - search.lng))
     # The path along the origin's parallel and then a meridian. Unlike the distance, it needs no trigonometry.
     upper_bound_degrees = func.abs(lng - search.lng) * cos(origin_lat) + func.abs(lat - search.lat)
-    return or_(upper_bound_degrees <= degrees(angle), cosine_of_distance >= cos(angle))
+    return or_(upper_bound_degrees <= degrees(angle), sine_term + cosine_term >= cos(angle))

@@ -75,7 +75,7 @@ async def get_media(db_session: AsyncSession, *, media_id: UUID) -> Media:
     return media
 
 
-def build_media_hiding(*conditions: ColumnElement[bool]) -> Update:
+def build_hide_media_statement(*conditions: ColumnElement[bool]) -> Update:
     """Return the statement after which the matching photos are served only to moderators."""
     return update(Media).where(*conditions).values(is_hidden=True)
 

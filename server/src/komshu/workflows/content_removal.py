@@ -6,7 +6,7 @@ from sqlalchemy import CompoundSelect, Uuid, bindparam, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from komshu.chat.service import remove_message
-from komshu.media.service import build_media_hiding
+from komshu.media.service import build_hide_media_statement
 from komshu.models.enums import ModerationReason
 from komshu.models.listings import ListingPhoto
 from komshu.models.media import Media
@@ -30,7 +30,7 @@ SELECT_PHOTO_IDS: CompoundSelect[UUID | None] = union_all(
     select(ListingPhoto.media_id).where(ListingPhoto.listing_id == TARGET_ID),
     select(User.avatar_media_id).where(User.id == TARGET_ID),
 )
-HIDE_PHOTOS = build_media_hiding(Media.id.in_(SELECT_PHOTO_IDS))
+HIDE_PHOTOS = build_hide_media_statement(Media.id.in_(SELECT_PHOTO_IDS))
 
 
 async def remove_content(
