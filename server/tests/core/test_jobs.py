@@ -2,22 +2,15 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-from pydantic import BaseModel
 from sqlalchemy import select, text
 
 from komshu.app import build_job_registry
 from komshu.core.jobs import JobRegistry, JobType, enqueue_job
 from komshu.core.outbox import flush_outbox
 from komshu.core.worker import MAX_RUNNING_JOB_COUNT, run_worker
+from tests.support.jobs import COUNTER_JOB, CounterPayload
 
 TIMEOUT_S = 30
-
-
-class CounterPayload(BaseModel):
-    value: int
-
-
-COUNTER_JOB = JobType("counter", CounterPayload)
 HANGING_JOB = JobType("hanging", CounterPayload)
 
 

@@ -2,24 +2,17 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from pydantic import BaseModel
 from sqlalchemy import text
 from sqlalchemy.exc import IntegrityError
 
 from komshu.core.clock import get_current_time
 from komshu.core.events import Event, EventType, publish_event
-from komshu.core.jobs import JobType, enqueue_job
+from komshu.core.jobs import enqueue_job
 from komshu.core.outbox import EVENT_CHANNEL, flush_outbox
 from komshu.models.users import UserSession
+from tests.support.jobs import COUNTER_JOB, CounterPayload
 
 TIMEOUT_S = 30
-
-
-class CounterPayload(BaseModel):
-    value: int
-
-
-COUNTER_JOB = JobType("counter", CounterPayload)
 
 
 async def list_queued_values(context):

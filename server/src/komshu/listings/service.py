@@ -32,6 +32,7 @@ COUNT_RECENT = select(func.count()).where(IS_OWNED, Listing.created_at > bindpar
 DELETE_PHOTOS = (
     delete(ListingPhoto)
     .where(ListingPhoto.listing_id == LISTING_ID)
+    # The session holds no photo rows of the listing, so there is nothing to synchronize.
     .execution_options(synchronize_session=False)
 )
 

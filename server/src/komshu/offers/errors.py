@@ -1,4 +1,5 @@
 from http import HTTPStatus
+from uuid import UUID
 
 from komshu.core.errors import ApiError, ErrorCode
 
@@ -6,6 +7,9 @@ from komshu.core.errors import ApiError, ErrorCode
 class OfferNotFoundError(ApiError):
     status = HTTPStatus.NOT_FOUND
     code = ErrorCode.OFFER_NOT_FOUND
+
+    def __init__(self, offer_id: UUID) -> None:
+        super().__init__(f"offer_id={offer_id} is not an offer of the caller")
 
 
 class OfferExistsError(ApiError):

@@ -34,7 +34,7 @@ async def lock_participants(db_session: AsyncSession, *, offer_id: UUID, user_id
     """Lock the offer's two users, and recheck that the caller, one of them, may act."""
     users = await execute_lock(db_session, LOCK_PARTICIPANTS, offer_id=offer_id, user_id=user_id)
     if not users:
-        raise OfferNotFoundError(f"offer_id={offer_id} is not an offer of the caller")
+        raise OfferNotFoundError(offer_id)
     require_active(users[user_id])
     return users
 

@@ -78,7 +78,7 @@ SELECT_OFFERS = (
     .outerjoin(CounterOfferConversation, CounterOfferConversation.offer_id == Offer.counter_offer_id)
     .where(has_participant(VIEWER_ID))
 )
-SELECT_OFFER_ROW = select(Offer).where(Offer.id == OFFER_ID)
+SELECT_OFFER_ENTITY = select(Offer).where(Offer.id == OFFER_ID)
 SELECT_OFFER = SELECT_OFFERS.where(Offer.id == OFFER_ID)
 SELECT_REVIEWABLE_PAGE = paginate_by_parameter(
     SELECT_OFFERS.where(IS_REVIEWABLE).order_by(Offer.completed_at.desc(), Offer.id)
@@ -88,16 +88,16 @@ HAS_BLOCKED_COUNTERPART = exists().where(Block.blocker_id == VIEWER_ID, Block.bl
 
 
 async def get_participant_offer(db_session: AsyncSession, *, offer_id: UUID, user_id: UUID) -> Offer:
-    offer = await db_session.scalar(SELECT_OFFER_ROW, {"offer_id": offer_id})
+    offer = await db_session.scalar(SELECT_OFFER_ENTITY, {"offer_id": offer_id})
     if offer is None or user_id not in offer.participant_ids:
-        raise OfferNotFoundError(f"offer_id={offer_id} is not an offer of the caller")
+        raise OfferNotFoundError(offer_id)
     return offer
 
 
 async def get_offer(db_session: AsyncSession, *, offer_id: UUID, viewer_id: UUID) -> OfferPublic:
     offers = await load_offers(db_session, SELECT_OFFER, viewer_id=viewer_id, offer_id=offer_id)
     if not offers:
-        raise OfferNotFoundError(f"offer_id={offer_id} is not an offer of the caller")
+        raise OfferNotFoundError(offer_id)
     return offers[0]
 
 

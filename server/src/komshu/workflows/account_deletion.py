@@ -18,6 +18,7 @@ async def delete_account(db_session: AsyncSession, *, user_id: UUID) -> None:
 
     for listing in await close_offers_of_user(db_session, user_id=user_id):
         await mark_removed(db_session, listing=listing)
+    # Read before the erasure, which empties these columns.
     email, locale = user.email, user.locale
 
     # The hash lets a ban, present or still to be decided, apply to a new account with the same Google id.
